@@ -1,0 +1,100 @@
+const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+const prettierConfig = require("eslint-config-prettier");
+const typescriptEslint = require("typescript-eslint");
+
+const PURE_DIRECTORIES = [
+  "audio",
+  "drugs",
+  "ecg",
+  "export",
+  "format",
+  "input",
+  "megacode",
+  "protocols",
+  "references",
+  "review",
+  "session",
+  "settings",
+].map((name) => `src/${name}`);
+
+const RELEASE_FILES = ["index.ts", "{app,components,src}/**/*.{ts,tsx}"];
+
+const DEVICE_MODULES = [
+  "@react-native-async-storage/*",
+  "axios",
+  "expo-audio",
+  "expo-crypto",
+  "expo-file-system",
+  "expo-haptics",
+  "expo-keep-awake",
+  "expo-linking",
+  "expo-localization",
+  "expo-notifications",
+  "expo-sharing",
+  "expo-speech",
+];
+
+const FRAMEWORK_MODULES = ["react", "react-*", "@react*/*", "@reduxjs/*", "expo", "expo-*"];
+
+/** Each `target` must not import from its `from` directories. */
+const DEPENDENCY_ZONES = [
+  { target: ["index.ts", "app", "components", "src"], from: ["dev", "test", "scripts"] },
+  { target: ["components", "src"], from: "app" },
+  { target: "src", from: "components" },
+  { target: ["components/ui", "src/storage", "src/services"], from: "src/store" },
+  { target: PURE_DIRECTORIES, from: ["src/store", "src/storage", "src/services"] },
+];
+
+module.exports = defineConfig([
+  { ignores: ["**/dist/", "**/.expo/", "android/", "ios/"] },
+  expoConfig,
+  {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "parent", "sibling"],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
+    files: [...RELEASE_FILES, "{dev,scripts}/**/*.{ts,tsx}"],
+    languageOptions: {
+      parser: typescriptEslint.parser,
+      parserOptions: { project: "./tsconfig.json", tsconfigRootDir: __dirname },
+    },
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { zones: DEPENDENCY_ZONES }],
+      "no-nested-ternary": "error",
+    },
+  },
+  {
+    files: RELEASE_FILES,
+    ignores: ["src/services/device/**"],
+    rules: { "no-restricted-imports": ["error", { patterns: DEVICE_MODULES }] },
+  },
+  {
+    files: PURE_DIRECTORIES.map((directory) => `${directory}/**`),
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [...DEVICE_MODULES, ...FRAMEWORK_MODULES] }],
+      "no-restricted-properties": [
+        "error",
+        { object: "Date", property: "now" },
+        { object: "performance", property: "now" },
+      ],
+    },
+  },
+  prettierConfig,
+]);

@@ -1,0 +1,40 @@
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@reduxjs/toolkit",
+  "immer",
+  "react-redux",
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
+  "/node_modules/react-native-(reanimated|worklets)/plugin/",
+  "/node_modules/@react-native/babel-preset/",
+];
+
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/**/*.test.tsx"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setupScreenTests.ts"],
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "logic",
+      testMatch: ["<rootDir>/test/**/*.test.ts"],
+      transformIgnorePatterns,
+    },
+    createScreenProject("ios"),
+    createScreenProject("android"),
+  ],
+};
