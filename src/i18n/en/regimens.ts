@@ -1,0 +1,209 @@
+export const regimens = {
+  epinephrineArrest: {
+    indication: "Cardiac arrest",
+    caution: "Only for a patient with no pulse. Do not mix with bicarbonate.",
+    notes: [
+      "One dose is {{dose.epinephrineDiluteVolume}} or {{dose.epinephrineAmpouleVolume}}.",
+      "PEA or asystole: as early as possible. VF or pVT: after shock 2 (ERC: after shock 3).",
+    ],
+  },
+  amiodaroneArrest: {
+    indication: "VF or pVT despite shocks",
+    caution: "Use this or lidocaine. Not for PEA or asystole.",
+    notes: ["First dose after shock 3, second after shock 5."],
+  },
+  lidocaineArrest: {
+    indication: "VF or pVT despite shocks",
+    caution: "Use this or amiodarone. Can cause confusion, seizures and heart block.",
+    notes: ["ERC: {{dose.lidocaineErcFirst}}, then {{dose.lidocaineErcSecond}}."],
+  },
+  magnesiumArrest: {
+    indication: "Pulseless torsades de pointes",
+    repeat: "Once, after 10–15 min",
+    caution: "Not routine in cardiac arrest.",
+    notes: [
+      "Dilute the dose to {{dose.magnesiumDiluent}}.",
+      "A customary dose: AHA 2025 gives none.",
+    ],
+  },
+  calciumChlorideArrest: {
+    indication: "Arrest from hyperkalaemia",
+    caution: "Not routine in cardiac arrest. Never in a line with bicarbonate.",
+    notes: [
+      "One dose is {{dose.calciumChlorideVolume}}.",
+      "The ERC dose. AHA considers the benefit unproven.",
+    ],
+  },
+  bicarbonateArrest: {
+    indication: "Arrest from hyperkalaemia",
+    repeat: "Guided by blood gas",
+    caution: "Not routine in cardiac arrest. Flush the line between this and calcium.",
+    notes: [
+      "The ERC dose. US custom is {{dose.bicarbonateByWeight}}.",
+      "Check the strength: {{dose.bicarbonateStrength}}, but Taiwan often stocks 7%.",
+    ],
+  },
+  atropineBradycardia: {
+    indication: "Bradycardia with compromise",
+    caution:
+      "Skip it in Mobitz II, wide third-degree block or a transplanted heart. Not an arrest drug.",
+    notes: [
+      "Less than {{dose.atropineMinimum}} can slow the heart. A faster rate can worsen ischaemia.",
+      "Organophosphate poisoning needs far more.",
+      "ERC: {{dose.atropineErc}} a dose.",
+    ],
+  },
+  adenosineStandard: {
+    indication: "SVT, or stable regular monomorphic wide QRS",
+    caution:
+      "Do not give in asthma, pre-excited AF, or a wide rhythm that is unstable, irregular or polymorphic. Nor in second- or third-degree block or sinus node disease without a pacemaker.",
+    notes: [
+      "Use a vein near the heart and record a strip. Keep a defibrillator at hand.",
+      "Expect brief flushing, chest pain, breathlessness and AV block. It can set off AF.",
+      "Some protocols add a third dose: {{regimen.adenosineStandard.doses.1}}, or {{dose.adenosineErcThird}} (ERC).",
+    ],
+  },
+  adenosineTransplant: {
+    indication: "SVT after a heart transplant",
+    repeat: "On expert advice",
+    caution: "Never use the standard doses in a transplanted heart.",
+  },
+  adenosineCentralLine: {
+    indication: "SVT, given by central line",
+    repeat: "On expert advice",
+    caution: "Never use the standard doses through a central line.",
+  },
+  adenosineInteraction: {
+    indication: "SVT on dipyridamole or carbamazepine",
+    repeat: "On expert advice",
+    caution: "These drugs strengthen adenosine. Never use the standard doses.",
+  },
+  amiodaroneWideComplex: {
+    indication: "Stable wide-QRS tachycardia (VT)",
+    repeat: "If VT returns, after 10 min or more",
+    caution: "Lowers pressure and rate. Not in pre-excited AF or torsades, or with procainamide.",
+    notes: ["Run the infusion for 6 h, then at {{dose.amiodaroneLateInfusion}} for 18 h."],
+  },
+  amiodaroneRateControl: {
+    indication: "Rate control in atrial fibrillation (AF)",
+    caution: "It may convert the rhythm, with a risk of stroke. Not in pre-excited AF.",
+    notes: ["The 2023 AF guideline gives {{dose.amiodaroneAfRange}} as the first dose."],
+  },
+  procainamideWideComplex: {
+    indication: "Stable wide-QRS tachycardia (VT)",
+    caution: "Avoid in long QT and heart failure. Do not combine with amiodarone.",
+    notes: [
+      "Stop loading when the rhythm ends, pressure falls, the QRS widens by over 50%, or at the maximum.",
+    ],
+  },
+  lidocaineWithPulse: {
+    indication: "Recurrent polymorphic VT, normal QT",
+    repeat: "After 5–10 min",
+    caution: "Lower the infusion in liver disease and old age.",
+    notes: ["A customary dose: AHA 2025 gives none."],
+  },
+  magnesiumWithPulse: {
+    indication: "Torsades de pointes with a pulse",
+    caution: "Lowers pressure if given fast. Take care in renal failure.",
+  },
+  diltiazemRateControl: {
+    indication: "Atrial fibrillation (AF), flutter or SVT",
+    caution:
+      "Not in a wide-QRS rhythm, pre-excitation, low pressure, heart failure or acute coronary syndrome.",
+    notes: ["Start the infusion at {{dose.diltiazemInfusionStart}}."],
+  },
+  verapamilRateControl: {
+    indication: "Atrial fibrillation (AF), flutter or SVT",
+    caution:
+      "Not in a wide-QRS rhythm, pre-excitation, low pressure, heart failure or acute coronary syndrome.",
+    notes: [
+      "By weight, the first dose is {{dose.verapamilByWeight}}.",
+      "Give over 3 min in the elderly.",
+    ],
+  },
+  metoprololRateControl: {
+    indication: "Atrial fibrillation (AF), flutter or SVT",
+    caution:
+      "Avoid in decompensated heart failure, low pressure, asthma, AV block and pre-excited AF.",
+  },
+  esmololRateControl: {
+    indication: "Atrial fibrillation (AF), flutter or SVT",
+    repeat: "Bolus before each step up",
+    caution:
+      "Avoid in decompensated heart failure, low pressure, asthma, AV block and pre-excited AF.",
+    notes: ["Its half-life is 9 min."],
+  },
+  dopamineBradycardia: {
+    indication: "Bradycardia with compromise",
+    repeat: "Titrate; wean slowly",
+    caution: "Can cause fast rhythms, and damages tissue if it leaks.",
+  },
+  epinephrineBradycardia: {
+    indication: "Bradycardia with compromise",
+    repeat: "Titrate",
+    caution: "This rate is per minute, not per kilogram.",
+  },
+  norepinephrinePostRosc: {
+    indication: "Low pressure after ROSC",
+    repeat: "Titrate to MAP 65 mmHg or more",
+    caution: "Use a central line or a large vein, and watch for leakage.",
+    notes: ["A customary dose: AHA 2025 gives none."],
+  },
+  epinephrinePostRosc: {
+    indication: "Low pressure after ROSC",
+    repeat: "Titrate",
+    caution: "This rate is per minute, not per kilogram.",
+    notes: ["A customary dose: AHA 2025 gives none."],
+  },
+  dopaminePostRosc: {
+    indication: "Low pressure after ROSC",
+    repeat: "Titrate",
+    caution: "Can cause fast rhythms, and damages tissue if it leaks.",
+    notes: ["A customary dose: AHA 2025 gives none."],
+  },
+  epinephrineAnaphylaxis: {
+    indication: "Anaphylaxis (IM only)",
+    caution: "Never give this dose IV.",
+    notes: [
+      "Inject into the outer thigh, using the {{dose.epinephrineImStrength}} strength. This is the ERC dose.",
+    ],
+  },
+  naloxoneOverdose: {
+    indication: "Opioid overdose",
+    caution:
+      "CPR and breaths come first. It can cause withdrawal, and may wear off before the opioid.",
+    notes: ["By nose: {{dose.naloxoneNasal}}.", "Repeat until breathing returns."],
+  },
+  calciumGluconateHyperkalemia: {
+    indication: "Hyperkalaemia with ECG changes",
+    repeat: "After 5–10 min if the ECG is no better",
+    caution: "Never in a line with bicarbonate.",
+    notes: [
+      "One dose is {{dose.calciumGluconateVolume}}.",
+      "Gentler on peripheral veins than calcium chloride.",
+    ],
+  },
+  calciumChlorideHyperkalemia: {
+    indication: "Hyperkalaemia with ECG changes",
+    repeat: "After 5–10 min if the ECG is no better",
+    caution: "Holds three times the calcium of gluconate. Never in a line with bicarbonate.",
+    notes: ["One dose is {{dose.calciumChlorideVolume}}.", "A central line is preferred."],
+  },
+  calciumGluconatePoisoning: {
+    indication: "Calcium channel or beta blocker poisoning",
+    caution: "Keep ionised calcium to 1.5–2 times the upper limit of normal at most.",
+    notes: ["The first dose is {{dose.calciumGluconatePoisoningVolume}}."],
+  },
+  calciumChloridePoisoning: {
+    indication: "Calcium channel or beta blocker poisoning",
+    caution: "Keep ionised calcium to 1.5–2 times the upper limit of normal at most.",
+    notes: ["The first dose is {{dose.calciumChloridePoisoningVolume}}."],
+  },
+  bicarbonatePoisoning: {
+    indication: "Tricyclic or sodium channel blocker poisoning",
+    repeat: "Guided by QRS and pressure",
+    caution: "Do not exceed pH 7.55 or a sodium of 155 mEq/L. Lowers potassium.",
+    notes: ["Then infuse at {{dose.bicarbonateInfusion}}."],
+  },
+  glucagonPoisoning: { indication: "Beta blocker poisoning", caution: "Causes vomiting." },
+};

@@ -1,0 +1,60 @@
+export const sheets = {
+  rhythm: {
+    subtitle: "What is on the monitor?",
+    shockable: "Shockable",
+    nonShockable: "Not shockable",
+    noPulse: "no pulse",
+    organized: "Organised / ROSC",
+  },
+  shock: {
+    subtitle: "Tap the energy that was delivered",
+    defibrillation: "Defibrillation",
+    synchronized: "Synchronised",
+    unknownEnergy: "Unknown energy or AED",
+    otherEnergy: "Other energy (J)",
+  },
+  drug: {
+    title: "Drug given",
+    subtitle: "Tap a dose to log it",
+    givenForOtherIndication: "{{doseText}} given at {{offset}} for another indication",
+    other: "Other drug or dose",
+  },
+  customDose: {
+    subtitle: "Pick a listed use to count the dose and get its reminder",
+    drugField: "Drug name",
+    doseField: "Dose, with its unit",
+    changeDrug: "Change",
+  },
+  causes: {
+    title: "Reversible causes",
+    subtitle: "Tick each one as you consider it",
+    treatments: "How to treat each cause",
+  },
+  note: {
+    subtitle: "Leave out names and other identifiers",
+    textField: "Free text",
+    etco2Field: "ETCO2 (mmHg)",
+    logText: "Log note",
+    logEtco2: "Log ETCO2",
+  },
+  timeline: {
+    title: "Timeline",
+    subtitle: "Tap an entry to correct it",
+    emptyMessage: "Each tap in the Live Session appears here with its time.",
+    restore: "Restore",
+    earlier: "{{duration}} earlier",
+    resetTime: "Reset time",
+  },
+  end: {
+    title: "End session",
+    subtitle: "Choose the outcome. The clock runs until you do.",
+    lastEventSubtitle: "It will end at the last event, {{offset}}.",
+    keepGoing: "Keep the session open",
+    outcomes: {
+      rosc: "Circulation returned",
+      terminated: "Resuscitation was stopped",
+      transferred: "Care was handed over",
+      none: "There was no cardiac arrest",
+    },
+  },
+};

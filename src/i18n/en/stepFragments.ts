@@ -1,0 +1,41 @@
+/** Text that several protocol steps share. */
+
+export const INSTABILITY_SIGNS = [
+  "Hypotension",
+  "Acute change in mental state",
+  "Signs of shock",
+  "Ischaemic chest discomfort",
+  "Acute heart failure",
+];
+
+export const REGULARITY_QUESTION = {
+  title: "Is the rhythm regular?",
+  body: "Compare the R–R intervals across the whole strip.",
+};
+
+export const CARDIOVERSION_PROCEDURE = {
+  points: [
+    "Press SYNC, and see a marker on each R wave",
+    "Charge, and clear everyone",
+    "Hold the button until it fires",
+  ],
+  question: "Check the rhythm and pulse",
+};
+
+export const REDUCED_ADENOSINE = {
+  body: "A small dose may be enough. Get expert advice before repeating it.",
+  doNotGive: "The standard doses.",
+  question: "Has the rhythm converted?",
+};
+
+export const NODAL_BLOCKER_EXCLUSIONS =
+  "Two of these together, or any in low pressure or pre-excitation. Diltiazem or verapamil in heart failure or acute coronary syndrome. A beta blocker in asthma, AV block or decompensated failure.";
+
+export const DIGOXIN_REPEATS =
+  "Repeat digoxin every 6 h, to {{dose.digoxinDailyMaximum}} in 24 h at most. Take care in renal failure.";
+
+export const HIGH_DOSE_INSULIN = {
+  dose: "Regular insulin {{dose.insulinPoisoningBolus}}, then {{dose.insulinPoisoningInfusion}}",
+  warning:
+    "Always give insulin with glucose, and watch glucose, potassium and fluid load. This is not the hyperkalaemia dose.",
+};

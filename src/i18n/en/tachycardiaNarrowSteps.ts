@@ -1,0 +1,97 @@
+import { DIGOXIN_REPEATS, NODAL_BLOCKER_EXCLUSIONS, REDUCED_ADENOSINE } from "./stepFragments";
+
+export const tachycardiaNarrowSteps = {
+  svtVagal: {
+    title: "Try a modified Valsalva",
+    points: [
+      "Half-sitting, blow hard for 15 s",
+      "Then lie flat with legs raised to 45° for 15 s",
+      "Repeat once if needed",
+    ],
+    details: [
+      "The strain is about 40 mmHg: enough to move the plunger of a {{dose.valsalvaSyringe}} syringe.",
+      "In the REVERT trial 43% converted, against 17% with the standard manoeuvre.",
+      "Carotid massage is an alternative: one side, for 5–10 s. Not with a bruit, or after a stroke or TIA.",
+    ],
+    question: "Has the rhythm converted?",
+  },
+  adenosineCheck: { title: "Before adenosine: does any apply?" },
+  adenosineGive: {
+    title: "Give adenosine",
+    points: [
+      "Use a vein near the heart, and record a strip",
+      "Give the second dose if the first fails",
+    ],
+    doNotGive: "A further dose once it reveals flutter or AF.",
+    details: [
+      "Warn the patient of brief flushing, chest pain and breathlessness.",
+      "It can set off AF, so keep a defibrillator at hand.",
+      "Theophylline and caffeine weaken its effect.",
+    ],
+    question: "Has the rhythm converted?",
+  },
+  adenosineTransplant: { ...REDUCED_ADENOSINE, title: "Adenosine after a transplant" },
+  adenosineCentralLine: { ...REDUCED_ADENOSINE, title: "Adenosine by central line" },
+  adenosineInteraction: { ...REDUCED_ADENOSINE, title: "Adenosine with an interacting drug" },
+  svtNodalBlocker: {
+    title: "Give one nodal blocker",
+    doNotGive: NODAL_BLOCKER_EXCLUSIONS,
+    question: "Has the rhythm converted?",
+  },
+  svtAsthma: {
+    title: "Asthma: use diltiazem or verapamil",
+    doNotGive:
+      "Adenosine or a beta blocker. Nor these two in low pressure, heart failure, pre-excitation or acute coronary syndrome.",
+    question: "Has the rhythm converted?",
+  },
+  svtConductionDisease: {
+    title: "Conduction disease: ask an expert first",
+    doNotGive: "Adenosine, or a beta blocker in AV block.",
+    question: "Has the rhythm converted?",
+  },
+  svtExpert: {
+    title: "Get expert help",
+    body: "Cardiovert when drugs have failed or cannot be used.",
+  },
+  narrowIrregularRhythm: { title: "Which irregular rhythm is it?" },
+  afProfile: { title: "Before rate control: does any apply?" },
+  afRateControl: {
+    title: "Slow the rate with one drug",
+    doNotGive: NODAL_BLOCKER_EXCLUSIONS,
+    question: "Has the rate come down?",
+  },
+  afHeartFailure: {
+    title: "Heart failure: amiodarone or digoxin",
+    points: ["Digoxin acts slowly: {{dose.digoxinBolus}} IV"],
+    doNotGive: "Diltiazem, verapamil or an IV beta blocker.",
+    details: [DIGOXIN_REPEATS, "Amiodarone may convert the rhythm, with a risk of stroke."],
+    question: "Has the rate come down?",
+  },
+  afAmiodarone: {
+    title: "Critically ill: use amiodarone",
+    warning: "It may convert the rhythm, with a risk of stroke.",
+    question: "Has the rate come down?",
+  },
+  afAddOn: {
+    title: "Get expert help; consider digoxin",
+    points: ["A slow-acting add-on: {{dose.digoxinBolus}} IV"],
+    doNotGive: "An IV calcium blocker and a beta blocker together.",
+    details: [DIGOXIN_REPEATS],
+    question: "Has the rate come down?",
+  },
+  afStrokeRisk: {
+    title: "Weigh the stroke risk",
+    body: "If AF has lasted 48 h or more, or its onset is unknown, elective cardioversion needs:",
+    points: [
+      "Before: 3 weeks of anticoagulation, or imaging",
+      "After: at least 4 weeks of anticoagulation",
+    ],
+    warning: "An unstable patient is shocked at once.",
+    details: ["ERC's threshold is 24 h."],
+  },
+  multifocalCare: {
+    title: "Multifocal: treat the cause",
+    doNotGive: "A shock. It does not work for this rhythm.",
+    question: "Is the rate settling?",
+  },
+};

@@ -1,0 +1,90 @@
+import { CARDIOVERSION_PROCEDURE, INSTABILITY_SIGNS, REGULARITY_QUESTION } from "./stepFragments";
+
+export const tachycardiaTriageSteps = {
+  tachySupport: {
+    title: "Support and monitor",
+    points: ["Keep the airway open; oxygen if hypoxaemic", "Monitor and IV access", "12-lead ECG"],
+    details: [
+      "A true tachyarrhythmia typically runs at 150/min or more, but that is not a hard limit.",
+    ],
+  },
+  tachySinus: {
+    title: "Is it sinus tachycardia?",
+    body: "Gradual onset, a normal P before each QRS, and a reason: fever, pain, bleeding or hypoxia.",
+  },
+  tachySinusCare: {
+    title: "Treat the cause",
+    body: "The rate is a response to another illness.",
+    doNotGive: "A shock or an antiarrhythmic.",
+    question: "Is the rate settling?",
+  },
+  tachyPolymorphic: {
+    title: "Is it sustained polymorphic VT?",
+    body: "That rhythm always counts as unstable.",
+  },
+  tachyStability: {
+    title: "Is the rhythm causing instability?",
+    points: INSTABILITY_SIGNS,
+    details: ["ERC also counts syncope."],
+  },
+  tachyQrsWidth: { title: "How wide is the QRS?" },
+  narrowRegularity: REGULARITY_QUESTION,
+  wideRegularity: REGULARITY_QUESTION,
+  cardioversionPrepare: {
+    title: "Prepare to cardiovert",
+    points: [
+      "Oximeter, suction, IV and intubation kit at hand",
+      "Sedate if feasible, per local protocol",
+    ],
+    doNotGive: "A shock for sinus or multifocal atrial tachycardia.",
+    details: [
+      "At 150/min or less, an immediate shock is seldom needed.",
+      "If syncing delays the shock in a critical patient, shock unsynchronised.",
+    ],
+  },
+  cardioversionRhythm: { title: "Which rhythm is it?", body: "The first energy depends on it." },
+  cardiovertAf: {
+    ...CARDIOVERSION_PROCEDURE,
+    title: "Cardiovert the AF",
+    details: [
+      "Shock an unstable patient at once, however long the AF has lasted.",
+      "ERC: the device maximum.",
+    ],
+  },
+  cardiovertFlutter: {
+    ...CARDIOVERSION_PROCEDURE,
+    title: "Cardiovert the flutter",
+    details: ["ERC: {{dose.ercNarrowComplexEnergy}}."],
+  },
+  cardiovertSvt: {
+    ...CARDIOVERSION_PROCEDURE,
+    title: "Cardiovert the SVT",
+    details: ["Adenosine may be tried while you set up.", "ERC: {{dose.ercNarrowComplexEnergy}}."],
+  },
+  cardiovertVt: {
+    ...CARDIOVERSION_PROCEDURE,
+    title: "Cardiovert the VT",
+    doNotGive: "Verapamil or diltiazem; nor adenosine if unstable.",
+    details: ["ERC: {{dose.ercWideComplexEnergy}}."],
+  },
+  cardioversionRetry: {
+    title: "Raise the energy and repeat",
+    warning: "Check that SYNC is on again before every shock.",
+    details: ["If syncing delays the shock in a critical patient, shock unsynchronised."],
+    question: CARDIOVERSION_PROCEDURE.question,
+  },
+  cardioversionRefractory: {
+    title: "Shocks are failing: get expert help",
+    points: ["Look for the cause", "Add an antiarrhythmic, then shock again"],
+    doNotGive: "Amiodarone or a nodal blocker in pre-excited AF.",
+    details: [
+      "ERC, after 3 shocks: amiodarone {{dose.amiodaroneErcCardioversion}} over 10–20 min, or procainamide {{dose.procainamideErcCardioversion}} ({{dose.procainamideErcMaximum}} at most) over 20 min.",
+    ],
+    question: "Has the rhythm converted?",
+  },
+  tachyMonitor: {
+    title: "Keep monitoring",
+    points: ["Repeat the 12-lead ECG", "Treat the cause", "Get expert advice"],
+    question: "If the rhythm changes",
+  },
+};

@@ -1,0 +1,73 @@
+import { CARDIOVERSION_PROCEDURE } from "./stepFragments";
+
+export const tachycardiaWideSteps = {
+  vtAssume: {
+    title: "Assume it is VT",
+    points: [
+      "Keep a defibrillator at hand",
+      "Call for expert help",
+      "Adenosine only if regular and monomorphic",
+    ],
+    doNotGive: "Verapamil or diltiazem.",
+    details: ["ERC cardioverts first when structural heart disease is known or possible."],
+    question: "Which comes first?",
+  },
+  vtAdenosineCheck: {
+    title: "Does anything rule out standard adenosine?",
+    points: [
+      "Irregular, polymorphic or pre-excited",
+      "Asthma",
+      "Second- or third-degree block, or sinus node disease",
+      "Transplanted heart, or a central line",
+      "Dipyridamole or carbamazepine",
+    ],
+  },
+  vtAdenosine: {
+    title: "Try adenosine",
+    doNotGive: "Adenosine if the rhythm turns unstable, irregular or polymorphic.",
+    question: "Has the rhythm converted?",
+  },
+  vtInfusion: {
+    title: "Give one infusion",
+    doNotGive: "Both together. Procainamide in long QT or heart failure. Verapamil or diltiazem.",
+    question: "Has the rhythm converted?",
+  },
+  wideIrregularRhythm: { title: "Which wide, irregular rhythm is it?" },
+  preexcitedAf: {
+    ...CARDIOVERSION_PROCEDURE,
+    title: "Cardiovert pre-excited AF",
+    body: "Sedate if feasible, per local protocol.",
+    doNotGive:
+      "Adenosine, a beta blocker, diltiazem, verapamil, digoxin or IV amiodarone. They can cause VF.",
+    details: ["ERC also allows procainamide."],
+  },
+  bundleBranchAf: {
+    title: "Have an expert confirm it",
+    body: "If in doubt, treat it as pre-excited AF.",
+    doNotGive: "Adenosine, diltiazem or verapamil.",
+    question: "Is pre-excitation ruled out?",
+  },
+  polymorphicShock: {
+    title: "Shock now, even with a pulse",
+    warning: "Do not try to synchronise.",
+    doNotGive: "Adenosine.",
+    question: CARDIOVERSION_PROCEDURE.question,
+  },
+  polymorphicQt: { title: "Is the QT long between runs?" },
+  torsadesCare: {
+    title: "Torsades: give magnesium",
+    points: ["Correct potassium", "Stop QT-prolonging drugs"],
+    doNotGive:
+      "Amiodarone or another QT-prolonging antiarrhythmic. Isoproterenol in inherited long QT.",
+    details: [
+      "If runs follow pauses or a slow rate, ask an expert about overdrive pacing or isoproterenol.",
+    ],
+    question: "Has it recurred?",
+  },
+  ischemicVtCare: {
+    title: "Treat the ischaemia",
+    body: "For recurring runs, give one antiarrhythmic.",
+    doNotGive: "Routine magnesium.",
+    question: "Has it recurred?",
+  },
+};

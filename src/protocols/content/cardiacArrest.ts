@@ -1,0 +1,91 @@
+import {
+  createOption,
+  type NodeId,
+  type NodeOption,
+  type ProtocolSection,
+  type ShockOrder,
+} from "../protocolNode";
+
+const DEFIBRILLATION: ShockOrder = { isSynchronized: false, energy: "deviceSetting" };
+
+function createRhythmCheck(shockableId: NodeId, nonShockableId: NodeId): NodeOption[] {
+  return [
+    createOption("shockable", shockableId),
+    createOption("nonShockable", nonShockableId),
+    createOption("rosc", "roscAirway"),
+  ];
+}
+
+export const CARDIAC_ARREST_SECTIONS: ProtocolSection[] = [
+  {
+    id: "firstSteps",
+    hasPulse: false,
+    nodes: {
+      arrestStart: { kind: "action", options: [createOption("next", "arrestRhythm")] },
+      arrestRhythm: {
+        kind: "question",
+        options: [
+          createOption("shockable", "arrestShockFirst", "vf"),
+          createOption("nonShockable", "arrestEpinephrine", "pea"),
+        ],
+      },
+    },
+  },
+  {
+    id: "shockable",
+    hasPulse: false,
+    nodes: {
+      arrestShockFirst: {
+        kind: "action",
+        shock: DEFIBRILLATION,
+        notePreset: "ivAccess",
+        options: createRhythmCheck("arrestShockSecond", "arrestEpinephrine"),
+      },
+      arrestShockSecond: {
+        kind: "action",
+        shock: DEFIBRILLATION,
+        regimenIds: ["epinephrineArrest"],
+        relatedNodeIds: ["arrestAirway"],
+        options: createRhythmCheck("arrestShockThird", "arrestContinue"),
+      },
+      arrestShockThird: {
+        kind: "action",
+        shock: DEFIBRILLATION,
+        regimenIds: ["amiodaroneArrest", "lidocaineArrest"],
+        relatedNodeIds: ["arrestCauses"],
+        options: createRhythmCheck("arrestShockSecond", "arrestContinue"),
+      },
+    },
+  },
+  {
+    id: "nonShockable",
+    hasPulse: false,
+    nodes: {
+      arrestEpinephrine: {
+        kind: "action",
+        regimenIds: ["epinephrineArrest"],
+        relatedNodeIds: ["arrestAirway"],
+        options: createRhythmCheck("arrestShockFirst", "arrestCauses"),
+      },
+      arrestCauses: {
+        kind: "action",
+        listsCauses: true,
+        options: createRhythmCheck("arrestShockFirst", "arrestContinue"),
+      },
+      arrestContinue: {
+        kind: "action",
+        regimenIds: ["epinephrineArrest"],
+        relatedNodeIds: ["arrestDuration"],
+        options: createRhythmCheck("arrestShockFirst", "arrestCauses"),
+      },
+    },
+  },
+  {
+    id: "reading",
+    hasPulse: false,
+    nodes: {
+      arrestAirway: { kind: "action", options: [createOption("reassess", "arrestRhythm")] },
+      arrestDuration: { kind: "action", options: [createOption("reassess", "arrestRhythm")] },
+    },
+  },
+];

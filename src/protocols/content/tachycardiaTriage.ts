@@ -1,0 +1,123 @@
+import { CARDIOVERSION_JOULES } from "../cardioversionEnergies";
+import { createOption, type ProtocolNode, type ProtocolSection } from "../protocolNode";
+
+export const CONVERTED = createOption("converted", "tachyMonitor");
+const TURNED_TO_VF = createOption("turnedToVf", "arrestShockFirst");
+
+export function createCardioversionNode(energyJoules: number): ProtocolNode {
+  return {
+    kind: "action",
+    shock: { isSynchronized: true, energy: energyJoules },
+    options: [CONVERTED, createOption("notConverted", "cardioversionRetry"), TURNED_TO_VF],
+  };
+}
+
+export const TACHYCARDIA_TRIAGE: ProtocolSection = {
+  id: "firstSteps",
+  hasPulse: true,
+  nodes: {
+    tachySupport: {
+      kind: "action",
+      notePreset: "twelveLeadEcg",
+      options: [createOption("next", "tachySinus")],
+    },
+    tachySinus: {
+      kind: "question",
+      options: [
+        createOption("sinusTachycardia", "tachySinusCare", "sinusTachycardia"),
+        createOption("notSinus", "tachyPolymorphic", "svt"),
+      ],
+    },
+    tachySinusCare: {
+      kind: "action",
+      options: [createOption("settling", "tachyMonitor"), createOption("stillFast", "tachySinus")],
+    },
+    tachyPolymorphic: {
+      kind: "question",
+      options: [
+        createOption("polymorphicVt", "polymorphicShock", "polymorphicVt"),
+        createOption("notPolymorphic", "tachyStability", "monomorphicVt"),
+      ],
+    },
+    tachyStability: {
+      kind: "question",
+      options: [
+        createOption("unstable", "cardioversionPrepare"),
+        createOption("stable", "tachyQrsWidth"),
+      ],
+    },
+    tachyQrsWidth: {
+      kind: "question",
+      options: [
+        createOption("narrowQrs", "narrowRegularity", "svt"),
+        createOption("wideQrs", "wideRegularity", "monomorphicVt"),
+      ],
+    },
+    narrowRegularity: {
+      kind: "question",
+      options: [
+        createOption("narrowRegular", "svtVagal", "svt"),
+        createOption("narrowIrregular", "narrowIrregularRhythm", "atrialFibrillation"),
+      ],
+    },
+    wideRegularity: {
+      kind: "question",
+      options: [
+        createOption("wideRegular", "vtAssume", "monomorphicVt"),
+        createOption("wideIrregular", "wideIrregularRhythm", "preexcitedAf"),
+      ],
+    },
+  },
+};
+
+export const CARDIOVERSION: ProtocolSection = {
+  id: "cardioversion",
+  hasPulse: true,
+  nodes: {
+    cardioversionPrepare: {
+      kind: "action",
+      options: [createOption("next", "cardioversionRhythm")],
+    },
+    cardioversionRhythm: {
+      kind: "question",
+      options: [
+        createOption("atrialFibrillation", "cardiovertAf", "atrialFibrillation"),
+        createOption("atrialFlutter", "cardiovertFlutter", "atrialFlutter"),
+        createOption("svt", "cardiovertSvt", "svt"),
+        createOption("monomorphicVt", "cardiovertVt", "monomorphicVt"),
+        createOption("polymorphicVt", "polymorphicShock", "polymorphicVt"),
+      ],
+    },
+    cardiovertAf: createCardioversionNode(CARDIOVERSION_JOULES.atrialFibrillation),
+    cardiovertFlutter: createCardioversionNode(CARDIOVERSION_JOULES.atrialFlutter),
+    cardiovertSvt: {
+      ...createCardioversionNode(CARDIOVERSION_JOULES.svt),
+      relatedDrugId: "adenosine",
+    },
+    cardiovertVt: createCardioversionNode(CARDIOVERSION_JOULES.monomorphicVt),
+    cardioversionRetry: {
+      kind: "action",
+      shock: { isSynchronized: true, energy: "higher" },
+      options: [CONVERTED, createOption("notConverted", "cardioversionRefractory"), TURNED_TO_VF],
+    },
+    cardioversionRefractory: {
+      kind: "action",
+      options: [CONVERTED, createOption("notConverted", "cardioversionRetry")],
+    },
+  },
+};
+
+export const TACHYCARDIA_AFTERCARE: ProtocolSection = {
+  id: "aftercare",
+  hasPulse: true,
+  nodes: {
+    tachyMonitor: {
+      kind: "action",
+      notePreset: "twelveLeadEcg",
+      options: [
+        createOption("fastAgain", "tachySinus"),
+        createOption("nowSlow", "bradyCompromise"),
+      ],
+    },
+  },
+};

@@ -1,0 +1,89 @@
+import { CARDIOVERSION_JOULES } from "../cardioversionEnergies";
+import { createOption, type ProtocolSection } from "../protocolNode";
+import { CONVERTED, createCardioversionNode } from "./tachycardiaTriage";
+
+const AFTER_SUPPRESSION = [
+  createOption("noRecurrence", "tachyMonitor"),
+  createOption("sustainedRun", "polymorphicShock"),
+];
+
+export const WIDE_REGULAR: ProtocolSection = {
+  id: "wideRegular",
+  hasPulse: true,
+  nodes: {
+    vtAssume: {
+      kind: "action",
+      options: [
+        createOption("tryAdenosine", "vtAdenosineCheck"),
+        createOption("infusion", "vtInfusion"),
+      ],
+    },
+    vtAdenosineCheck: {
+      kind: "question",
+      options: [
+        createOption("exceptionApplies", "vtInfusion"),
+        createOption("noException", "vtAdenosine"),
+      ],
+    },
+    vtAdenosine: {
+      kind: "action",
+      regimenIds: ["adenosineStandard"],
+      options: [CONVERTED, createOption("notConverted", "vtInfusion")],
+    },
+    vtInfusion: {
+      kind: "action",
+      regimenIds: ["amiodaroneWideComplex", "procainamideWideComplex"],
+      options: [CONVERTED, createOption("notConverted", "cardioversionPrepare")],
+    },
+  },
+};
+
+export const WIDE_IRREGULAR: ProtocolSection = {
+  id: "wideIrregular",
+  hasPulse: true,
+  nodes: {
+    wideIrregularRhythm: {
+      kind: "question",
+      options: [
+        createOption("polymorphicVt", "polymorphicShock", "polymorphicVt"),
+        createOption("preexcitedAf", "preexcitedAf", "preexcitedAf"),
+        createOption("bundleBranchAf", "bundleBranchAf", "afWithBundleBranchBlock"),
+      ],
+    },
+    preexcitedAf: {
+      ...createCardioversionNode(CARDIOVERSION_JOULES.atrialFibrillation),
+      relatedDrugId: "procainamide",
+    },
+    bundleBranchAf: {
+      kind: "action",
+      options: [createOption("confirmed", "afStrokeRisk"), createOption("unsure", "preexcitedAf")],
+    },
+    polymorphicShock: {
+      kind: "action",
+      shock: { isSynchronized: false, energy: "maximum" },
+      options: [
+        createOption("converted", "polymorphicQt"),
+        createOption("notConverted", "polymorphicShock"),
+        createOption("pulseLost", "arrestStart"),
+      ],
+    },
+    polymorphicQt: {
+      kind: "question",
+      options: [
+        createOption("longQt", "torsadesCare", "longQt"),
+        createOption("normalQt", "ischemicVtCare", "sinus"),
+      ],
+    },
+    torsadesCare: {
+      kind: "action",
+      stripId: "torsades",
+      regimenIds: ["magnesiumWithPulse"],
+      options: AFTER_SUPPRESSION,
+    },
+    ischemicVtCare: {
+      kind: "action",
+      regimenIds: ["lidocaineWithPulse", "amiodaroneWideComplex"],
+      options: AFTER_SUPPRESSION,
+    },
+  },
+};

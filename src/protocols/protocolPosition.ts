@@ -1,0 +1,44 @@
+import { type FindingId, isFindingId } from "./findings";
+import type { AnswerId, NodeId } from "./protocolNode";
+import { type ProtocolId, PROTOCOLS } from "./protocols";
+
+export interface PathEntry {
+  nodeId: NodeId;
+  /** `null` if the step was left without an answer, by a link or the overview. */
+  answerId: AnswerId | null;
+}
+
+/** The step on screen and the steps that led to it. */
+export interface ProtocolPosition {
+  nodeId: NodeId;
+  path: PathEntry[];
+}
+
+export function getStartPosition(protocolId: ProtocolId): ProtocolPosition {
+  return { nodeId: PROTOCOLS[protocolId].startNodeId, path: [] };
+}
+
+export function advancePosition(
+  { nodeId, path }: ProtocolPosition,
+  nextId: NodeId,
+  answerId: AnswerId | null,
+): ProtocolPosition {
+  return { nodeId: nextId, path: [...path, { nodeId, answerId }] };
+}
+
+/** Returns to the step at `pathIndex`; a negative index counts from the end of the path. */
+export function rewindPosition(position: ProtocolPosition, pathIndex: number): ProtocolPosition {
+  const entry = position.path.at(pathIndex);
+  return entry ? { nodeId: entry.nodeId, path: position.path.slice(0, pathIndex) } : position;
+}
+
+/** Returns the answers of the latest pass through the Assessment. */
+export function getFindings({ path }: ProtocolPosition): FindingId[] {
+  const startIndex = path.findLastIndex(
+    (entry) => entry.nodeId === PROTOCOLS.assessment.startNodeId,
+  );
+  return path
+    .slice(Math.max(startIndex, 0))
+    .map((entry) => entry.answerId)
+    .filter(isFindingId);
+}

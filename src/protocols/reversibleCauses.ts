@@ -1,0 +1,14 @@
+export const CAUSE_IDS = [
+  "hypovolemia",
+  "hypoxia",
+  "acidosis",
+  "potassium",
+  "hypothermia",
+  "tensionPneumothorax",
+  "tamponade",
+  "toxins",
+  "pulmonaryEmbolism",
+  "coronaryThrombosis",
+] as const;
+
+export type CauseId = (typeof CAUSE_IDS)[number];

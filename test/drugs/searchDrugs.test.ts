@@ -1,0 +1,23 @@
+import { searchDrugs } from "../../src/drugs/searchDrugs";
+
+it.each([" ADRENALINE ", "ｅｐｉ", "腎上腺素", "bosmin", "anaphylaxis"])(
+  "finds epinephrine first for %j",
+  (query) => {
+    expect(searchDrugs(query)[0]).toBe("epinephrine");
+  },
+);
+
+it.each(["hyperkalemia", "Hyperkalaemia", "高血鉀"])(
+  "finds drugs by the indication %j",
+  (query) => {
+    expect(searchDrugs(query)).toEqual(["calciumChloride", "calciumGluconate", "bicarbonate"]);
+  },
+);
+
+it("matches words in any order", () => {
+  expect(searchDrugs("chloride　 calcium")).toEqual(["calciumChloride"]);
+});
+
+it("lists all 18 drugs for an empty query", () => {
+  expect(searchDrugs(" ")).toHaveLength(18);
+});
