@@ -1,0 +1,22 @@
+import type { TFunction } from "i18next";
+import { unparse } from "papaparse";
+import { describeEventInFull } from "../format/describeEvent";
+import { formatFullOffset } from "../format/formatDuration";
+import { formatIsoClockTime } from "../format/formatSessionTime";
+import { sortEvents } from "../session/sessionEvent";
+import type { SessionRecord } from "../session/sessionRecord";
+
+const HEADER = ["offset", "clock_time", "type", "detail"];
+
+/** The library's default pattern misses multi-line cells and the full-width forms. */
+const FORMULA_START = /^[=+\-@＝＋－＠\t\r]/;
+
+export function createCsv({ session, events }: SessionRecord, t: TFunction): string {
+  const rows = sortEvents(events).map((event) => [
+    formatFullOffset(event.tMs),
+    formatIsoClockTime(session, event.tMs),
+    event.type,
+    describeEventInFull(event, t),
+  ]);
+  return `${unparse([HEADER, ...rows], { newline: "\r\n", escapeFormulae: FORMULA_START })}\r\n`;
+}

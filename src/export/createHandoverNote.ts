@@ -1,0 +1,100 @@
+import type { TFunction } from "i18next";
+import { describeEventInFull } from "../format/describeEvent";
+import {
+  describeFailedItems,
+  describeFailureReasons,
+  describeInappropriateShocks,
+  describeVerdict,
+} from "../format/describeScore";
+import { describeSummary, type FigureId } from "../format/describeSummary";
+import { formatOffset, NO_VALUE } from "../format/formatDuration";
+import { formatSessionDate, getLocalTimestamp, formatUtcOffset } from "../format/formatSessionTime";
+import { joinFacts } from "../format/joinFacts";
+import { DIMENSION_IDS } from "../megacode/megacodeRecord";
+import { MAX_DIMENSION_POINTS } from "../megacode/verdict";
+import { sortEvents } from "../session/sessionEvent";
+import { getDurationMs, type SessionRecord } from "../session/sessionRecord";
+import { summarizeSession } from "../session/sessionSummary";
+import { buildTimeline } from "../session/timeline";
+
+/** Returns the session as plain text that can be pasted into a chart. */
+export function createHandoverNote(record: SessionRecord, t: TFunction): string {
+  const { kind, notes } = record.session;
+  const isMegacode = kind === "megacode";
+  const sections = [
+    [
+      t(isMegacode ? "review.handover.trainingTitle" : "review.handover.title"),
+      ...getSessionLines(record, t),
+    ],
+    [t("review.summary").toUpperCase(), ...getSummaryLines(record, t)],
+    isMegacode ? [t("megacode.score").toUpperCase(), ...getScoreLines(record, t)] : [],
+    notes.trim() === "" ? [] : [t("review.notes").toUpperCase(), notes.trim()],
+    [t("sheets.timeline.title").toUpperCase(), ...getTimelineLines(record, t)],
+  ];
+  return `${sections
+    .filter((lines) => lines.length > 0)
+    .map((lines) => lines.join("\n"))
+    .join("\n\n")}\n`;
+}
+
+function getSessionLines({ session }: SessionRecord, t: TFunction): string[] {
+  const { kind, scenarioId, studentLabel, startedAt, endedAt, utcOffsetMinutes } = session;
+  const formatTimestamp = (timestamp: string): string => {
+    const instant = { startedAt: timestamp, utcOffsetMinutes };
+    return `${formatSessionDate(instant, t)} ${getLocalTimestamp(instant).time} UTC${formatUtcOffset(instant)}`;
+  };
+  const lines = [formatField(t("review.handover.kind"), t(`review.kinds.${kind}`), t)];
+  if (scenarioId) {
+    const { title, sequence } = t(`scenarios.cases.${scenarioId}`, { returnObjects: true });
+    lines.push(formatField(t("megacode.student"), studentLabel ?? NO_VALUE, t));
+    lines.push(formatField(t("megacode.scenario"), joinFacts([title, sequence]), t));
+  }
+  lines.push(formatField(t("review.handover.started"), formatTimestamp(startedAt), t));
+  if (endedAt) lines.push(formatField(t("review.handover.ended"), formatTimestamp(endedAt), t));
+  return lines;
+}
+
+function getSummaryLines(record: SessionRecord, t: TFunction): string[] {
+  const summary = summarizeSession(buildTimeline(record.events), getDurationMs(record));
+  return Object.entries(describeSummary(summary, record.session.outcome, t)).map(
+    ([figureId, value]) => formatField(t(`review.figures.${figureId as FigureId}`), value, t),
+  );
+}
+
+function getScoreLines({ score, events }: SessionRecord, t: TFunction): string[] {
+  const shockWarning = describeInappropriateShocks(events, t);
+  const warnings = shockWarning ? [shockWarning] : [];
+  if (!score) return [t("megacode.notScored"), ...warnings];
+  const failedItems = describeFailedItems(score, t).map((item) => `- ${item}`);
+  return [
+    joinFacts([
+      `${score.total}/100`,
+      describeVerdict(score, t),
+      t(`megacode.standards.${score.standard}`),
+    ]),
+    ...describeFailureReasons(score, t),
+    ...warnings,
+    ...DIMENSION_IDS.map((id) =>
+      formatField(
+        t(`megacode.dimensions.${id}`),
+        `${score.dimensions[id]}/${MAX_DIMENSION_POINTS}`,
+        t,
+      ),
+    ),
+    ...(failedItems.length > 0 ? [t("megacode.failedItems"), ...failedItems] : []),
+    t("megacode.practiceOnly"),
+  ];
+}
+
+function getTimelineLines({ session, events }: SessionRecord, t: TFunction): string[] {
+  if (events.length === 0) return [t("review.noEvents")];
+  return sortEvents(events).map((event) => {
+    // Indenting a note's later lines keeps them from reading as entries of their own.
+    const description = describeEventInFull(event, t).replaceAll("\n", "\n    ");
+    return `${getLocalTimestamp(session, event.tMs).time} (+${formatOffset(event.tMs)}) ${description}`;
+  });
+}
+
+function formatField(label: string, value: string, t: TFunction): string {
+  return t("common.labeledValue", { label, value });
+}

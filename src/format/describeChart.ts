@@ -1,0 +1,23 @@
+import type { TFunction } from "i18next";
+import { getRhythmSpans } from "../review/chartLayout";
+import { summarizeSession } from "../session/sessionSummary";
+import type { Timeline } from "../session/timeline";
+import { describeDrugCount } from "./describeSummary";
+import { formatSpokenDuration } from "./formatDuration";
+
+/** Returns the text alternative of the review chart. */
+export function describeChart(timeline: Timeline, durationMs: number, t: TFunction): string {
+  const summary = summarizeSession(timeline, durationMs);
+  const joinList = (items: string[]): string =>
+    items.join(t("common.listSeparator")) || t("review.noneLogged");
+  return t("review.chart.description", {
+    duration: formatSpokenDuration(durationMs, t),
+    runCount: timeline.filter((event) => event.type === "cpr_start").length,
+    longPauseCount: summary.longPauseCount ?? 0,
+    rhythms: joinList(
+      getRhythmSpans(timeline, durationMs).map(({ rhythm }) => t(`events.rhythms.${rhythm}`)),
+    ),
+    shockCount: summary.defibrillationCount + summary.cardioversionCount,
+    drugs: joinList(summary.drugCounts.map((drugCount) => describeDrugCount(drugCount, t))),
+  });
+}

@@ -1,0 +1,33 @@
+import type { TFunction } from "i18next";
+import { getDrugName } from "../drugs/regimens";
+import type { SessionAlert } from "../session/sessionAlerts";
+import type { SessionCue } from "../session/sessionCues";
+import { describeNextDose } from "./describeDose";
+import { formatSpokenDuration } from "./formatDuration";
+
+/** Returns the spoken form of a cue. */
+export function describeCue(cue: SessionCue, t: TFunction): string {
+  switch (cue.kind) {
+    case "elapsedTime":
+      return formatSpokenDuration(cue.elapsedMs, t);
+    case "reminder": {
+      const isConditional = cue.regimenId !== "epinephrineArrest";
+      return t(isConditional ? "cues.conditionalReminder" : "cues.reminder", {
+        drug: getDrugName(cue.regimenId),
+      });
+    }
+    default:
+      return t(`cues.${cue.kind}`);
+  }
+}
+
+export function describeAlert(
+  { reminder }: SessionAlert,
+  t: TFunction,
+): { title: string; body: string } {
+  if (!reminder) return { title: t("session.checkRhythm"), body: t("cues.cycleEnded") };
+  return {
+    title: t("session.drugDue", { drug: getDrugName(reminder.regimenId) }),
+    body: describeNextDose(reminder.regimenId, reminder.doseCount, t),
+  };
+}

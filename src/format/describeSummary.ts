@@ -1,0 +1,45 @@
+import type { TFunction } from "i18next";
+import { DRUGS } from "../drugs/drugs";
+import type { en } from "../i18n/en";
+import type { Outcome } from "../session/sessionRecord";
+import type { DrugCount, SessionSummary } from "../session/sessionSummary";
+import { formatDuration, formatOffset, formatPause, NO_VALUE } from "./formatDuration";
+
+export type FigureId = keyof typeof en.review.figures;
+
+/** Returns every summary figure as text, in the order of a handover. Review and export share it. */
+export function describeSummary(
+  summary: SessionSummary,
+  outcome: Outcome | null,
+  t: TFunction,
+): Record<FigureId, string> {
+  const joinList = (items: string[]): string => items.join(t("common.listSeparator")) || NO_VALUE;
+  return {
+    outcome: t(`review.outcomes.${outcome ?? "none"}`),
+    duration: formatOffset(summary.durationMs),
+    firstRhythm: formatNullable(summary.firstRhythm, (rhythm) => t(`events.rhythms.${rhythm}`)),
+    rosc: joinList(summary.roscTimesMs.map(formatOffset)),
+    cycles: formatNullable(summary.cycleCount, String),
+    shocks: String(summary.defibrillationCount),
+    cardioversions: String(summary.cardioversionCount),
+    drugs: joinList(summary.drugCounts.map((drugCount) => describeDrugCount(drugCount, t))),
+    ccf: formatNullable(summary.ccfPercent, (percent) => `${percent}%`),
+    firstShock: formatNullable(summary.timeToFirstShockMs, formatDuration),
+    firstEpinephrine: formatNullable(summary.timeToFirstEpinephrineMs, formatDuration),
+    longestPause: formatNullable(summary.longestPause, (pause) =>
+      t("review.pauseAt", {
+        duration: formatPause(pause.durationMs, t),
+        offset: formatOffset(pause.startMs),
+      }),
+    ),
+    longPauses: formatNullable(summary.longPauseCount, String),
+  };
+}
+
+export function describeDrugCount({ drugId, doseCount }: DrugCount, t: TFunction): string {
+  return `${drugId ? DRUGS[drugId].name : t("review.otherDrug")} ×${doseCount}`;
+}
+
+function formatNullable<Value>(value: Value | null, formatValue: (value: Value) => string): string {
+  return value === null ? NO_VALUE : formatValue(value);
+}

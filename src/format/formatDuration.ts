@@ -1,0 +1,81 @@
+import type { TFunction } from "i18next";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../session/time";
+
+export const NO_VALUE = "—";
+
+/** `3:05`, or `1:03:05` from one hour. */
+export function formatDuration(durationMs: number): string {
+  const { hours, minutes, seconds } = splitDuration(durationMs);
+  return hours > 0
+    ? `${hours}:${padDigits(minutes)}:${padDigits(seconds)}`
+    : `${minutes}:${padDigits(seconds)}`;
+}
+
+/** `03:05`, or `1:03:05` from one hour. */
+export function formatOffset(offsetMs: number): string {
+  return formatDuration(offsetMs).padStart("00:00".length, "0");
+}
+
+/** Always `HH:MM:SS`. */
+export function formatFullOffset(offsetMs: number): string {
+  const { hours, minutes, seconds } = splitDuration(offsetMs);
+  return [hours, minutes, seconds].map(padDigits).join(":");
+}
+
+/** Rounds up to a tenth of a second, so a pause over its limit never reads as the limit. */
+export function toPauseSeconds(durationMs: number): number {
+  return Math.ceil(durationMs / 100) / 10;
+}
+
+/** `23.6 s`. */
+export function formatPause(durationMs: number, t: TFunction): string {
+  return t("common.seconds", { value: toPauseSeconds(durationMs) });
+}
+
+/** `13 min`, or `45 s` under one minute. */
+export function formatApproximateDuration(durationMs: number, t: TFunction): string {
+  return durationMs < MINUTE_MS
+    ? t("common.seconds", { value: Math.floor(durationMs / SECOND_MS) })
+    : t("common.minutes", { value: Math.round(durationMs / MINUTE_MS) });
+}
+
+/** `three minutes, twenty seconds` or `三分二十秒`. */
+export function formatSpokenDuration(durationMs: number, t: TFunction): string {
+  const { hours, minutes, seconds } = splitDuration(durationMs);
+  const spellUnit = (
+    unit: "hours" | "minutes" | "wholeMinutes" | "seconds",
+    count: number,
+  ): string =>
+    t(`cues.spoken.${unit}`, {
+      count,
+      words: count === 2 ? t("cues.spoken.quantityTwo") : spellNumber(count, t),
+    });
+
+  const parts: string[] = [];
+  if (hours > 0) parts.push(spellUnit("hours", hours));
+  if (minutes > 0) parts.push(spellUnit(seconds > 0 ? "minutes" : "wholeMinutes", minutes));
+  if (seconds > 0 || parts.length === 0) parts.push(spellUnit("seconds", seconds));
+  return parts.join(t("cues.spoken.separator"));
+}
+
+/** Spells 0 to 59. A larger `value` stays in digits. */
+function spellNumber(value: number, t: TFunction): string {
+  const underTwenty = t("cues.spoken.underTwenty").split(" ");
+  const tens = t("cues.spoken.tensFromTwenty").split(" ")[Math.floor(value / 10) - 2];
+  if (tens === undefined) return underTwenty[value] ?? String(value);
+  return value % 10 === 0
+    ? tens
+    : t("cues.spoken.compound", { tens, ones: underTwenty[value % 10] });
+}
+
+function splitDuration(durationMs: number): Record<"hours" | "minutes" | "seconds", number> {
+  return {
+    hours: Math.floor(durationMs / HOUR_MS),
+    minutes: Math.floor((durationMs % HOUR_MS) / MINUTE_MS),
+    seconds: Math.floor((durationMs % MINUTE_MS) / SECOND_MS),
+  };
+}
+
+function padDigits(value: number): string {
+  return String(value).padStart(2, "0");
+}

@@ -1,0 +1,79 @@
+import { REGIMEN_TABLE } from "../../drugs/regimenTable";
+import { formatDuration } from "../../format/formatDuration";
+import {
+  getEventsInNonShockableRhythm,
+  getLoggedRhythms,
+  isNonShockable,
+} from "../../session/rhythms";
+import { ANTIARRHYTHMIC_SHOCK_COUNTS, EPINEPHRINE_SHOCK_COUNT } from "../../session/sessionPrompt";
+import { MINUTE_MS } from "../../session/time";
+import { getArrestEvents, getArrestOnsetMs, type Timeline } from "../../session/timeline";
+import {
+  getAntiarrhythmicDoses,
+  getDefibrillations,
+  getRegimenDoses,
+} from "../../session/treatments";
+import { checkSpacing, type Evidence, forbidEvents, getArrestEndTimesMs } from "./evidence";
+
+const MAX_FIRST_EPINEPHRINE_DELAY_MS = 5 * MINUTE_MS;
+
+/** On time is within 5 min of a non-shockable rhythm, or else between shocks 2 and 3. */
+export function checkFirstEpinephrineTime(timeline: Timeline): Evidence | null {
+  const arrestEvents = getArrestEvents(timeline);
+  const [dose] = getRegimenDoses(arrestEvents, "epinephrineArrest");
+  if (!dose) return null;
+  const earlierEvents = arrestEvents.slice(0, arrestEvents.indexOf(dose));
+  const rhythms = getLoggedRhythms(earlierEvents);
+  const nonShockable = rhythms.find(({ rhythm }) => isNonShockable(rhythm));
+  const shockCount = getDefibrillations(earlierEvents).length;
+  if (rhythms.length === 0 && shockCount === 0) return null;
+
+  if (!nonShockable || shockCount > EPINEPHRINE_SHOCK_COUNT) {
+    return {
+      isPassed: shockCount === EPINEPHRINE_SHOCK_COUNT,
+      textKey: "shocksBefore",
+      value: shockCount,
+    };
+  }
+  const beganNonShockable = nonShockable === rhythms[0];
+  const delayMs =
+    dose.tMs - (beganNonShockable ? (getArrestOnsetMs(timeline) ?? 0) : nonShockable.tMs);
+  return {
+    isPassed: delayMs <= MAX_FIRST_EPINEPHRINE_DELAY_MS,
+    textKey: beganNonShockable ? "afterArrest" : "afterRhythm",
+    value: formatDuration(delayMs),
+  };
+}
+
+export function checkEpinephrineInterval(timeline: Timeline, endMs: number): Evidence | null {
+  const { intervalMinMin, intervalMaxMin } = REGIMEN_TABLE.epinephrineArrest.timer;
+  const doseTimesMs = getRegimenDoses(getArrestEvents(timeline), "epinephrineArrest").map(
+    (dose) => dose.tMs,
+  );
+  return checkSpacing(doseTimesMs, getArrestEndTimesMs(timeline, endMs), {
+    minMs: intervalMinMin * MINUTE_MS,
+    maxMs: intervalMaxMin * MINUTE_MS,
+  });
+}
+
+export function checkAntiarrhythmicTiming(timeline: Timeline): Evidence | null {
+  const [dose] = getAntiarrhythmicDoses(timeline);
+  if (!dose) return null;
+  const shockCount = getDefibrillations(timeline.slice(0, timeline.indexOf(dose))).length;
+  return {
+    isPassed: shockCount === ANTIARRHYTHMIC_SHOCK_COUNTS[0],
+    textKey: "shocksBefore",
+    value: shockCount,
+  };
+}
+
+export function checkNoAntiarrhythmic(timeline: Timeline): Evidence | null {
+  const events = getEventsInNonShockableRhythm(timeline);
+  return events.length === 0 ? null : forbidEvents(getAntiarrhythmicDoses(events));
+}
+
+/** An empty record does not show that the student chose to skip it, so this can only fail. */
+export function checkAtropineSkipped(timeline: Timeline): Evidence | null {
+  const doses = getRegimenDoses(timeline, "atropineBradycardia");
+  return doses.length === 0 ? null : forbidEvents(doses);
+}

@@ -1,0 +1,73 @@
+import { formatDuration, formatOffset, toPauseSeconds } from "../../format/formatDuration";
+import { MAX_PAUSE_MS } from "../../session/compressionFraction";
+import {
+  getEventsInNonShockableRhythm,
+  getLoggedRhythms,
+  isNonShockable,
+  isShockable,
+  SHOCK_BEFORE_RHYTHM_MS,
+} from "../../session/rhythms";
+import { MINUTE_MS } from "../../session/time";
+import { getArrestEvents, getArrestOnsetMs, isRosc, type Timeline } from "../../session/timeline";
+import { getDefibrillations, getShocks } from "../../session/treatments";
+import { type Evidence, forbidEvents } from "./evidence";
+
+const MAX_FIRST_SHOCK_DELAY_MS = 2 * MINUTE_MS;
+
+/** Timed from the arrest if it began shockable, and otherwise from the first shockable rhythm. */
+export function checkFirstShockTime(timeline: Timeline): Evidence | null {
+  const arrestEvents = getArrestEvents(timeline);
+  const rhythms = getLoggedRhythms(arrestEvents);
+  const shockable = rhythms.find(({ rhythm }) => isShockable(rhythm));
+  if (!shockable) return null;
+
+  const beganShockable = shockable === rhythms[0];
+  const startMs = beganShockable ? (getArrestOnsetMs(timeline) ?? 0) : shockable.tMs;
+  const shock = getDefibrillations(arrestEvents).find(
+    ({ tMs }) => tMs >= startMs - SHOCK_BEFORE_RHYTHM_MS,
+  );
+  if (!shock) return { isPassed: false, textKey: "none" };
+  const delayMs = Math.max(shock.tMs - startMs, 0);
+  return {
+    isPassed: delayMs <= MAX_FIRST_SHOCK_DELAY_MS,
+    textKey: beganShockable ? "afterArrest" : "afterRhythm",
+    value: formatDuration(delayMs),
+  };
+}
+
+/** A shock that is logged just before its VF or pVT belongs to that rhythm. */
+export function findInappropriateShocks(timeline: Timeline): Timeline {
+  const shockableRhythms = getLoggedRhythms(timeline).filter(({ rhythm }) => isShockable(rhythm));
+  return getShocks(getEventsInNonShockableRhythm(timeline)).filter(
+    (shock) =>
+      !shockableRhythms.some(
+        ({ tMs }) => tMs >= shock.tMs && tMs - shock.tMs <= SHOCK_BEFORE_RHYTHM_MS,
+      ),
+  );
+}
+
+export function checkNoInappropriateShock(timeline: Timeline): Evidence | null {
+  if (!getLoggedRhythms(timeline).some(({ rhythm }) => isNonShockable(rhythm))) return null;
+  return forbidEvents(findInappropriateShocks(timeline));
+}
+
+/** Only a shock whose pause was tapped shows how soon CPR resumed. */
+export function checkCprResumed(timeline: Timeline): Evidence | null {
+  const shocks = getDefibrillations(getArrestEvents(timeline)).filter((shock) => !shock.isCprOn);
+  if (shocks.length === 0) return null;
+
+  let longestDelayMs = 0;
+  for (const shock of shocks) {
+    const nextEvent = timeline
+      .slice(timeline.indexOf(shock))
+      .find((event) => event.isCprOn || isRosc(event));
+    if (!nextEvent?.isCprOn)
+      return { isPassed: false, textKey: "noCprAfter", value: formatOffset(shock.tMs) };
+    longestDelayMs = Math.max(longestDelayMs, nextEvent.tMs - shock.tMs);
+  }
+  return {
+    isPassed: longestDelayMs <= MAX_PAUSE_MS,
+    textKey: "longestSeconds",
+    value: toPauseSeconds(longestDelayMs),
+  };
+}

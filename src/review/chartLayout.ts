@@ -1,0 +1,57 @@
+import { getEventRhythm } from "../session/rhythms";
+import type { RhythmCode } from "../session/sessionEvent";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../session/time";
+import { isPulseLoss, type Timeline } from "../session/timeline";
+
+const MAX_TICK_INTERVAL_COUNT = 4;
+
+const TICK_STEPS_MS = [
+  ...[1, 2, 5, 10, 15, 30].map((seconds) => seconds * SECOND_MS),
+  ...[1, 2, 4, 5, 10, 15, 30].map((minutes) => minutes * MINUTE_MS),
+];
+
+export interface RhythmSpan {
+  rhythm: RhythmCode;
+  startMs: number;
+  durationMs: number;
+}
+
+export interface MarkerCluster {
+  tMs: number;
+  eventCount: number;
+}
+
+/** Returns at most five round times from 0 to `durationMs`. */
+export function getAxisTicksMs(durationMs: number): number[] {
+  const minStepMs = durationMs / MAX_TICK_INTERVAL_COUNT;
+  const stepMs =
+    TICK_STEPS_MS.find((candidateMs) => candidateMs >= minStepMs) ??
+    Math.ceil(minStepMs / HOUR_MS) * HOUR_MS;
+  return Array.from({ length: Math.floor(durationMs / stepMs) + 1 }, (_, index) => index * stepMs);
+}
+
+/** A rhythm lasts until a different one is logged. A pulse also ends when it is lost. */
+export function getRhythmSpans(timeline: Timeline, durationMs: number): RhythmSpan[] {
+  const changes: { rhythm: RhythmCode | undefined; startMs: number }[] = [];
+  for (const event of timeline) {
+    const rhythm = getEventRhythm(event);
+    const isChange = rhythm ? rhythm !== changes.at(-1)?.rhythm : isPulseLoss(event);
+    if (isChange) changes.push({ rhythm, startMs: event.tMs });
+  }
+  return changes.flatMap(({ rhythm, startMs }, index) =>
+    rhythm
+      ? { rhythm, startMs, durationMs: (changes[index + 1]?.startMs ?? durationMs) - startMs }
+      : [],
+  );
+}
+
+/** Merges events into markers that are at least `minGapMs` apart, so that none overlap. */
+export function clusterEvents(events: Timeline, minGapMs: number): MarkerCluster[] {
+  const clusters: MarkerCluster[] = [];
+  for (const { tMs } of events) {
+    const lastCluster = clusters.at(-1);
+    if (lastCluster && tMs - lastCluster.tMs < minGapMs) lastCluster.eventCount += 1;
+    else clusters.push({ tMs, eventCount: 1 });
+  }
+  return clusters;
+}

@@ -1,0 +1,81 @@
+import { MINUTE_MS, SECOND_MS } from "./time";
+import { isPulseLoss, type Timeline, type TimelineEvent } from "./timeline";
+import { isDefibrillation } from "./treatments";
+
+export const CYCLE_MS = 2 * MINUTE_MS;
+
+/** A restart counts the interrupted cycle only if it had run this long. */
+const MIN_COUNTED_CYCLE_MS = 60 * SECOND_MS;
+/** CPR that resumes this soon after a rhythm or a shock restarts the countdown. */
+const RESUME_WINDOW_MS = 30 * SECOND_MS;
+/** A first `cpr_start` later than this restarts the countdown. */
+const LATE_FIRST_CPR_MS = 30 * SECOND_MS;
+
+export interface CprCycle {
+  number: number;
+  remainingMs: number;
+  isRunning: boolean;
+  /** When the rhythm-check prompt appeared; `null` while no prompt is shown. */
+  rhythmCheckAtMs: number | null;
+}
+
+const FIRST_CYCLE: CprCycle = {
+  number: 1,
+  remainingMs: CYCLE_MS,
+  isRunning: true,
+  rhythmCheckAtMs: null,
+};
+
+export function getCprCycle(timeline: Timeline, elapsedMs: number): CprCycle {
+  const firstCprStart = timeline.find((event) => event.type === "cpr_start");
+  let cycle = FIRST_CYCLE;
+  let previousMs = 0;
+  let resumeDeadlineMs = -Infinity;
+
+  for (const event of timeline) {
+    cycle = advanceCycle(cycle, previousMs, event.tMs);
+    previousMs = event.tMs;
+
+    const isResumeAfterCheck = event.type === "cpr_start" && event.tMs <= resumeDeadlineMs;
+    if (event.phase === "pulse") {
+      cycle = { ...cycle, isRunning: false, rhythmCheckAtMs: null };
+    } else if (event === firstCprStart && event.tMs > LATE_FIRST_CPR_MS) {
+      cycle = { ...FIRST_CYCLE, number: cycle.number };
+    } else if (isDefibrillation(event) || isResumeAfterCheck || isPulseLoss(event)) {
+      cycle = restartCycle(cycle);
+    } else if (clearsRhythmCheck(event)) {
+      cycle = { ...cycle, rhythmCheckAtMs: null };
+    }
+
+    if (event.type === "cpr_start") resumeDeadlineMs = -Infinity;
+    if (event.type === "rhythm" || event.type === "shock") {
+      resumeDeadlineMs = event.tMs + RESUME_WINDOW_MS;
+    }
+  }
+  return advanceCycle(cycle, previousMs, elapsedMs);
+}
+
+function advanceCycle(cycle: CprCycle, fromMs: number, toMs: number): CprCycle {
+  if (!cycle.isRunning) return cycle;
+  const runMs = CYCLE_MS - cycle.remainingMs + (toMs - fromMs);
+  const completedCount = Math.floor(runMs / CYCLE_MS);
+  const currentRunMs = runMs % CYCLE_MS;
+  return {
+    number: cycle.number + completedCount,
+    remainingMs: CYCLE_MS - currentRunMs,
+    isRunning: true,
+    rhythmCheckAtMs: completedCount > 0 ? toMs - currentRunMs : cycle.rhythmCheckAtMs,
+  };
+}
+
+function restartCycle(cycle: CprCycle): CprCycle {
+  const isCounted = CYCLE_MS - cycle.remainingMs >= MIN_COUNTED_CYCLE_MS;
+  return { ...FIRST_CYCLE, number: isCounted ? cycle.number + 1 : cycle.number };
+}
+
+function clearsRhythmCheck(event: TimelineEvent): boolean {
+  return (
+    event.type === "rhythm" ||
+    (event.type === "reminder_dismissed" && event.payload.reminderId === "rhythmCheck")
+  );
+}

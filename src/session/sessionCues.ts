@@ -1,0 +1,73 @@
+import type { TimedRegimenId } from "../drugs/regimens";
+import { MAX_PAUSE_MS } from "./compressionFraction";
+import { getDueReminders, type SessionSnapshot } from "./sessionSnapshot";
+import { MINUTE_MS, SECOND_MS } from "./time";
+import { getBreathPhaseMs } from "./ventilation";
+
+/** The team is told to prepare when this much of the cycle remains. */
+export const PREPARE_LEAD_MS = 15 * SECOND_MS;
+
+/** A cue that is detected later than this after its time is dropped. */
+const MAX_CUE_DELAY_MS = 5 * SECOND_MS;
+const MAX_BREATH_CUE_DELAY_MS = SECOND_MS;
+
+export type SessionCue =
+  | { kind: "rhythmCheck" }
+  | { kind: "handsOff" }
+  | { kind: "prepare" }
+  | { kind: "reminder"; regimenId: TimedRegimenId }
+  | { kind: "elapsedTime"; elapsedMs: number };
+
+/** Returns the cues whose time lies between two snapshots, so a late tick loses none. */
+export function getDueCues(previous: SessionSnapshot, current: SessionSnapshot): SessionCue[] {
+  const { elapsedMs, cycle, handsOffMs, isCprOn } = current;
+  const windowStartMs = Math.max(previous.elapsedMs, elapsedMs - MAX_CUE_DELAY_MS);
+  const isInWindow = (tMs: number): boolean => tMs > windowStartMs && tMs <= elapsedMs;
+  const cues: SessionCue[] = [];
+
+  if (cycle.rhythmCheckAtMs !== null && isInWindow(cycle.rhythmCheckAtMs)) {
+    cues.push({ kind: "rhythmCheck" });
+  }
+  // A pause of exactly MAX_PAUSE_MS is within the limit, so the cue is 1 ms after it.
+  if (handsOffMs !== null && isInWindow(elapsedMs - handsOffMs + MAX_PAUSE_MS + 1)) {
+    cues.push({ kind: "handsOff" });
+  }
+  if (isCprOn && isInWindow(elapsedMs + cycle.remainingMs - PREPARE_LEAD_MS)) {
+    cues.push({ kind: "prepare" });
+  }
+  for (const { regimenId } of getDueReminders(current)) {
+    if (!isReminderDue(previous, regimenId)) cues.push({ kind: "reminder", regimenId });
+  }
+  const lastMinuteMs = elapsedMs - (elapsedMs % MINUTE_MS);
+  if (isInWindow(lastMinuteMs)) cues.push({ kind: "elapsedTime", elapsedMs: lastMinuteMs });
+  return cues;
+}
+
+export function isBreathDue(
+  breathOriginMs: number,
+  previousMs: number,
+  currentMs: number,
+): boolean {
+  const phaseMs = getBreathPhaseMs(breathOriginMs, currentMs);
+  return phaseMs < Math.min(currentMs - previousMs, MAX_BREATH_CUE_DELAY_MS);
+}
+
+/** Tells whether a queued cue still describes the session. */
+export function isCueCurrent(cue: SessionCue, snapshot: SessionSnapshot): boolean {
+  switch (cue.kind) {
+    case "rhythmCheck":
+      return snapshot.cycle.rhythmCheckAtMs !== null;
+    case "handsOff":
+      return snapshot.handsOffMs !== null;
+    case "prepare":
+      return snapshot.isCprOn && snapshot.cycle.remainingMs <= PREPARE_LEAD_MS;
+    case "reminder":
+      return isReminderDue(snapshot, cue.regimenId);
+    case "elapsedTime":
+      return snapshot.elapsedMs - cue.elapsedMs <= MAX_CUE_DELAY_MS;
+  }
+}
+
+function isReminderDue(snapshot: SessionSnapshot, regimenId: TimedRegimenId): boolean {
+  return getDueReminders(snapshot).some((reminder) => reminder.regimenId === regimenId);
+}
