@@ -1,0 +1,11 @@
+import { AccessibilityInfo, Dimensions } from "react-native";
+import type { Accessibility } from "../services";
+
+export const deviceAccessibility: Accessibility = {
+  announceText: (text) => AccessibilityInfo.announceForAccessibility(text),
+  getFontScale: () => Dimensions.get("window").fontScale,
+  addFontScaleListener(listener) {
+    const subscription = Dimensions.addEventListener("change", listener);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,58 @@
+import * as Notifications from "expo-notifications";
+import { SECOND_MS } from "../../session/time";
+import type { NotificationScheduler } from "../services";
+
+const SOUNDING_CHANNEL_ID = "reminders";
+const SILENT_CHANNEL_ID = "reminders-silent";
+
+const CHANNEL_OPTIONS = {
+  importance: Notifications.AndroidImportance.HIGH,
+  enableVibrate: true,
+};
+
+/** No notification handler is set, so the library presents nothing while the app is in front. */
+export const deviceNotifications: NotificationScheduler = {
+  async configureChannels(names) {
+    await Notifications.setNotificationChannelAsync(SOUNDING_CHANNEL_ID, {
+      ...CHANNEL_OPTIONS,
+      name: names.sounding,
+    });
+    await Notifications.setNotificationChannelAsync(SILENT_CHANNEL_ID, {
+      ...CHANNEL_OPTIONS,
+      name: names.silent,
+      sound: null,
+    });
+  },
+
+  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+
+  async requestPermission() {
+    const request = { ios: { allowAlert: true, allowSound: true } };
+    return (await Notifications.requestPermissionsAsync(request)).granted;
+  },
+
+  async getNotificationIds() {
+    const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+    const presented = await Notifications.getPresentedNotificationsAsync();
+    const requests = [...scheduled, ...presented.map((notification) => notification.request)];
+    return requests.map((request) => request.identifier);
+  },
+
+  async scheduleNotification({ id, title, body, delayMs, hasSound }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: hasSound, interruptionLevel: "timeSensitive" },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        // Android truncates a fraction, and iOS rejects an interval of 0.
+        seconds: Math.ceil(delayMs / SECOND_MS),
+        channelId: hasSound ? SOUNDING_CHANNEL_ID : SILENT_CHANNEL_ID,
+      },
+    });
+  },
+
+  async cancelNotification(id) {
+    await Notifications.cancelScheduledNotificationAsync(id);
+    await Notifications.dismissNotificationAsync(id);
+  },
+};

@@ -1,0 +1,141 @@
+import { buildRecord } from "../../dev/samples/buildRecord";
+import { describeFailureReasons } from "../../src/format/describeScore";
+import { RUBRIC_ITEM_IDS, SCENARIO_IDS } from "../../src/megacode/megacodeRecord";
+import { EVIDENCE_RULES, getRubric } from "../../src/megacode/rubric";
+import { SCENARIOS } from "../../src/megacode/scenarios";
+import { gradeMegacode } from "../../src/megacode/scoring";
+import { isPassingScore } from "../../src/megacode/verdict";
+import { getLastEntryMs } from "../../src/session/sessionRecord";
+import { tEnglish } from "../support/translators";
+
+function gradeRun(options) {
+  const record = buildRecord({ scenarioId: "sinusBradycardia", ...options });
+  return gradeMegacode(record, getLastEntryMs(record.events));
+}
+
+function scoreWithFailures(...failedItemIds) {
+  return gradeRun({
+    marks: Object.fromEntries(
+      RUBRIC_ITEM_IDS.map((itemId) => [itemId, !failedItemIds.includes(itemId)]),
+    ),
+  }).score;
+}
+
+const FOUR_POINT_ITEM_IDS = ["ccfTarget", "namesRhythms", "clearsPatient", "accessAndFlush"];
+
+it.each([
+  [80, "shortPauses", true],
+  [79, "closedLoop", false],
+])("totals %i with %s also failed, and passes: %s", (expectedTotal, itemId, expectedPass) => {
+  const score = scoreWithFailures(...FOUR_POINT_ITEM_IDS, itemId);
+  expect([score.total, isPassingScore(score)]).toEqual([expectedTotal, expectedPass]);
+});
+
+describe("a total of 85 with one dimension under 10", () => {
+  const score = scoreWithFailures("assignsRoles", "closedLoop", "summarizesAloud");
+
+  it("does not pass", () => {
+    expect([score.total, isPassingScore(score)]).toEqual([85, false]);
+  });
+
+  it("says why", () => {
+    expect(describeFailureReasons(score, tEnglish)).toEqual(["Leadership is under 10."]);
+  });
+});
+
+it("passes with a dimension of exactly 10", () => {
+  expect(isPassingScore(scoreWithFailures("assignsRoles", "closedLoop"))).toBe(true);
+});
+
+it("passes nothing by default", () => {
+  expect(gradeRun({ script: "0:00 pulse" }).score.total).toBe(0);
+});
+
+it("drops a 30:2 tick when an airway is placed mid-run", () => {
+  expect(gradeRun({ script: "3:00 airway", marks: { standardRatio: true } }).score).toMatchObject({
+    standard: "advanced",
+    total: 0,
+  });
+});
+
+it("lets the instructor override a pre-filled item, and keeps its evidence", () => {
+  const { items } = gradeRun({ script: "0:10 rate 130", marks: { compressionRate: true } });
+  expect(items.find((item) => item.id === "compressionRate")).toMatchObject({
+    isPassed: true,
+    evidence: { isPassed: false },
+  });
+});
+
+const PULSE_STAGE_COMMANDS = {
+  sinusBradycardia: "atropine",
+  completeBlock: "preset pacingStarted",
+  unstableVt: "cardioversion",
+  stableSvt: "adenosine",
+  unstableSvt: "cardioversion",
+};
+const ARREST_STAGE_RHYTHMS = {
+  persistentPvt: ["pvt", "pvt", "pvt"],
+  persistentVf: ["vf", "vf", "vf"],
+  pea: ["pea", "pea"],
+  asystole: ["asystole", "asystole"],
+};
+
+/** Treats each stage by the book, in cycles of 2:08 with epinephrine in every second cycle. */
+function createByTheBookScript(scenarioId) {
+  const entries = [];
+  let seconds = 0;
+  let shockCount = 0;
+  let lastEpinephrineSeconds = -Infinity;
+  const addEntry = (delaySeconds, command) =>
+    entries.push(`0:${(seconds += delaySeconds)} ${command}`);
+
+  function addCycle(rhythm) {
+    const isShockable = rhythm === "vf" || rhythm === "pvt";
+    addEntry(3, rhythm);
+    addEntry(3, isShockable ? "shock" : "cause hypovolemia");
+    shockCount += Number(isShockable);
+    addEntry(2, "on");
+    addEntry(10, "rate 110");
+    if (
+      (!isShockable || shockCount >= 2 || lastEpinephrineSeconds > 0) &&
+      seconds - lastEpinephrineSeconds >= 180
+    ) {
+      addEntry(0, "epinephrine");
+      lastEpinephrineSeconds = seconds;
+    }
+    if (isShockable && shockCount === 3) addEntry(0, "amiodarone");
+    addEntry(110, "off");
+  }
+
+  for (const stageId of SCENARIOS[scenarioId].stageIds) {
+    if (stageId === "rosc") addEntry(5, "rosc");
+    else if (PULSE_STAGE_COMMANDS[stageId])
+      ["pulse", PULSE_STAGE_COMMANDS[stageId]].forEach((command) => addEntry(100, command));
+    else (ARREST_STAGE_RHYTHMS[stageId] ?? [stageId]).forEach(addCycle);
+  }
+  return entries.join(",");
+}
+
+describe.each(SCENARIO_IDS)("scenario %s", (scenarioId) => {
+  const { items } = gradeRun({ scenarioId, script: createByTheBookScript(scenarioId) });
+
+  it("has 4 or 5 items in each dimension", () => {
+    expect([4, 5]).toEqual(
+      expect.arrayContaining(
+        Object.values(getRubric(scenarioId, "standard")).map((itemIds) => itemIds.length),
+      ),
+    );
+  });
+
+  it("passes every decidable item on a by-the-book timeline", () => {
+    // A timeline can only fail skipsAtropine.
+    const decidableItems = items.filter(
+      (item) => EVIDENCE_RULES[item.id] && item.id !== "skipsAtropine",
+    );
+    expect(decidableItems.filter((item) => !item.isPassed)).toEqual([]);
+  });
+
+  it("pre-fills at least eight items", () => {
+    expect(items.filter((item) => item.evidence).length).toBeGreaterThanOrEqual(8);
+  });
+});
