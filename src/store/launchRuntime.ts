@@ -1,0 +1,63 @@
+import { createI18n } from "../i18n/createI18n";
+import { runBestEffort } from "../services/runBestEffort";
+import type { Services } from "../services/services";
+import { createStorageWriter } from "../storage/storageWriter";
+import { createStore } from "./createStore";
+import { startClockListener } from "./listeners/clockListener";
+import { startHapticsListener } from "./listeners/hapticsListener";
+import { startKeepAwakeListener } from "./listeners/keepAwakeListener";
+import { startLanguageListener } from "./listeners/languageListener";
+import { startMetronomeListener } from "./listeners/metronomeListener";
+import { startNotificationListener } from "./listeners/notificationListener";
+import { startPersistenceListener } from "./listeners/persistenceListener";
+import { startScreenReaderListener } from "./listeners/screenReaderListener";
+import { startSoundSetupListener } from "./listeners/soundSetupListener";
+import { startSpeechListener } from "./listeners/speechListener";
+import { startToneListener } from "./listeners/toneListener";
+import type { Runtime } from "./runtime";
+import { deviceStateChanged } from "./slices/deviceSlice";
+import { toastRequested } from "./slices/toastSlice";
+import { restoreSessions, restoreSettings } from "./thunks/launchThunks";
+
+/** The record is stored before any cue, and the language changes before any text is produced. */
+const LISTENER_STARTERS = [
+  startPersistenceListener,
+  startLanguageListener,
+  startClockListener,
+  startSoundSetupListener,
+  startMetronomeListener,
+  startToneListener,
+  startSpeechListener,
+  startHapticsListener,
+  startScreenReaderListener,
+  startNotificationListener,
+  startKeepAwakeListener,
+];
+
+/** Restores the stored state and starts every side effect. None of it depends on React. */
+export async function launchRuntime(services: Services): Promise<Runtime> {
+  const storageWriter = createStorageWriter(services.keyValueStore, {
+    onWriteFailed(error) {
+      services.logFailure(error);
+      if (!store.getState().device.hasUnsavedChanges) store.dispatch(toastRequested("saveFailed"));
+      store.dispatch(deviceStateChanged({ hasUnsavedChanges: true }));
+    },
+    onAllWritten() {
+      store.dispatch(deviceStateChanged({ hasUnsavedChanges: false }));
+    },
+  });
+  const store = createStore({ services, storageWriter });
+
+  runBestEffort(services, () => services.fileCache.deleteAllFiles());
+  await Promise.all([
+    store.dispatch(restoreSettings()).catch(services.logFailure),
+    store.dispatch(restoreSessions()),
+  ]);
+
+  const i18n = createI18n(store.getState().settings.language);
+  const runtime = { services, storageWriter, store, i18n };
+  for (const startListener of LISTENER_STARTERS) {
+    runBestEffort(services, () => startListener(runtime));
+  }
+  return runtime;
+}

@@ -1,0 +1,8 @@
+import type { i18n as I18n } from "i18next";
+import type { AppStore, ThunkDependencies } from "./createStore";
+
+/** The parts of the app that live outside React for the whole process. */
+export interface Runtime extends ThunkDependencies {
+  store: AppStore;
+  i18n: I18n;
+}

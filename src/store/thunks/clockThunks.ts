@@ -1,0 +1,30 @@
+import { calculateElapsedMs, type ClockAnchor } from "../../session/sessionClock";
+import type { AppThunk } from "../createStore";
+import { activeRecordChanged } from "../slices/activeRecordSlice";
+import { deviceStateChanged } from "../slices/deviceSlice";
+import { clockTicked } from "../slices/liveSlice";
+
+/**
+ * Sets `elapsedMs` from the device clocks. Idempotent, so any number of sources can drive it.
+ * Returns an anchor for this instant, or `null` with no open session.
+ */
+export function tickClock(): AppThunk<ClockAnchor | null> {
+  return (dispatch, getState, { services }) => {
+    const { activeRecord, device, live } = getState();
+    if (!activeRecord) return null;
+    const reading = services.clock.getReading();
+    const measuredMs = calculateElapsedMs(activeRecord.clockAnchor, reading, device.isForeground);
+    const elapsedMs = Math.max(measuredMs, live.elapsedMs);
+    dispatch(clockTicked(elapsedMs));
+    return { ...reading, elapsedMs };
+  };
+}
+
+/** Anchors the clock at the transition, so no interval mixes foreground and background time. */
+export function changeForegroundState(isForeground: boolean): AppThunk {
+  return (dispatch) => {
+    const clockAnchor = dispatch(tickClock());
+    if (clockAnchor) dispatch(activeRecordChanged({ clockAnchor }));
+    dispatch(deviceStateChanged({ isForeground }));
+  };
+}

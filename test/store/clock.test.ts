@@ -1,0 +1,30 @@
+import { HOUR_MS } from "../../src/session/time";
+import { selectElapsedMs } from "../../src/store/selectors/sessionSelectors";
+import { tickClock } from "../../src/store/thunks/clockThunks";
+import { relaunchDriver, startDriverSession } from "../support/runtimeDriver";
+
+it("never goes back when the wall clock is set back between launches", async () => {
+  const { device } = await startDriverSession("1:00 on");
+  device.shiftWallClock(-HOUR_MS);
+  const { getState } = await relaunchDriver(device, 10_000);
+  expect(selectElapsedMs(getState())).toBe(60_000);
+});
+
+it("ticks from the audio player while timers are stopped", async () => {
+  const { device, getState } = await startDriverSession("0:00 on");
+  jest.clearAllTimers();
+  jest.advanceTimersByTime(30_000);
+  device.speaker.progressListeners.forEach((listener) =>
+    listener({ track: device.speaker.track, positionMs: 30_000 }),
+  );
+  expect(selectElapsedMs(getState())).toBe(30_000);
+});
+
+it("replaces a stalled interval at the next tick from another source", async () => {
+  const { dispatchAction, getState } = await startDriverSession();
+  jest.clearAllTimers();
+  jest.advanceTimersByTime(5000);
+  await dispatchAction(tickClock());
+  jest.advanceTimersByTime(1000);
+  expect(selectElapsedMs(getState())).toBe(6000);
+});
