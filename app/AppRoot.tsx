@@ -1,0 +1,35 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { ToastHost } from "../components/layout/ToastHost";
+import { AppearanceProvider } from "../components/ui/AppearanceProvider";
+import { ConfirmationProvider } from "../components/ui/ConfirmationProvider";
+import { PressGuardProvider } from "../components/ui/PressGuardProvider";
+import { useServices } from "../src/services/ServicesContext";
+import { useAppSelector } from "../src/store/hooks";
+import { RootNavigator } from "./navigation/RootNavigator";
+import { RecoveryScreen } from "./RecoveryScreen";
+
+export function AppRoot(): ReactElement {
+  const { logFailure } = useServices();
+  const language = useAppSelector((state) => state.settings.language);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AppearanceProvider language={language}>
+          <PressGuardProvider>
+            <ErrorBoundary FallbackComponent={RecoveryScreen} onError={logFailure}>
+              <ConfirmationProvider>
+                <RootNavigator />
+              </ConfirmationProvider>
+            </ErrorBoundary>
+            <ToastHost />
+            <StatusBar style="auto" />
+          </PressGuardProvider>
+        </AppearanceProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,124 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import { type ReactElement, useMemo, useState } from "react";
+import { useAppSelector, useAppStore } from "../../src/store/hooks";
+import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
+import { selectOnboardingStep } from "../../src/store/selectors/settingsSelectors";
+import { useTheme } from "../../src/ui/appearance";
+import { TRANSITION_MS } from "../../src/ui/tokens";
+import { DrugDetailScreen } from "../drugs/DrugDetailScreen";
+import { InstructorSheet } from "../megacode/InstructorSheet";
+import { MegacodeScoreScreen } from "../megacode/MegacodeScoreScreen";
+import { MegacodeSetupScreen } from "../megacode/MegacodeSetupScreen";
+import { NextStudentSheet } from "../megacode/NextStudentSheet";
+import { FirstLaunchScreen } from "../onboarding/FirstLaunchScreen";
+import { QuickStartScreen } from "../onboarding/QuickStartScreen";
+import { DeteriorationSheet } from "../protocols/DeteriorationSheet";
+import { ProtocolOverviewScreen } from "../protocols/ProtocolOverviewScreen";
+import { ProtocolScreen } from "../protocols/ProtocolScreen";
+import { CausesSheet } from "../session/CausesSheet";
+import { CustomDoseSheet } from "../session/CustomDoseSheet";
+import { DrugPickerSheet } from "../session/DrugPickerSheet";
+import { EndSessionSheet } from "../session/EndSessionSheet";
+import { LiveSessionScreen } from "../session/LiveSessionScreen";
+import { NoteSheet } from "../session/NoteSheet";
+import { RhythmPickerSheet } from "../session/RhythmPickerSheet";
+import { SessionReviewScreen } from "../session/SessionReviewScreen";
+import { ShockPickerSheet } from "../session/ShockPickerSheet";
+import { TimelineSheet } from "../session/TimelineSheet";
+import { DisclaimerScreen } from "../settings/DisclaimerScreen";
+import { ReferencesScreen } from "../settings/ReferencesScreen";
+import type { StackRoutes } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: "containedTransparentModal",
+  animation: "fade",
+  animationDuration: TRANSITION_MS,
+  contentStyle: { backgroundColor: "transparent" },
+};
+
+/** A swipe must not close the Live Session under a gloved hand. */
+const LIVE_SESSION_OPTIONS: NativeStackNavigationOptions = {
+  animation: "slide_from_bottom",
+  animationDuration: TRANSITION_MS,
+  gestureEnabled: false,
+};
+
+const OPEN_SESSION_STATE = { routes: [{ name: "Tabs" }, { name: "LiveSession" }] };
+
+export function RootNavigator(): ReactElement {
+  const theme = useTheme();
+  const store = useAppStore();
+  const onboardingStep = useAppSelector(selectOnboardingStep);
+  const [initialState] = useState(() =>
+    selectHasOpenSession(store.getState()) ? OPEN_SESSION_STATE : undefined,
+  );
+  const containerTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: theme.isDark,
+      colors: {
+        ...DefaultTheme.colors,
+        background: theme.page,
+        card: theme.surface,
+        border: theme.border,
+      },
+    }),
+    [theme],
+  );
+
+  return (
+    <NavigationContainer
+      theme={containerTheme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {onboardingStep === "disclaimer" && (
+          <Stack.Screen name="FirstLaunch" component={FirstLaunchScreen} />
+        )}
+        {onboardingStep === "quickStart" && (
+          <Stack.Screen name="FirstQuickStart" component={QuickStartScreen} />
+        )}
+        {onboardingStep === "complete" && (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="LiveSession"
+              component={LiveSessionScreen}
+              options={LIVE_SESSION_OPTIONS}
+            />
+            <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
+            <Stack.Screen name="Protocol" component={ProtocolScreen} />
+            <Stack.Screen name="ProtocolOverview" component={ProtocolOverviewScreen} />
+            <Stack.Screen name="DrugDetail" component={DrugDetailScreen} />
+            <Stack.Screen name="MegacodeSetup" component={MegacodeSetupScreen} />
+            <Stack.Screen name="MegacodeScore" component={MegacodeScoreScreen} />
+            <Stack.Screen name="QuickStart" component={QuickStartScreen} />
+            <Stack.Screen name="References" component={ReferencesScreen} />
+            <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+            <Stack.Group screenOptions={SHEET_OPTIONS}>
+              <Stack.Screen name="RhythmPicker" component={RhythmPickerSheet} />
+              <Stack.Screen name="ShockPicker" component={ShockPickerSheet} />
+              <Stack.Screen name="DrugPicker" component={DrugPickerSheet} />
+              <Stack.Screen name="CustomDose" component={CustomDoseSheet} />
+              <Stack.Screen name="Causes" component={CausesSheet} />
+              <Stack.Screen name="Note" component={NoteSheet} />
+              <Stack.Screen name="Timeline" component={TimelineSheet} />
+              <Stack.Screen name="EndSession" component={EndSessionSheet} />
+              <Stack.Screen name="Deterioration" component={DeteriorationSheet} />
+              <Stack.Screen name="Instructor" component={InstructorSheet} />
+              <Stack.Screen name="NextStudent" component={NextStudentSheet} />
+            </Stack.Group>
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

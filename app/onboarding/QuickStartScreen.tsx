@@ -1,0 +1,141 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { ScreenLayout } from "../../components/layout/ScreenLayout";
+import {
+  QUICK_START_PAGE_IDS,
+  QuickStartIllustration,
+} from "../../components/onboarding/QuickStartIllustration";
+import { useLiveLayout } from "../../components/session/useLiveLayout";
+import { AppText } from "../../components/ui/AppText";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { EntranceView } from "../../components/ui/EntranceView";
+import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
+import { ProgressBar } from "../../components/ui/ProgressBar";
+import { Column, Row } from "../../components/ui/Stack";
+import type { ToneId } from "../../src/audio/tones";
+import { LOG_GUARD_MS } from "../../src/input/pressGuard";
+import { runBestEffort } from "../../src/services/runBestEffort";
+import { useServices } from "../../src/services/ServicesContext";
+import { useAppDispatch } from "../../src/store/hooks";
+import { settingsChanged } from "../../src/store/slices/settingsSlice";
+import { SPACING } from "../../src/ui/tokens";
+
+const PAGE_COUNT = QUICK_START_PAGE_IDS.length;
+
+export function QuickStartScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { accessibility } = useServices();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { isCompact } = useLiveLayout();
+  const [pageIndex, setPageIndex] = useState(0);
+  const pageId = QUICK_START_PAGE_IDS[pageIndex] ?? "start";
+  const isLastPage = pageIndex === PAGE_COUNT - 1;
+  const title = t(`onboarding.quickStart.pages.${pageId}.title`);
+
+  useEffect(() => accessibility.announceText(title), [accessibility, title]);
+
+  function closeGuide(): void {
+    dispatch(settingsChanged({ quickStartSeen: true }));
+    if (navigation.canGoBack()) navigation.goBack();
+  }
+
+  function showNextPage(): void {
+    setPageIndex(pageIndex + 1);
+  }
+
+  const header = (
+    <FontScaleLimit maxScale={1.3}>
+      <Column gap="xs">
+        <Row justify="space-between">
+          <AppText variant="overline" tone="primary">
+            {t("onboarding.quickStart.position", {
+              pageNumber: pageIndex + 1,
+              pageCount: PAGE_COUNT,
+            })}
+          </AppText>
+          <Button
+            label={t("onboarding.quickStart.skip")}
+            tone="neutral"
+            variant="plain"
+            size="small"
+            guardMs={LOG_GUARD_MS}
+            onPress={closeGuide}
+          />
+        </Row>
+        <ProgressBar progress={(pageIndex + 1) / PAGE_COUNT} />
+      </Column>
+    </FontScaleLimit>
+  );
+  const footer = (
+    <Row>
+      <Button
+        label={t("protocols.previousStep")}
+        tone="neutral"
+        variant="outlined"
+        disabled={pageIndex === 0}
+        style={styles.back}
+        onPress={() => setPageIndex(pageIndex - 1)}
+      />
+      <Button
+        label={t(isLastPage ? "onboarding.quickStart.done" : "common.next")}
+        style={styles.next}
+        onPress={isLastPage ? closeGuide : showNextPage}
+      />
+    </Row>
+  );
+
+  return (
+    <ScreenLayout header={header} footer={footer} scrollResetKey={pageId}>
+      <Card style={styles.card}>
+        <EntranceView style={styles.page}>
+          <FontScaleLimit maxScale={1}>
+            <Column gap="md">
+              <QuickStartIllustration pageId={pageId} onAdvance={showNextPage} />
+            </Column>
+          </FontScaleLimit>
+          <Column gap="sm" style={styles.text}>
+            <AppText variant={isCompact ? "title" : "headline"} align="center" role="heading">
+              {title}
+            </AppText>
+            <AppText variant={isCompact ? "detail" : "body"} tone="neutral" align="center">
+              {t(`onboarding.quickStart.pages.${pageId}.body`)}
+            </AppText>
+          </Column>
+          {pageId === "metronome" && (
+            <SoundCheck toneId="clickSample" label={t("onboarding.quickStart.soundCheck")} />
+          )}
+          {pageId === "airway" && (
+            <SoundCheck toneId="breathSample" label={t("onboarding.quickStart.breathCheck")} />
+          )}
+        </EntranceView>
+      </Card>
+    </ScreenLayout>
+  );
+}
+
+function SoundCheck({ toneId, label }: { toneId: ToneId; label: string }): ReactElement {
+  const services = useServices();
+  return (
+    <Button
+      label={label}
+      icon="volume-high"
+      variant="tinted"
+      size="small"
+      style={styles.soundCheck}
+      onPress={() => runBestEffort(services, () => services.audio.playTone(toneId))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: "center", paddingHorizontal: SPACING.md },
+  page: { gap: 20 },
+  text: { paddingHorizontal: SPACING.sm },
+  soundCheck: { alignSelf: "center", maxWidth: "100%", paddingHorizontal: SPACING.lg },
+  back: { flex: 1 },
+  next: { flex: 2 },
+});

@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { HomeShortcuts } from "../../components/home/HomeShortcuts";
+import { LastSessionCard } from "../../components/home/LastSessionCard";
+import { StartButton } from "../../components/home/StartButton";
+import { ScreenLayout } from "../../components/layout/ScreenLayout";
+import { useStartSession } from "../../components/session/useStartSession";
+import { AppLogo } from "../../components/ui/AppLogo";
+import { AppText } from "../../components/ui/AppText";
+import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
+import { IconButton } from "../../components/ui/IconButton";
+import { ListCard } from "../../components/ui/ListCard";
+import { MenuItem } from "../../components/ui/MenuItem";
+import { SectionLabel } from "../../components/ui/SectionLabel";
+import { Column, Row } from "../../components/ui/Stack";
+import { LOG_GUARD_MS } from "../../src/input/pressGuard";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
+import { SPACING } from "../../src/ui/tokens";
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const startSession = useStartSession();
+  const hasOpenSession = useAppSelector(selectHasOpenSession);
+
+  return (
+    <ScreenLayout header={<BrandHeader />}>
+      <View style={styles.mainAction}>
+        {hasOpenSession ? (
+          <StartButton
+            tone="primary"
+            icon="pulse"
+            title={t("home.resume")}
+            hint={t("home.resumeHint")}
+            onPress={() => navigation.navigate("LiveSession")}
+          />
+        ) : (
+          <StartButton
+            tone="danger"
+            icon="fitness"
+            title={t("home.start")}
+            hint={t("home.startHint")}
+            onPress={startSession}
+          />
+        )}
+      </View>
+      <Column gap="sm">
+        <ListCard>
+          {hasOpenSession && (
+            <MenuItem
+              icon="fitness-outline"
+              tone="danger"
+              title={t("home.start")}
+              subtitle={t("home.startAnotherHint")}
+              guardMs={LOG_GUARD_MS}
+              onPress={startSession}
+            />
+          )}
+          <MenuItem
+            icon="school-outline"
+            title={t("home.megacode")}
+            subtitle={t("home.megacodeHint")}
+            onPress={() => navigation.navigate("MegacodeSetup")}
+          />
+        </ListCard>
+        <HomeShortcuts />
+      </Column>
+      {!hasOpenSession && (
+        <>
+          <SectionLabel>{t("home.lastSession")}</SectionLabel>
+          <LastSessionCard />
+        </>
+      )}
+    </ScreenLayout>
+  );
+}
+
+function BrandHeader(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <FontScaleLimit maxScale={1.3}>
+      <Row gap="md">
+        <AppLogo size={42} />
+        <Column grows>
+          <AppText variant="title" role="heading">
+            {t("common.appName")}
+          </AppText>
+          <AppText variant="footnote" tone="neutral">
+            {t("home.tagline")}
+          </AppText>
+        </Column>
+        <IconButton
+          icon="help"
+          label={t("onboarding.quickStart.name")}
+          onPress={() => navigation.navigate("QuickStart")}
+        />
+      </Row>
+    </FontScaleLimit>
+  );
+}
+
+const styles = StyleSheet.create({
+  mainAction: { flexGrow: 1, justifyContent: "center", paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type DrugClass, type DrugId, DRUGS } from "../../src/drugs/drugs";
+import { getRegimenIdsOfDrug, hasReachedMaxDoses } from "../../src/drugs/regimens";
+import { joinFacts } from "../../src/format/joinFacts";
+import { getRegimenDoses } from "../../src/session/treatments";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectDoses } from "../../src/store/selectors/sessionSelectors";
+import { Badge } from "../ui/Badge";
+import type { IconName } from "../ui/Icon";
+import { MenuItem } from "../ui/MenuItem";
+
+const CLASS_ICONS: Record<DrugClass, IconName> = {
+  vasopressor: "needle",
+  antiarrhythmic: "pulse",
+  anticholinergic: "trending-up",
+  calciumChannelBlocker: "trending-down",
+  betaBlocker: "trending-down",
+  electrolyte: "water-outline",
+  antidote: "shield-checkmark-outline",
+};
+
+export function DrugListItem({ drugId }: { drugId: DrugId }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const doses = useAppSelector(selectDoses);
+  const { name, drugClass } = DRUGS[drugId];
+  const regimenIds = getRegimenIdsOfDrug(drugId);
+  const [mainIndication, ...otherIndications] = regimenIds.map((regimenId) =>
+    t(`regimens.${regimenId}.indication`),
+  );
+  const doseCount = doses.filter((dose) => dose.payload.drugId === drugId).length;
+  const isMaxed = regimenIds.some((regimenId) =>
+    hasReachedMaxDoses(regimenId, getRegimenDoses(doses, regimenId).length),
+  );
+  const badgeLabel = joinFacts([
+    t("drugs.given", { doseCount }),
+    isMaxed && t("drugs.maxDosesReached"),
+  ]);
+
+  return (
+    <MenuItem
+      icon={CLASS_ICONS[drugClass]}
+      tone="drug"
+      title={name}
+      subtitle={joinFacts([
+        mainIndication,
+        otherIndications.length > 0 && t("drugs.moreUses", { useCount: otherIndications.length }),
+      ])}
+      footnote={doseCount > 0 && <Badge label={badgeLabel} tone={isMaxed ? "danger" : "drug"} />}
+      onPress={() => navigation.navigate("DrugDetail", { drugId })}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { getRegimen, isArrestRegimen, type RegimenId } from "../../src/drugs/regimens";
+import {
+  describeMaximum,
+  describeRepeat,
+  describeRoute,
+  getRegimenText,
+} from "../../src/format/describeDose";
+import { createStylesHook } from "../../src/ui/appearance";
+import { RADII, SPACING } from "../../src/ui/tokens";
+import { AppText } from "../ui/AppText";
+import { Badge } from "../ui/Badge";
+import { Banner } from "../ui/Banner";
+import { BulletList } from "../ui/BulletList";
+import { Card } from "../ui/Card";
+import { FactRow } from "../ui/FactRow";
+import { Column, Row } from "../ui/Stack";
+import { DoseHistory } from "./DoseHistory";
+
+export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactElement {
+  const { t } = useTranslation();
+  const { doses, maintenance } = getRegimen(regimenId);
+  const [firstDose, secondDose] = doses;
+  const { indication, caution, notes } = getRegimenText(regimenId, t);
+  return (
+    <Card>
+      <Row>
+        {isArrestRegimen(regimenId) ? (
+          <Badge label={t("drugs.contexts.arrest")} tone="danger" icon="flash" />
+        ) : (
+          <Badge label={t("drugs.contexts.pulse")} tone="primary" icon="pulse" />
+        )}
+      </Row>
+      <AppText variant="heading" role="heading">
+        {indication}
+      </AppText>
+      <Row wraps align="stretch">
+        <DoseTile label={t(secondDose ? "drugs.firstDose" : "drugs.dose")} doseText={firstDose} />
+        {secondDose !== undefined && (
+          <DoseTile label={t("drugs.secondDose")} doseText={secondDose} />
+        )}
+        {maintenance !== undefined && (
+          <DoseTile label={t("drugs.maintenance")} doseText={maintenance} />
+        )}
+      </Row>
+      <DoseHistory regimenId={regimenId} />
+      <Column gap="sm">
+        <FactRow label={t("drugs.route")} value={describeRoute(regimenId, t)} />
+        <FactRow
+          label={t("drugs.repeat")}
+          value={describeRepeat(regimenId, t) ?? t("drugs.notStated")}
+        />
+        <FactRow
+          label={t("drugs.maximum")}
+          value={describeMaximum(regimenId, t) ?? t("drugs.notStated")}
+        />
+      </Column>
+      <Banner tone="warning" icon="warning-outline" message={caution} />
+      {notes && <BulletList items={notes} variant="detail" bulletTone="drug" />}
+    </Card>
+  );
+}
+
+function DoseTile({ label, doseText }: { label: string; doseText: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.tile}>
+      <AppText variant="footnote" tone="neutral">
+        {label}
+      </AppText>
+      <AppText variant="headline" tone="drug">
+        {doseText}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ theme }) => ({
+  tile: {
+    backgroundColor: theme.tones.drug.tint,
+    borderRadius: RADII.tile,
+    flexGrow: 1,
+    maxWidth: "100%",
+    minWidth: "45%",
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+  },
+}));

@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { LOG_GUARD_MS } from "../../src/input/pressGuard";
+import { useTheme } from "../../src/ui/appearance";
+import type { Tone } from "../../src/ui/themes";
+import { RADII, SPACING } from "../../src/ui/tokens";
+import { AppText } from "../ui/AppText";
+import { Icon, type IconName } from "../ui/Icon";
+import { Touchable } from "../ui/Touchable";
+
+const MAX_DIAMETER = 200;
+const DIAMETER_TO_WINDOW_HEIGHT = 0.2;
+
+interface Props {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  hint: string;
+  onPress: () => unknown;
+}
+
+/** The large ringed button on Home. */
+export function StartButton({ tone, icon, title, hint, onPress }: Props): ReactElement {
+  const theme = useTheme();
+  const { solid, onSolid } = theme.tones[tone];
+  const diameter = Math.min(useWindowDimensions().height * DIAMETER_TO_WINDOW_HEIGHT, MAX_DIAMETER);
+  return (
+    <Touchable aria-label={title} guardMs={LOG_GUARD_MS} style={styles.button} onPress={onPress}>
+      <View
+        style={[
+          styles.ring,
+          {
+            backgroundColor: theme.surface,
+            borderColor: solid,
+            boxShadow: `0 12px 32px ${solid}40`,
+          },
+        ]}
+      >
+        <View style={[styles.disc, { backgroundColor: solid, height: diameter, width: diameter }]}>
+          <Icon name={icon} color={onSolid} size={diameter * 0.46} />
+        </View>
+      </View>
+      <AppText variant="title" align="center">
+        {title}
+      </AppText>
+      <AppText variant="footnote" tone="neutral" align="center">
+        {hint}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center", alignSelf: "center", gap: 2, maxWidth: "100%" },
+  ring: {
+    borderRadius: RADII.round,
+    borderWidth: 3,
+    marginBottom: SPACING.md,
+    padding: SPACING.sm,
+  },
+  disc: { alignItems: "center", borderRadius: RADII.round, justifyContent: "center" },
+});

@@ -1,0 +1,82 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { type ReactElement, type ReactNode, useContext } from "react";
+import { ScrollView, StyleSheet, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTheme } from "../../src/ui/appearance";
+import { SPACING } from "../../src/ui/tokens";
+import { SessionBar } from "../session/SessionBar";
+import { FontScaleLimit } from "../ui/FontScaleLimit";
+import { PageBackground } from "../ui/PageBackground";
+import { Column } from "../ui/Stack";
+
+interface Props {
+  header?: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  /** Set when `children` is a virtualized list, which scrolls by itself. */
+  hasOwnScrolling?: boolean;
+  /** The content scrolls back to its top when this changes. */
+  scrollResetKey?: string | number;
+  children: ReactNode;
+}
+
+/** The frame of every screen but the Live Session: header, session bar, content and footer. */
+export function ScreenLayout({
+  header,
+  footer,
+  hasOwnScrolling,
+  scrollResetKey,
+  children,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const theme = useTheme();
+  const contentPadding = useContentPadding(Boolean(footer));
+  return (
+    <PageBackground>
+      <Column gap="md" style={styles.header}>
+        {header}
+        <SessionBar />
+      </Column>
+      {hasOwnScrolling ? (
+        children
+      ) : (
+        <ScrollView
+          key={scrollResetKey}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          contentContainerStyle={[styles.content, contentPadding]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <Column
+          gap="sm"
+          style={[
+            styles.footer,
+            { borderColor: theme.border, paddingBottom: insets.bottom + SPACING.md },
+          ]}
+        >
+          <FontScaleLimit maxScale={1.3}>{footer}</FontScaleLimit>
+        </Column>
+      )}
+    </PageBackground>
+  );
+}
+
+/** Returns the padding that keeps scrolling content clear of the tab bar and the home bar. */
+export function useContentPadding(hasFooter: boolean): ViewStyle {
+  const insets = useSafeAreaInsets();
+  const coveredHeight = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  return {
+    paddingBottom: hasFooter ? SPACING.md : coveredHeight + SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  };
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  content: { flexGrow: 1, gap: SPACING.md },
+  footer: { borderTopWidth: 1, paddingHorizontal: SPACING.lg, paddingTop: 10 },
+});

@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { describeFailedItems } from "../../src/format/describeScore";
+import { joinFacts } from "../../src/format/joinFacts";
+import { DIMENSION_IDS, type ScenarioId } from "../../src/megacode/megacodeRecord";
+import type { SessionRecord } from "../../src/session/sessionRecord";
+import { AppText } from "../ui/AppText";
+import { Badge } from "../ui/Badge";
+import { BulletList } from "../ui/BulletList";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Column, Row } from "../ui/Stack";
+import { DimensionMeter } from "./DimensionMeter";
+import { FailureReasons, ScoreSummary } from "./ScoreSummary";
+import { ShockWarning } from "./ShockWarning";
+
+interface Props {
+  record: SessionRecord;
+  scenarioId: ScenarioId;
+}
+
+/** A Megacode's locked score, or the offer to score it. */
+export function ReviewScore({
+  record: { session, events, score },
+  scenarioId,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const failedItems = score ? describeFailedItems(score, t) : [];
+  return (
+    <Card>
+      <Row>
+        <Badge
+          label={joinFacts([t("megacode.training"), session.studentLabel])}
+          tone="primary"
+          icon="school"
+        />
+      </Row>
+      {score ? (
+        <>
+          <ScoreSummary score={score} scenarioId={scenarioId} />
+          <FailureReasons score={score} />
+          {DIMENSION_IDS.map((dimensionId) => (
+            <DimensionMeter
+              key={dimensionId}
+              dimensionId={dimensionId}
+              points={score.dimensions[dimensionId]}
+            />
+          ))}
+        </>
+      ) : (
+        <>
+          <Column>
+            <AppText variant="title">{t("megacode.notScored")}</AppText>
+            <AppText variant="footnote" tone="neutral">
+              {t(`scenarios.cases.${scenarioId}.title`)}
+            </AppText>
+          </Column>
+          <Button
+            label={t("megacode.scoreNow")}
+            onPress={() => navigation.navigate("MegacodeScore", { sessionId: session.id })}
+          />
+        </>
+      )}
+      <ShockWarning events={events} />
+      {failedItems.length > 0 && (
+        <Column gap="sm">
+          <AppText variant="overline" tone="neutral">
+            {t("megacode.failedItems")}
+          </AppText>
+          <BulletList items={failedItems} variant="detail" bulletTone="warning" />
+        </Column>
+      )}
+      <Button
+        label={t("megacode.nextStudent")}
+        icon="person-add-outline"
+        variant="tinted"
+        onPress={() => navigation.navigate("NextStudent", { scenarioId })}
+      />
+      <AppText variant="caption" tone="neutral" align="center">
+        {t("megacode.practiceOnly")}
+      </AppText>
+    </Card>
+  );
+}

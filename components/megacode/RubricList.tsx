@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { describeItemBasis } from "../../src/format/describeScore";
+import { DIMENSION_IDS } from "../../src/megacode/megacodeRecord";
+import type { Grading } from "../../src/megacode/scoring";
+import { useAppDispatch } from "../../src/store/hooks";
+import { markRubricItem } from "../../src/store/thunks/megacodeThunks";
+import { CheckItem } from "../ui/CheckItem";
+import { Disclosure } from "../ui/Disclosure";
+import { ListCard } from "../ui/ListCard";
+import { DimensionMeter } from "./DimensionMeter";
+
+export function RubricList({ grading: { items, score } }: { grading: Grading }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <ListCard>
+      {DIMENSION_IDS.map((dimensionId) => (
+        <Disclosure
+          key={dimensionId}
+          isInitiallyOpen
+          summary={
+            <DimensionMeter dimensionId={dimensionId} points={score.dimensions[dimensionId]} />
+          }
+        >
+          {items
+            .filter((item) => item.dimensionId === dimensionId)
+            .map((item) => (
+              <CheckItem
+                key={item.id}
+                title={t(`megacode.items.${item.id}`)}
+                subtitle={describeItemBasis(item, t)}
+                isChecked={item.isPassed}
+                onPress={() => dispatch(markRubricItem(score.sessionId, item.id, !item.isPassed))}
+              />
+            ))}
+        </Disclosure>
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,150 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { getNode } from "../../src/protocols/protocols";
+import { SECOND_MS } from "../../src/session/time";
+import { buildTimeline } from "../../src/session/timeline";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectReminder } from "../../src/store/selectors/sessionSelectors";
+import { StartButton } from "../home/StartButton";
+import { OptionCard } from "../protocols/OptionCard";
+import { SessionChart } from "../review/SessionChart";
+import { AirwayModeChoice } from "../session/AirwayModeChoice";
+import { BreathTile } from "../session/BreathTile";
+import { CcfTile } from "../session/CcfTile";
+import { CprButton } from "../session/CprButton";
+import { EpinephrineTile } from "../session/EpinephrineTile";
+import { PhaseBadge } from "../session/PhaseBadge";
+import { RateTile } from "../session/RateTile";
+import { ReminderPrompt } from "../session/ReminderPrompt";
+import { RhythmChoices } from "../session/RhythmChoices";
+import { TimerCard } from "../session/TimerCard";
+import { FontScaleLimit } from "../ui/FontScaleLimit";
+import { Column } from "../ui/Stack";
+import { getPracticeEvents } from "./practiceEvents";
+import { PracticeSession } from "./PracticeSession";
+
+export const QUICK_START_PAGE_IDS = [
+  "start",
+  "rhythmCheck",
+  "metronome",
+  "ccf",
+  "airway",
+  "reminders",
+  "protocols",
+  "debrief",
+] as const;
+
+const PRACTICE_DURATION_SECONDS = 570;
+const TILE_SCALE = 1.6;
+
+interface Props {
+  pageId: (typeof QUICK_START_PAGE_IDS)[number];
+  /** Runs when a control that would leave the page is tapped. */
+  onAdvance: () => void;
+}
+
+/** The app's own components, as each Quick Start page shows them. */
+export function QuickStartIllustration({
+  pageId,
+  onAdvance,
+}: Props): ReactElement | ReactElement[] {
+  const { t } = useTranslation();
+  switch (pageId) {
+    case "start":
+      return (
+        <StartButton
+          tone="danger"
+          icon="fitness"
+          title={t("home.start")}
+          hint={t("onboarding.quickStart.practiceOnly")}
+          onPress={onAdvance}
+        />
+      );
+    case "rhythmCheck":
+      return (
+        <PracticeSession elapsedSeconds={161}>
+          <View style={styles.timer}>
+            <TimerCard />
+          </View>
+          <View>
+            <RhythmChoices />
+          </View>
+        </PracticeSession>
+      );
+    case "metronome":
+      return (
+        <PracticeSession elapsedSeconds={41}>
+          <Column align="center">
+            <PhaseBadge />
+          </Column>
+          <EnlargedTile>
+            <RateTile />
+          </EnlargedTile>
+        </PracticeSession>
+      );
+    case "ccf":
+      return (
+        <PracticeSession elapsedSeconds={60}>
+          <EnlargedTile>
+            <CcfTile />
+          </EnlargedTile>
+          <View>
+            <CprButton />
+          </View>
+        </PracticeSession>
+      );
+    case "airway":
+      return (
+        <PracticeSession elapsedSeconds={222}>
+          <EnlargedTile>
+            <BreathTile />
+          </EnlargedTile>
+          <AirwayModeChoice />
+        </PracticeSession>
+      );
+    case "reminders":
+      return (
+        <PracticeSession elapsedSeconds={372}>
+          <EnlargedTile>
+            <EpinephrineTile />
+          </EnlargedTile>
+          <View style={styles.prompt}>
+            <DueEpinephrinePrompt />
+          </View>
+        </PracticeSession>
+      );
+    case "protocols":
+      return getNode("tachyQrsWidth").options.map((option) => (
+        <OptionCard key={option.answerId} option={option} onPress={onAdvance} />
+      ));
+    case "debrief":
+      return (
+        <SessionChart
+          timeline={buildTimeline(getPracticeEvents(PRACTICE_DURATION_SECONDS))}
+          durationMs={PRACTICE_DURATION_SECONDS * SECOND_MS}
+        />
+      );
+  }
+}
+
+function EnlargedTile({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <FontScaleLimit minScale={TILE_SCALE} maxScale={TILE_SCALE}>
+      <View style={styles.tile}>{children}</View>
+    </FontScaleLimit>
+  );
+}
+
+function DueEpinephrinePrompt(): ReactElement | null {
+  const isDue = useAppSelector(
+    (state) => selectReminder(state, "epinephrineArrest")?.state === "due",
+  );
+  return isDue ? <ReminderPrompt regimenId="epinephrineArrest" otherDueCount={0} /> : null;
+}
+
+const styles = StyleSheet.create({
+  timer: { height: 142 },
+  tile: { alignSelf: "center", minHeight: 112, width: 168 },
+  prompt: { minHeight: 72 },
+});

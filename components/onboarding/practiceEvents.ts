@@ -1,0 +1,44 @@
+import { getNextDoseText, type RegimenId } from "../../src/drugs/regimens";
+import { createDoseData, type EventData, type SessionEvent } from "../../src/session/sessionEvent";
+import { SECOND_MS } from "../../src/session/time";
+
+type ScriptEntry = [seconds: number, data: EventData];
+
+const CPR_START: EventData = { type: "cpr_start", payload: {} };
+const CPR_STOP: EventData = { type: "cpr_stop", payload: {} };
+
+function createShockSequence(seconds: number): ScriptEntry[] {
+  return [
+    [seconds, CPR_STOP],
+    [seconds + 3, { type: "rhythm", payload: { rhythm: "vf" } }],
+    [seconds + 7, { type: "shock", payload: { energyJoules: null, isSynchronized: false } }],
+    [seconds + 10, CPR_START],
+  ];
+}
+
+function createFirstDose(seconds: number, regimenId: RegimenId): ScriptEntry {
+  return [seconds, createDoseData(regimenId, getNextDoseText(regimenId, 0))];
+}
+
+/** The VF arrest that the Quick Start pages show moments of. */
+const SCRIPT: ScriptEntry[] = [
+  [0, CPR_START],
+  ...createShockSequence(30),
+  ...createShockSequence(165),
+  createFirstDose(190, "epinephrineArrest"),
+  [220, { type: "airway", payload: { mode: "advanced" } }],
+  ...createShockSequence(295),
+  createFirstDose(320, "amiodaroneArrest"),
+  createFirstDose(400, "epinephrineArrest"),
+  [425, CPR_STOP],
+  [432, { type: "rosc", payload: {} }],
+];
+
+export function getPracticeEvents(elapsedSeconds: number): SessionEvent[] {
+  return SCRIPT.filter(([seconds]) => seconds <= elapsedSeconds).map(([seconds, data], index) => ({
+    ...data,
+    id: String(index),
+    sessionId: "practice",
+    tMs: seconds * SECOND_MS,
+  }));
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
+import type { NodeOption } from "../../src/protocols/protocolNode";
+import { useTheme } from "../../src/ui/appearance";
+import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
+import { AppText } from "../ui/AppText";
+import { useSurfaceStyles } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+import { Column, Row } from "../ui/Stack";
+import { Touchable } from "../ui/Touchable";
+import { isEmergencyAnswer } from "./answerStyles";
+import { EcgStrip } from "./EcgStrip";
+
+interface Props {
+  option: NodeOption;
+  onPress: () => void;
+}
+
+/** One answer to a question, with the rhythm that it describes. */
+export function OptionCard({ option: { answerId, stripId }, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const surfaces = useSurfaceStyles();
+  const answer: { label: string; hint?: string } = t(`answers.${answerId}`, {
+    returnObjects: true,
+  });
+  const tone = isEmergencyAnswer(answerId) ? "danger" : undefined;
+  return (
+    <Touchable guardMs={TOGGLE_GUARD_MS} style={[surfaces.card, styles.card]} onPress={onPress}>
+      <Row>
+        <Column grows>
+          <AppText variant="heading" tone={tone}>
+            {answer.label}
+          </AppText>
+          {answer.hint !== undefined && (
+            <AppText variant="footnote" tone="neutral">
+              {answer.hint}
+            </AppText>
+          )}
+        </Column>
+        <Icon name="chevron-forward" color={theme.secondaryText} size={18} />
+      </Row>
+      {stripId && <EcgStrip stripId={stripId} tone={tone} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.sm, minHeight: TARGET_SIZES.gloved } });

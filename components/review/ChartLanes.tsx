@@ -1,0 +1,119 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { clusterEvents, type RhythmSpan } from "../../src/review/chartLayout";
+import { type CprInterval, isLongPause } from "../../src/session/compressionFraction";
+import type { Timeline } from "../../src/session/timeline";
+import { useTheme } from "../../src/ui/appearance";
+import { RADII } from "../../src/ui/tokens";
+import { RHYTHM_TONES } from "../session/eventStyles";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+
+export const MARKER_SIZE = 18;
+
+const MIN_BAR_WIDTH = 2;
+const LABEL_WIDTH_PER_CHARACTER = 6.5;
+const MIN_LABELED_SPAN_WIDTH = 40;
+
+interface LaneProps {
+  pointsPerMs: number;
+}
+
+/** Compressions are bars and pauses are gaps. A long pause is red, and taller. */
+export function CprLane({
+  intervals,
+  pointsPerMs,
+}: LaneProps & { intervals: CprInterval[] }): ReactElement[] {
+  const { primary, danger } = useTheme().tones;
+  return intervals
+    .filter((interval) => interval.isCprOn || isLongPause(interval))
+    .map(({ isCprOn, startMs, durationMs }, index) => (
+      <View
+        key={index}
+        style={[
+          isCprOn ? styles.bar : styles.longPause,
+          {
+            backgroundColor: isCprOn ? primary.graphic : danger.graphic,
+            left: startMs * pointsPerMs,
+            // Trimming a point keeps even the shortest pause visible.
+            width: Math.max(durationMs * pointsPerMs - 1, MIN_BAR_WIDTH),
+          },
+        ]}
+      />
+    ));
+}
+
+export function RhythmLane({
+  spans,
+  pointsPerMs,
+}: LaneProps & { spans: RhythmSpan[] }): ReactElement[] {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return spans.map(({ rhythm, startMs, durationMs }, index) => {
+    const tone = RHYTHM_TONES[rhythm];
+    const { tint, graphic } = theme.tones[tone];
+    const label = t(`events.shortRhythms.${rhythm}`);
+    const width = Math.max(durationMs * pointsPerMs - 1, MIN_BAR_WIDTH);
+    const fitsLabel =
+      width >= Math.max(label.length * LABEL_WIDTH_PER_CHARACTER + 4, MIN_LABELED_SPAN_WIDTH);
+    return (
+      <View
+        key={index}
+        style={[
+          styles.bar,
+          styles.span,
+          {
+            backgroundColor: tint,
+            borderColor: `${graphic}66`,
+            left: startMs * pointsPerMs,
+            width,
+          },
+        ]}
+      >
+        {fitsLabel && (
+          <AppText variant="caption" weight="bold" tone={tone}>
+            {label}
+          </AppText>
+        )}
+      </View>
+    );
+  });
+}
+
+/** Events too close to draw apart become one marker that shows their number. */
+export function MarkerLane({
+  events,
+  tone,
+  pointsPerMs,
+}: LaneProps & { events: Timeline; tone: "warning" | "drug" }): ReactElement[] {
+  const { solid, onSolid } = useTheme().tones[tone];
+  return clusterEvents(events, (MARKER_SIZE + 1) / pointsPerMs).map(({ tMs, eventCount }) => (
+    <View
+      key={tMs}
+      style={[styles.marker, { backgroundColor: solid, left: tMs * pointsPerMs - MARKER_SIZE / 2 }]}
+    >
+      {eventCount > 1 ? (
+        <AppText variant="caption" weight="bold" color={onSolid}>
+          {eventCount}
+        </AppText>
+      ) : (
+        <Icon name={tone === "drug" ? "needle" : "flash"} color={onSolid} size={12} />
+      )}
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: 4, height: 18, position: "absolute" },
+  longPause: { borderRadius: 2, height: 24, position: "absolute", zIndex: 1 },
+  span: { alignItems: "center", borderWidth: 1, justifyContent: "center" },
+  marker: {
+    alignItems: "center",
+    borderRadius: RADII.round,
+    height: MARKER_SIZE,
+    justifyContent: "center",
+    minWidth: MARKER_SIZE,
+    position: "absolute",
+  },
+});

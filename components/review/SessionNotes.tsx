@@ -1,0 +1,35 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { MAX_SESSION_NOTES_LENGTH } from "../../src/input/limits";
+import { getLengthError } from "../../src/input/parseInput";
+import type { Session } from "../../src/session/sessionRecord";
+import { useAppDispatch } from "../../src/store/hooks";
+import { saveSessionNotes } from "../../src/store/thunks/historyThunks";
+import { TextField } from "../ui/TextField";
+import { useDiscardConfirmation } from "../ui/useDiscardConfirmation";
+
+/** Saves on each keystroke. Text over the limit stays in the field until it is shortened. */
+export function SessionNotes({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [text, setText] = useState(session.notes);
+  const error = getLengthError(text, MAX_SESSION_NOTES_LENGTH);
+  useDiscardConfirmation(error !== null);
+
+  function handleChange(changedText: string): void {
+    setText(changedText);
+    if (!getLengthError(changedText, MAX_SESSION_NOTES_LENGTH))
+      dispatch(saveSessionNotes(session.id, changedText));
+  }
+
+  return (
+    <TextField
+      label={t("review.notes")}
+      placeholder={t("review.notesPlaceholder")}
+      multiline
+      value={text}
+      error={error}
+      onChangeText={handleChange}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { describeEvent } from "../../src/format/describeEvent";
+import { formatApproximateDuration, formatOffset } from "../../src/format/formatDuration";
+import { joinFacts } from "../../src/format/joinFacts";
+import { LOG_GUARD_MS } from "../../src/input/pressGuard";
+import { getEntryTMs, type SessionEvent } from "../../src/session/sessionEvent";
+import { MINUTE_MS, SECOND_MS } from "../../src/session/time";
+import { useAppDispatch } from "../../src/store/hooks";
+import { moveEvent, setEventVoided } from "../../src/store/thunks/eventThunks";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { FontScaleLimit } from "../ui/FontScaleLimit";
+import { Grid } from "../ui/Grid";
+import { Column } from "../ui/Stack";
+
+const MOVE_STEPS_MS = [10 * SECOND_MS, MINUTE_MS];
+
+export function CorrectionPanel({ event }: { event: SessionEvent }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <FontScaleLimit maxScale={1.15}>
+      <Column gap="sm">
+        <AppText variant="label" align="center" numberOfLines={2} aria-live="polite">
+          {joinFacts([formatOffset(event.tMs), describeEvent(event, t)])}
+        </AppText>
+        <Grid columnCount={2}>
+          {MOVE_STEPS_MS.map((stepMs) => (
+            <Button
+              key={stepMs}
+              label={t("sheets.timeline.earlier", {
+                duration: formatApproximateDuration(stepMs, t),
+              })}
+              variant="tinted"
+              size="small"
+              disabled={event.tMs === 0}
+              onPress={() => dispatch(moveEvent(event.id, event.tMs - stepMs))}
+            />
+          ))}
+          <Button
+            label={t("sheets.timeline.resetTime")}
+            tone="neutral"
+            variant="outlined"
+            size="small"
+            disabled={event.originalTMs === undefined}
+            onPress={() => dispatch(moveEvent(event.id, getEntryTMs(event)))}
+          />
+          <Button
+            label={t(event.isVoided ? "sheets.timeline.restore" : "events.enteredInError")}
+            tone={event.isVoided ? "success" : "danger"}
+            variant="tinted"
+            size="small"
+            guardMs={LOG_GUARD_MS}
+            onPress={() => dispatch(setEventVoided(event.id, !event.isVoided))}
+          />
+        </Grid>
+      </Column>
+    </FontScaleLimit>
+  );
+}

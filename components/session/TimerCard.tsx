@@ -1,0 +1,94 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { formatOffset, formatSpokenDuration } from "../../src/format/formatDuration";
+
+import type { RootState } from "../../src/store/createStore";
+import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
+import {
+  selectDisplayedElapsedMs,
+  selectIsLongPause,
+  selectIsRhythmCheckDue,
+  selectSnapshot,
+} from "../../src/store/selectors/sessionSelectors";
+import { timeReadoutRequested } from "../../src/store/slices/liveSlice";
+import { useTheme } from "../../src/ui/appearance";
+import type { Tone } from "../../src/ui/themes";
+import { SPACING } from "../../src/ui/tokens";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { FontScaleLimit } from "../ui/FontScaleLimit";
+import { NumericReadout } from "../ui/NumericReadout";
+import { Column } from "../ui/Stack";
+import { Touchable } from "../ui/Touchable";
+import { CycleRing } from "./CycleRing";
+import { PhaseBadge } from "./PhaseBadge";
+import { useLiveLayout } from "./useLiveLayout";
+
+/** The elapsed time, the cycle countdown and the state of CPR. Its color is the alert level. */
+export function TimerCard(): ReactElement {
+  const theme = useTheme();
+  const { heightRatio, isScrolling } = useLiveLayout();
+  const tone = useAppSelector(selectAlertTone);
+  const colors = tone && {
+    backgroundColor: theme.tones[tone].tint,
+    borderColor: theme.tones[tone].graphic,
+  };
+  return (
+    <FontScaleLimit maxScale={1.15}>
+      <Card style={[styles.card, colors, isScrolling && styles.padded]}>
+        <Column grows>
+          <ElapsedReadout fontSize={Math.round(40 + 24 * heightRatio)} />
+          <PhaseBadge />
+        </Column>
+        <CycleRing size={Math.round(88 + 36 * heightRatio)} />
+      </Card>
+    </FontScaleLimit>
+  );
+}
+
+/** Tapping it has the voice read the time. */
+function ElapsedReadout({ fontSize }: { fontSize: number }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const elapsedMs = useAppSelector(selectDisplayedElapsedMs);
+  // During a pause the badge counts hands-off time, so this label carries the rhythm prompt.
+  const showsRhythmCheck = useAppSelector(
+    (state) => selectIsRhythmCheckDue(state) && selectSnapshot(state).handsOffMs !== null,
+  );
+  const label = t(showsRhythmCheck ? "session.checkRhythm" : "session.elapsed");
+  return (
+    <Touchable
+      aria-label={`${label}, ${formatSpokenDuration(elapsedMs, t)}`}
+      onPress={() => dispatch(timeReadoutRequested())}
+    >
+      <AppText
+        variant="overline"
+        tone={showsRhythmCheck ? "warning" : "neutral"}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      <NumericReadout value={formatOffset(elapsedMs)} fontSize={fontSize} />
+    </Touchable>
+  );
+}
+
+function selectAlertTone(state: RootState): Tone | null {
+  if (selectSnapshot(state).phase === "pulse") return "success";
+  if (selectIsLongPause(state)) return "danger";
+  return selectIsRhythmCheckDue(state) ? "warning" : null;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: "center",
+    flexDirection: "row",
+    flexGrow: 1,
+    gap: SPACING.sm,
+    paddingRight: SPACING.md,
+    paddingVertical: 0,
+  },
+  padded: { paddingVertical: SPACING.sm },
+  label: { marginBottom: -2 },
+});

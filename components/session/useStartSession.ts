@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useAppStore } from "../../src/store/hooks";
+import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
+import { type SessionOptions, startSession } from "../../src/store/thunks/sessionThunks";
+import { useConfirmation } from "../ui/ConfirmationProvider";
+
+/** Returns a function that starts and shows a session, and first asks if one is open. */
+export function useStartSession(): (options?: SessionOptions) => Promise<void> {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+
+  return async (options) => {
+    if (selectHasOpenSession(store.getState())) {
+      const answer = await requestConfirmation({
+        icon: "stop-circle-outline",
+        tone: "danger",
+        title: t("session.confirmations.replaceSession.title"),
+        message: t("session.confirmations.replaceSession.message"),
+        confirmLabel: t("session.confirmations.replaceSession.confirm"),
+      });
+      if (answer === "cancel") return;
+    }
+    store.dispatch(startSession(options));
+    navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+    navigation.navigate("LiveSession");
+  };
+}

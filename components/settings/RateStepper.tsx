@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { MAX_RATE_BPM, MIN_RATE_BPM } from "../../src/session/compressionRate";
+import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
+import { settingsChanged } from "../../src/store/slices/settingsSlice";
+import { AppText } from "../ui/AppText";
+import { IconButton } from "../ui/IconButton";
+import { ItemLayout } from "../ui/ItemLayout";
+import { Row } from "../ui/Stack";
+
+export function RateStepper(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const rateBpm = useAppSelector((state) => state.settings.metronomeRate);
+
+  function setRate(metronomeRate: number): void {
+    dispatch(settingsChanged({ metronomeRate }));
+  }
+
+  const stepper = (
+    <Row>
+      <IconButton
+        icon="remove"
+        label={t("settings.slower")}
+        disabled={rateBpm <= MIN_RATE_BPM}
+        onPress={() => setRate(rateBpm - 1)}
+      />
+      <AppText variant="title" isTabular aria-live="polite">
+        {rateBpm}
+      </AppText>
+      <IconButton
+        icon="add"
+        label={t("settings.faster")}
+        disabled={rateBpm >= MAX_RATE_BPM}
+        onPress={() => setRate(rateBpm + 1)}
+      />
+    </Row>
+  );
+  return (
+    <ItemLayout
+      icon="speedometer-outline"
+      title={t("settings.rate")}
+      subtitle={`${MIN_RATE_BPM}–${MAX_RATE_BPM}/min`}
+      accessory={stepper}
+    />
+  );
+}

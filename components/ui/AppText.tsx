@@ -1,0 +1,51 @@
+import { Children, type ReactElement } from "react";
+import { Text, type TextProps, type TextStyle } from "react-native";
+import { attachUnits } from "../../src/format/attachUnits";
+import { useAppearance } from "../../src/ui/appearance";
+import type { Tone } from "../../src/ui/themes";
+import { type FontWeight, TEXT_VARIANTS, type TextVariant } from "../../src/ui/tokens";
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  /** `neutral` is the secondary text color. With no tone, text takes the main color. */
+  tone?: Tone;
+  /** Overrides `tone`, for text on a solid background. */
+  color?: string;
+  align?: TextStyle["textAlign"];
+  /** Gives digits equal widths, for text that counts. */
+  isTabular?: boolean;
+}
+
+/** Applies the system text size itself, because Android's cap does not cover the line height. */
+export function AppText({
+  variant = "body",
+  weight,
+  tone,
+  color,
+  align,
+  isTabular,
+  style,
+  children,
+  ...props
+}: Props): ReactElement {
+  const { theme, fontFamilies, fontScale } = useAppearance();
+  const metrics = TEXT_VARIANTS[variant];
+  const scale = Math.min(fontScale, metrics.maxScale);
+  const textStyle: TextStyle = {
+    color: color ?? (tone ? theme.tones[tone].text : theme.text),
+    flexShrink: 1,
+    fontFamily: fontFamilies[weight ?? metrics.weight],
+    fontSize: metrics.fontSize * scale,
+    fontVariant: isTabular ? ["tabular-nums"] : undefined,
+    letterSpacing: metrics.letterSpacing,
+    lineHeight: metrics.lineHeight * scale,
+    textAlign: align,
+    textTransform: variant === "overline" ? "uppercase" : undefined,
+  };
+  return (
+    <Text allowFontScaling={false} style={[textStyle, style]} {...props}>
+      {Children.map(children, (child) => (typeof child === "string" ? attachUnits(child) : child))}
+    </Text>
+  );
+}

@@ -1,0 +1,156 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { LOG_GUARD_MS } from "../../src/input/pressGuard";
+import { createStylesHook } from "../../src/ui/appearance";
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../../src/ui/tokens";
+import { AppText } from "./AppText";
+import { EntranceView } from "./EntranceView";
+import { FontScaleLimit } from "./FontScaleLimit";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Stack";
+import { Touchable } from "./Touchable";
+
+/** The rest of the height keeps the Live Session's timer visible above the sheet. */
+const MAX_HEIGHT_RATIO = 0.72;
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Stays above the scrolling content. */
+  toolbar?: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  /** Set when `children` is a virtualized list, which scrolls by itself. */
+  hasOwnScrolling?: boolean;
+  children: ReactNode;
+}
+
+/** The content of a transparent modal route. */
+export function BottomSheet({
+  title,
+  subtitle,
+  toolbar,
+  footer,
+  hasOwnScrolling,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const closeSheet = useCloseSheet();
+  const bounds = {
+    maxHeight: (height - insets.top) * MAX_HEIGHT_RATIO,
+    paddingBottom: insets.bottom,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top }]}>
+      <Touchable
+        role="none"
+        aria-hidden
+        tabIndex={-1}
+        onPress={closeSheet}
+        guardMs={LOG_GUARD_MS}
+        style={StyleSheet.absoluteFill}
+      />
+      <EntranceView
+        offsetY={48}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={() => closeSheet()}
+        style={[styles.panel, bounds]}
+      >
+        <FontScaleLimit maxScale={1.3}>
+          <Row style={styles.section}>
+            <Column grows style={styles.heading}>
+              <AppText variant="title" role="heading">
+                {title}
+              </AppText>
+              {subtitle !== undefined && (
+                <AppText variant="footnote" tone="neutral">
+                  {subtitle}
+                </AppText>
+              )}
+            </Column>
+            <IconButton
+              icon="close"
+              label={t("common.close")}
+              onPress={closeSheet}
+              guardMs={LOG_GUARD_MS}
+            />
+          </Row>
+        </FontScaleLimit>
+        {toolbar && <View style={styles.section}>{toolbar}</View>}
+        {hasOwnScrolling ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <View style={[styles.section, styles.footer]}>
+            <FontScaleLimit maxScale={1.3}>{footer}</FontScaleLimit>
+          </View>
+        )}
+      </EntranceView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * Returns a function that runs `commit` and closes the current sheet. A sheet that is already
+ * closing ignores the call, so a picker commits once per opening.
+ */
+export function useCloseSheet(): (commit?: () => unknown) => void {
+  const navigation = useNavigation();
+  return (commit) => {
+    if (!navigation.isFocused()) return;
+    commit?.();
+    navigation.goBack();
+  };
+}
+
+const useStyles = createStylesHook(({ theme }) => ({
+  overlay: {
+    backgroundColor: theme.scrim,
+    flex: 1,
+    justifyContent: "flex-end",
+    overflow: "hidden",
+  },
+  panel: {
+    alignSelf: "center",
+    backgroundColor: theme.page,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    boxShadow: `0 0 0 1px ${theme.border}`,
+    flexShrink: 1,
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingTop: SPACING.lg,
+    width: "100%",
+  },
+  section: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
+  heading: { paddingLeft: SPACING.xs },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: {
+    borderColor: theme.border,
+    borderTopWidth: 1,
+    paddingBottom: SPACING.md,
+    paddingTop: 10,
+  },
+}));

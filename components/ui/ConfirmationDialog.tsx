@@ -1,0 +1,105 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { LOG_GUARD_MS } from "../../src/input/pressGuard";
+import { createStylesHook } from "../../src/ui/appearance";
+import type { Tone } from "../../src/ui/themes";
+import { RADII, SPACING } from "../../src/ui/tokens";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { EntranceView } from "./EntranceView";
+import type { IconName } from "./Icon";
+import { IconBadge } from "./IconBadge";
+import { Column } from "./Stack";
+import { useAndroidBack } from "./useAndroidBack";
+
+export interface Confirmation {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** A second way to proceed, shown between the confirm and cancel buttons. */
+  alternativeLabel?: string;
+}
+
+export type ConfirmationAnswer = "confirm" | "alternative" | "cancel";
+
+interface Props {
+  confirmation: Confirmation;
+  onAnswer: (answer: ConfirmationAnswer) => void;
+}
+
+export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { icon, tone, title, message, confirmLabel, alternativeLabel } = confirmation;
+
+  useAndroidBack(() => onAnswer("cancel"));
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <EntranceView
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={() => onAnswer("cancel")}
+        style={styles.dialog}
+      >
+        <ScrollView contentContainerStyle={styles.content}>
+          <IconBadge icon={icon} tone={tone} size={48} />
+          <Column gap="xs">
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            <AppText variant="detail" tone="neutral">
+              {message}
+            </AppText>
+          </Column>
+          <Column gap="sm">
+            <Button
+              label={confirmLabel}
+              tone={tone}
+              guardMs={LOG_GUARD_MS}
+              onPress={() => onAnswer("confirm")}
+            />
+            {alternativeLabel !== undefined && (
+              <Button
+                label={alternativeLabel}
+                variant="tinted"
+                guardMs={LOG_GUARD_MS}
+                onPress={() => onAnswer("alternative")}
+              />
+            )}
+            <Button
+              label={t("common.cancel")}
+              tone="neutral"
+              variant="outlined"
+              guardMs={LOG_GUARD_MS}
+              onPress={() => onAnswer("cancel")}
+            />
+          </Column>
+        </ScrollView>
+      </EntranceView>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ theme }) => ({
+  overlay: {
+    alignItems: "center",
+    backgroundColor: theme.scrim,
+    justifyContent: "center",
+    padding: SPACING.lg,
+  },
+  dialog: {
+    backgroundColor: theme.surface,
+    borderColor: theme.border,
+    borderRadius: RADII.sheet,
+    borderWidth: 1,
+    maxHeight: "88%",
+    maxWidth: 380,
+    width: "100%",
+  },
+  content: { gap: SPACING.lg, padding: 20 },
+}));

@@ -1,0 +1,70 @@
+import SegmentedControl from "@react-native-segmented-control/segmented-control";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { useAppearance } from "../../src/ui/appearance";
+import { RADII, TARGET_SIZES } from "../../src/ui/tokens";
+import { usePressGuard } from "./PressGuardProvider";
+
+const FONT_SIZE = 14;
+/** The iOS control neither scales nor wraps its labels, so they grow only as far as they fit. */
+const MAX_IOS_SCALE = 1.25;
+
+interface Props<Value> {
+  options: { value: Value; label: string }[];
+  value: Value;
+  /** May ask for a confirmation; the control shows `value` again once the promise settles. */
+  onChange: (value: Value) => unknown;
+  testID: string;
+}
+
+export function SegmentedChoice<Value>({
+  options,
+  value,
+  onChange,
+  testID,
+}: Props<Value>): ReactElement {
+  const { t } = useTranslation();
+  const { theme, fontFamilies, fontScale } = useAppearance();
+  const acceptPress = usePressGuard(0);
+  const [changeCount, setChangeCount] = useState(0);
+  const isIos = Platform.OS === "ios";
+  const labels = options.map((option) => option.label);
+  const font = {
+    fontSize: isIos ? Math.round(FONT_SIZE * Math.min(fontScale, MAX_IOS_SCALE)) : FONT_SIZE,
+    fontWeight: "normal",
+  } as const;
+  // Android reads `testIDS` as the accessible names. The library's types omit both props.
+  const androidAccessibility = {
+    testIDS: labels,
+    accessibilityHintSeperator: t("common.positionSeparator"),
+  };
+
+  async function selectIndex(index: number): Promise<void> {
+    const option = options[index];
+    if (option && option.value !== value && acceptPress()) await onChange(option.value);
+    setChangeCount((count) => count + 1);
+  }
+
+  return (
+    <SegmentedControl
+      // iOS moves its own selection on a tap; remounting restores `value` after a refusal.
+      key={isIos ? changeCount : undefined}
+      testID={testID}
+      values={labels}
+      selectedIndex={options.findIndex((option) => option.value === value)}
+      onChange={(event) => void selectIndex(event.nativeEvent.selectedSegmentIndex)}
+      appearance={theme.isDark ? "dark" : "light"}
+      backgroundColor={theme.isDark ? theme.surface : theme.border}
+      tintColor={theme.isDark ? theme.tones.neutral.solid : theme.surface}
+      fontStyle={{ ...font, color: theme.secondaryText, fontFamily: fontFamilies.semibold }}
+      activeFontStyle={{ ...font, color: theme.text, fontFamily: fontFamilies.bold }}
+      sliderStyle={{ borderRadius: RADII.badge }}
+      style={{
+        borderRadius: RADII.badge + 2,
+        height: TARGET_SIZES.standard * Math.min(Math.max(fontScale, 1), 1.8),
+      }}
+      {...androidAccessibility}
+    />
+  );
+}

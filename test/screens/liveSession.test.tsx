@@ -1,0 +1,203 @@
+import { act, screen } from "@testing-library/react-native";
+import { HOUR_MS } from "../../src/session/time";
+import {
+  advanceMs,
+  advanceTime,
+  getSelectedSegment,
+  launchIntoSession,
+  pressControl,
+  pressControls,
+  relaunchApp,
+  selectSegment,
+  startLiveSession,
+} from "../support/screenDriver";
+
+describe("two minutes of ticks", () => {
+  const SCRIPT = "0:00 on, 0:05 pea, 0:10 epinephrine, 0:15 airway";
+  const BUTTON_NAMES = [
+    "Rhythm",
+    "Shock",
+    "Epinephrine",
+    "Drug",
+    "Airway",
+    "Causes",
+    "Note",
+    "Pause CPR",
+    "Undo",
+    "End",
+  ];
+
+  it("render no event button again", async () => {
+    await launchIntoSession(SCRIPT, "0:20");
+    // A render gives the host element a new props object.
+    const getProps = (name) => screen.getByRole("button", { name }).props;
+    const initialProps = BUTTON_NAMES.map(getProps);
+    await advanceTime("2:00");
+    expect(BUTTON_NAMES.filter((name, index) => getProps(name) !== initialProps[index])).toEqual(
+      [],
+    );
+  });
+
+  it("write nothing to storage", async () => {
+    const { services } = await launchIntoSession(SCRIPT, "0:20");
+    services.keyValueStore.setItem.mockClear();
+    await advanceTime("2:00");
+    expect(services.keyValueStore.setItem).not.toHaveBeenCalled();
+  });
+});
+
+it("logs one dose for two taps on Epinephrine in 0.4 s", async () => {
+  const device = await startLiveSession();
+  await pressControl("Epinephrine");
+  await advanceMs(400);
+  await pressControl("Epinephrine");
+  expect(device.getStoredEvents()).toHaveLength(1);
+});
+
+it("logs a rhythm check at one tap per fact", async () => {
+  const device = await launchIntoSession("0:00 on", "2:00");
+  await pressControls("Pause CPR", "VF", "Log 200 J", "Resume CPR");
+  expect(device.getStoredEvents().map((event) => event.type)).toEqual([
+    "cpr_start",
+    "cpr_stop",
+    "rhythm",
+    "shock",
+    "cpr_start",
+  ]);
+});
+
+it("returns to the Live Session at the right time after a relaunch", async () => {
+  await relaunchApp(await launchIntoSession("0:00 on", "3:00"), 20_000);
+  expect(screen.getByLabelText("Elapsed, three minutes, twenty seconds")).toBeOnTheScreen();
+});
+
+it("shows the hands-off seconds in a pause", async () => {
+  await launchIntoSession("0:00 on, 0:30 off", "0:42");
+  expect(screen.getByText("Hands off 12 s")).toBeOnTheScreen();
+});
+
+it("dismisses the rhythm check from the ring", async () => {
+  await launchIntoSession("0:00 on", "2:05");
+  await pressControl(/Dismiss rhythm check$/);
+  expect(screen.queryByText("Check rhythm")).not.toBeOnTheScreen();
+});
+
+describe("the rate pad", () => {
+  async function tapRatePad(tapCount) {
+    for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
+      await advanceMs(500);
+      await pressControl(/^Tap rate/);
+    }
+  }
+
+  it("writes one sample for a whole run of taps", async () => {
+    const device = await startLiveSession();
+    await tapRatePad(9);
+    expect(device.getStoredEvents()).toMatchObject([
+      { type: "rate_sample", payload: { rateBpm: 120 } },
+    ]);
+  });
+
+  it("keeps an old reading and shows its age", async () => {
+    await launchIntoSession("0:10 rate 96", "0:35");
+    expect(screen.getByLabelText("25 s ago, Tap rate, 96/min, Too slow")).toBeOnTheScreen();
+  });
+});
+
+describe("after ROSC", () => {
+  let device;
+  beforeEach(async () => {
+    device = await launchIntoSession("0:00 on, 0:10 epinephrine, 1:00 rosc", "5:00");
+  });
+
+  it("re-arrests in one tap, which brings the reminder back", async () => {
+    await pressControl("Pulse lost: start CPR");
+    expect(screen.getByText("Epinephrine due")).toBeOnTheScreen();
+  });
+
+  it("logs no arrest dose if the pulse question is canceled", async () => {
+    await pressControls("Epinephrine", "Cancel");
+    expect(device.getStoredEvents()).toHaveLength(3);
+  });
+
+  it.each([
+    ["Pulse lost: log it", "Resume CPR"],
+    ["Pulse present: log it", "Pulse lost: start CPR"],
+  ])('answering "%s" leaves the CPR button at "%s"', async (answer, expected) => {
+    await pressControls("Epinephrine", answer);
+    expect(screen.getByRole("button", { name: expected })).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ["Cancel", "Advanced airway"],
+  ["Go back to 30:2", "Standard 30:2"],
+])('answering "%s" to an airway revert selects "%s"', async (answer, expected) => {
+  await launchIntoSession("0:10 airway", "0:20");
+  await selectSegment("airway-mode", "Standard 30:2");
+  await pressControl(answer);
+  expect(getSelectedSegment("airway-mode")).toBe(expected);
+});
+
+it("logs a due dose from another screen", async () => {
+  const device = await launchIntoSession("0:10 epinephrine", "3:20");
+  await pressControls("Minimise session", "Log dose");
+  expect(device.getStoredEvents()).toHaveLength(2);
+});
+
+describe("End", () => {
+  it("stores the outcome and the duration", async () => {
+    const device = await launchIntoSession("0:00 on", "25:00");
+    await pressControls("End", "Transferred");
+    expect(device.getStoredRecords()[0].session).toMatchObject({
+      outcome: "transferred",
+      endedAt: "2027-01-09T07:00:01.000Z",
+    });
+  });
+
+  it("can be canceled", async () => {
+    await launchIntoSession("0:00 on", "1:00");
+    await pressControls("End", "Keep the session open");
+    expect(screen.getByRole("button", { name: "Pause CPR" })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["0:00 on", 0],
+    ["0:00 pulse", 1],
+  ])('after "%s" offers %i ways to end with no outcome', async (script, expectedCount) => {
+    await launchIntoSession(script, "1:00");
+    await pressControl("End");
+    expect(screen.queryAllByText("No outcome")).toHaveLength(expectedCount);
+  });
+
+  it("ends the old session with no outcome when a new one is confirmed", async () => {
+    const device = await launchIntoSession("0:00 on", "1:00");
+    await pressControls("Minimise session", "Start Live Session", "End and start new");
+    expect(device.getStoredRecords().map((record) => record.session)).toMatchObject([
+      { endedAt: expect.any(String), outcome: null },
+      { endedAt: null },
+    ]);
+  });
+});
+
+describe("after 60 minutes with no event", () => {
+  let device;
+  beforeEach(async () => {
+    device = await launchIntoSession("0:00 on, 4:30 shock", "5:00");
+    act(() => device.sleepFor(HOUR_MS));
+  });
+
+  it("stops the metronome", () => {
+    expect(device.speaker.track).toBeNull();
+  });
+
+  it("restarts it on Resume", async () => {
+    await pressControl("Resume");
+    expect(device.speaker.track).not.toBeNull();
+  });
+
+  it("can end at the last event", async () => {
+    await pressControls("End…", "Terminated");
+    expect(screen.getByLabelText("Duration, four minutes, thirty seconds")).toBeOnTheScreen();
+  });
+});

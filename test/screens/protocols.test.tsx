@@ -1,0 +1,128 @@
+import { act, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
+import { rejectCall } from "../support/fakeDevice";
+import {
+  launchApp,
+  launchIntoSession,
+  openTab,
+  pressControl,
+  pressControls,
+} from "../support/screenDriver";
+
+async function openStep(protocolName, stepTitle) {
+  const device = await launchIntoSession("0:00 pulse", "0:10");
+  await pressControls("Protocols", protocolName, "Overview", stepTitle);
+  return device;
+}
+
+function expectStep(title) {
+  expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
+}
+
+describe("three steps into bradycardia, with no session", () => {
+  let device;
+  let addBackListener;
+  beforeEach(async () => {
+    addBackListener = jest.spyOn(BackHandler, "addEventListener");
+    device = await launchApp();
+    await openTab("Protocols");
+    await pressControls("Bradycardia", "Too slow", "No compromise");
+  });
+
+  it("returns one step on Back", async () => {
+    await pressControl("Back");
+    expectStep("Is the slow rate causing compromise?");
+  });
+
+  if (Platform.OS === "android") {
+    it("returns one step on the system Back", () => {
+      const [, handleBack] = addBackListener.mock.lastCall;
+      act(() => handleBack());
+      expectStep("Is the slow rate causing compromise?");
+    });
+  }
+
+  it("jumps back from a chip", async () => {
+    await pressControl("Too slow, return to step 1");
+    expectStep("Is the rate too slow for this patient?");
+  });
+
+  it('reaches cardiac arrest from "Getting worse"', async () => {
+    await pressControls("Getting worse", "Pulse lost");
+    expectStep("Start CPR");
+  });
+
+  it("starts a session with the pulse recorded", async () => {
+    await pressControl("Start a session");
+    expect(device.getStoredEvents()).toMatchObject([
+      { type: "rhythm", payload: { rhythm: "organized" } },
+    ]);
+  });
+
+  it("keeps its step across a visit to the new session", async () => {
+    await pressControls("Start a session", /^Session/, "Protocols");
+    expectStep("Is there a risk of asystole?");
+  });
+
+  it("opens a reference's DOI in the browser", async () => {
+    await pressControl("References");
+    await pressControl(/Bradycardia and Cardiac Conduction Delay/, "link");
+    expect(device.services.openUrl).toHaveBeenCalledWith(
+      "https://doi.org/10.1161/CIR.0000000000000628",
+    );
+  });
+
+  it("shows a toast when a DOI cannot be opened", async () => {
+    device.services.openUrl = rejectCall;
+    await pressControl("References");
+    await pressControl(/Bradycardia and Cardiac Conduction Delay/, "link");
+    expect(screen.getByText("Could not open the link")).toBeOnTheScreen();
+  });
+});
+
+describe("a dose in a protocol", () => {
+  beforeEach(() => openStep("Bradycardia", "Give atropine"));
+
+  it("shows its count after one tap", async () => {
+    await pressControl("Log dose");
+    expect(screen.getByText(/^1 of 3 given/)).toBeOnTheScreen();
+  });
+
+  it("starts its reminder", async () => {
+    await pressControl("Log dose");
+    expect(screen.getByText("Atropine due in 3:00")).toBeOnTheScreen();
+  });
+
+  it("links to its regimen", async () => {
+    await pressControl("Atropine", "link");
+    expect(screen.getByText("Bradycardia with compromise")).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ["Tachycardia", "Cardiovert the AF", "Log shock", { energyJoules: 200, isSynchronized: true }],
+  [
+    "Bradycardia",
+    /^Pace at 60/,
+    "Log: Pacing started",
+    { kind: "preset", preset: "pacingStarted" },
+  ],
+])("%s logs the step %s in one tap", async (protocolName, stepTitle, buttonName, expected) => {
+  const device = await openStep(protocolName, stepTitle);
+  await pressControl(buttonName);
+  expect(device.getStoredEvents().at(-1).payload).toEqual(expected);
+});
+
+it("logs an assessment path as one note", async () => {
+  const device = await launchIntoSession("0:00 pulse", "0:10");
+  await pressControls(
+    "Assess the patient",
+    "Unresponsive",
+    "Pulse and breathing",
+    "Under 60/min",
+    "Log to session",
+  );
+  expect(device.getStoredEvents().slice(1)).toMatchObject([
+    { payload: { findingIds: ["unresponsive", "pulseAndBreathing", "slowRate"] } },
+  ]);
+});
