@@ -1,0 +1,61 @@
+import { readFile } from "node:fs/promises";
+import { expect } from "@playwright/test";
+import { parse } from "csv-parse/sync";
+import { test } from "./support/previewTest";
+import { swipeRowLeft } from "./support/screenCatalog";
+
+async function downloadExport(app, buttonName) {
+  const [download] = await Promise.all([
+    app.page.waitForEvent("download"),
+    app.tapControl(buttonName),
+  ]);
+  return readFile(await download.path(), "utf8");
+}
+
+test("a History row can be swiped away", async ({ app, page }) => {
+  await app.openApp({ query: "samples" });
+  await app.tapControl("History", "tab");
+  await swipeRowLeft(page, app.getControl("Student 4"));
+  await app.tapControl("Delete");
+  await app.tapControl("Delete");
+  await expect(page.getByText(/^Student \d/)).toHaveText(["Student 3"]);
+});
+
+test("an exported CSV downloads and parses", async ({ app }) => {
+  await app.openApp({ query: "samples" });
+  await app.tapControl("Today");
+  const rows = parse(await downloadExport(app, "Export CSV"), { bom: true, columns: true });
+  expect(rows[3]).toEqual({
+    offset: "00:00:46",
+    clock_time: expect.stringMatching(/^2027-01-09T13:3\d:\d\d\+08:00$/),
+    type: "shock",
+    detail: "Shock 200 J",
+  });
+});
+
+test("a Megacode can be run, scored and exported", async ({ app, page }) => {
+  await app.openApp();
+  await app.tapControl("Start Megacode");
+  await page.getByRole("textbox").fill("Student 8");
+  await app.tapControl("Collapse in the corridor", "radio");
+  for (const name of [
+    "Start scenario",
+    "Start CPR",
+    "Pause CPR",
+    "VF",
+    "Log 200 J",
+    "Resume CPR",
+    "Stage 1",
+    "Next stage",
+    "Rubric",
+  ]) {
+    await app.tapControl(name);
+  }
+  await app.tapControl("Gives everyone a role", "checkbox");
+  for (const name of ["Close", "End", "Terminated"]) await app.tapControl(name);
+  await app.tapControl("Has each order read back", "checkbox");
+  await app.tapControl("Save score");
+  expect(await downloadExport(app, "Export text")).toMatch(
+    /TRAINING.*Student: Student 8.*Not passed.*Leadership: 10\/20/s,
+  );
+});

@@ -1,0 +1,253 @@
+import { buildRecord } from "../../../dev/samples/buildRecord";
+import {
+  createLongArrestScript,
+  REARREST_SCRIPT,
+  REFRACTORY_VF_SCRIPT,
+} from "../../../dev/samples/sampleScripts";
+
+const EARLY_VF = "0:04 on, 0:40 off, 0:42 vf, 0:46 shock, 0:48 on";
+const LATER_VF = `${EARLY_VF}, 2:48 off, 2:51 vf, 2:55 shock, 2:57 on, 3:20 epinephrine`;
+const RUNNING = { session: { script: `${LATER_VF}, 3:55 rate 112`, duration: "3:56" } };
+const WITH_PULSE = { session: { script: "0:10 pulse, 1:15 atropine", duration: "2:10" } };
+const REMINDER_DUE = {
+  session: { script: `${LATER_VF}, 4:05 airway, 5:00 rate 128`, duration: "7:00" },
+};
+const MAXED = {
+  session: { script: `${LATER_VF}, 3:30 amiodarone, 3:50 amiodarone`, duration: "4:00" },
+};
+const MEGACODE = { scenarioId: "sinusBradycardia", studentLabel: "Student 4" };
+const MEGACODE_RUN = {
+  session: { ...MEGACODE, script: "0:00 pulse, 0:50 atropine", duration: "1:20" },
+};
+const UNSCORED = createEnded({
+  ...MEGACODE,
+  script: `${REFRACTORY_VF_SCRIPT}, 7:40 pea, 7:50 shock`,
+});
+const SAMPLES = { query: "samples" };
+const UNREADABLE = { ...SAMPLES, storage: { "session:damaged": "{" } };
+
+function createEnded(options) {
+  return {
+    records: [buildRecord({ startedAt: "2027-01-09T05:20:00.000Z", outcome: "rosc", ...options })],
+  };
+}
+
+function tapText(text, role) {
+  return (app) => app.tapControl(text, role);
+}
+
+function openTab(tabKey) {
+  return (app) => app.tapControl(app.t(`common.tabs.${tabKey}`), "tab");
+}
+
+function typeText(labelKey, text) {
+  return (app) => app.page.getByRole("textbox", { name: app.t(labelKey) }).fill(text);
+}
+
+function waitForText(textKey) {
+  return (app) => app.page.getByText(app.t(textKey)).last().scrollIntoViewIfNeeded();
+}
+
+function openStep(protocolId, nodeId) {
+  const entrySteps = protocolId === "assessment" ? [] : [openTab("protocols")];
+  return [
+    ...entrySteps,
+    `protocols.names.${protocolId}`,
+    "protocols.overview",
+    `steps.${nodeId}.title`,
+  ];
+}
+
+export async function swipeRowLeft(page, row) {
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.move(x + width - 30, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 200, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}
+
+const OPEN_GLUCAGON = [openTab("drugs"), tapText("Glucagon")];
+
+const QUICK_START_PAGES = Array.from({ length: 8 }, (_, index) => [
+  `quick-start-${index + 1}`,
+  [{}, "onboarding.quickStart.name", ...Array(index).fill("common.next")],
+]);
+
+/** Each entry is the launch options followed by steps. A string step taps the button with that text key. */
+export const SCREEN_CATALOG = {
+  disclaimer: [{ isFreshInstall: true }],
+  ...Object.fromEntries(QUICK_START_PAGES),
+  "home-empty": [{}],
+  "home-samples": [SAMPLES],
+  "home-open-session": [REMINDER_DUE, "session.minimize"],
+  "live-unknown": [{}, "home.start"],
+  "live-running": [RUNNING],
+  "live-reminder": [REMINDER_DUE],
+  "live-two-reminders": [
+    { session: { script: `${EARLY_VF}, 1:00 lidocaine, 1:10 amiodarone`, duration: "6:20" } },
+  ],
+  "live-longest-reminder": [
+    {
+      session: {
+        script: `${EARLY_VF}, 50:00 lidocaine, 61:00 pvt, 61:02 shock`,
+        duration: "62:00",
+      },
+    },
+  ],
+  "live-paused": [RUNNING, "session.cprActions.pause"],
+  "live-shockable": [RUNNING, "session.cprActions.pause", "events.shortRhythms.vf"],
+  "live-long-pause": [{ session: { script: `${LATER_VF}, 4:57 off`, duration: "5:13" } }],
+  "live-first-dose": [{ session: { script: "0:03 on, 0:30 asystole", duration: "0:45" } }],
+  "live-rosc": [{ session: { script: REFRACTORY_VF_SCRIPT, duration: "10:48" } }],
+  "live-pulse": [WITH_PULSE],
+  "live-idle": [{ session: { script: EARLY_VF, duration: "75:00" } }],
+  "live-audio-stopped": [{ ...RUNNING, query: "fault=audio" }, waitForText("session.audioStopped")],
+  "live-save-failed": [{ ...RUNNING, query: "fault=storage" }],
+  "live-megacode": [MEGACODE_RUN],
+  "sheet-rhythm": [RUNNING, "session.rhythm"],
+  "sheet-shock": [RUNNING, "session.shock"],
+  "sheet-shock-error": [
+    RUNNING,
+    "session.shock",
+    typeText("sheets.shock.otherEnergy", "2000"),
+    "common.log",
+  ],
+  "sheet-drug": [MAXED, "session.drug"],
+  "sheet-drug-pulse": [WITH_PULSE, "session.drug"],
+  "sheet-custom-dose": [
+    RUNNING,
+    "session.drug",
+    "sheets.drug.other",
+    typeText("sheets.customDose.drugField", "lido"),
+  ],
+  "sheet-causes": [
+    RUNNING,
+    "session.causes",
+    (app) => app.tapControl(app.t("causes.hypoxia.name"), "checkbox"),
+  ],
+  "sheet-note": [RUNNING, "session.note"],
+  "sheet-timeline-empty": [{}, "home.start", "session.nothingLogged"],
+  "sheet-timeline": [RUNNING, tapText("03:20"), tapText("03:20"), "events.enteredInError"],
+  "sheet-end": [WITH_PULSE, "session.end"],
+  "sheet-stage": [
+    MEGACODE_RUN,
+    (app) => app.tapControl(app.t("megacode.stagePosition", { stageNumber: 1, stageCount: 4 })),
+  ],
+  "sheet-rubric": [
+    MEGACODE_RUN,
+    (app) => app.tapControl(app.t("megacode.stagePosition", { stageNumber: 1, stageCount: 4 })),
+    "megacode.rubric",
+  ],
+  "sheet-next-student": [UNSCORED, "history.today", "megacode.nextStudent"],
+  "sheet-getting-worse": [
+    {},
+    openTab("protocols"),
+    "protocols.names.tachycardia",
+    "protocols.gettingWorse",
+  ],
+  "dialog-pulse-lost": [WITH_PULSE, tapText("Epinephrine")],
+  "dialog-extra-dose": [MAXED, "session.drug", tapText("150 mg")],
+  "dialog-revert-airway": [REMINDER_DUE, "session.airway"],
+  "dialog-replace-session": [RUNNING, "session.minimize", "home.start"],
+  "dialog-discard": [
+    RUNNING,
+    "session.note",
+    typeText("sheets.note.textField", "Family called"),
+    "common.close",
+  ],
+  "dialog-delete": [SAMPLES, "history.today", "common.delete"],
+  protocols: [{}, openTab("protocols")],
+  "protocol-overview": [
+    {},
+    openTab("protocols"),
+    "protocols.names.tachycardia",
+    "protocols.overview",
+  ],
+  "protocol-strips": [
+    {},
+    ...openStep("tachycardia", "tachyStability"),
+    "answers.stable.label",
+    "answers.narrowQrs.label",
+  ],
+  "protocol-criteria": [{}, ...openStep("bradycardia", "bradyCompromise")],
+  "protocol-dose": [WITH_PULSE, "session.minimize", ...openStep("bradycardia", "atropineGive")],
+  "protocol-shock": [WITH_PULSE, "session.minimize", ...openStep("tachycardia", "preexcitedAf")],
+  "protocol-many-doses": [
+    WITH_PULSE,
+    "session.minimize",
+    ...openStep("tachycardia", "afRateControl"),
+  ],
+  "protocol-details": [{}, ...openStep("tachycardia", "svtVagal"), "protocols.details"],
+  "protocol-block": [{}, ...openStep("bradycardia", "blockDropPattern")],
+  "protocol-causes": [{}, ...openStep("cardiacArrest", "arrestCauses"), "causes.hypoxia.name"],
+  "protocol-infusions": [{}, ...openStep("postRosc", "roscVasopressor")],
+  "protocol-assessment": [
+    WITH_PULSE,
+    "session.prompts.assessPatient.title",
+    "answers.responsive.label",
+    "answers.slowRate.label",
+  ],
+  drugs: [MAXED, "session.minimize", openTab("drugs")],
+  "drugs-no-match": [{}, openTab("drugs"), typeText("drugs.searchLabel", "aspirin")],
+  "drug-detail": [{}, openTab("drugs"), tapText("Amiodarone")],
+  "drug-long-dose": [{}, openTab("drugs"), tapText("Esmolol")],
+  "drug-label-loading": [{}, ...OPEN_GLUCAGON, "drugs.viewLabel"],
+  "drug-label": [
+    {},
+    ...OPEN_GLUCAGON,
+    "drugs.viewLabel",
+    (app) => app.page.getByText("Sample text").waitFor(),
+  ],
+  "drug-label-offline": [
+    {},
+    ...OPEN_GLUCAGON,
+    (app) => app.page.context().setOffline(true),
+    "drugs.viewLabel",
+  ],
+  "history-empty": [{}, openTab("history")],
+  "history-swiped": [
+    SAMPLES,
+    openTab("history"),
+    (app) => swipeRowLeft(app.page, app.getControl("Student 4")),
+  ],
+  "history-open-and-unreadable": [
+    { ...UNREADABLE, ...RUNNING },
+    "session.minimize",
+    openTab("history"),
+  ],
+  review: [SAMPLES, "history.today"],
+  "review-timeline": [SAMPLES, "history.today", waitForText("events.presets.ivAccess")],
+  "review-rearrest": [createEnded({ script: REARREST_SCRIPT, duration: "18:20" }), "history.today"],
+  "review-96-minutes": [
+    createEnded({ ...createLongArrestScript(201), outcome: "terminated" }),
+    "history.today",
+  ],
+  "review-30-seconds": [
+    createEnded({ script: "0:02 on, 0:12 off, 0:14 vf, 0:17 shock, 0:25 rosc", duration: "0:30" }),
+    "history.today",
+  ],
+  "review-no-events": [createEnded({ duration: "0:12", outcome: null }), "history.today"],
+  "review-unreadable": [UNREADABLE, openTab("history"), "history.unreadable.title"],
+  "review-export-failed": [{ query: "samples&fault=export" }, "history.today", "review.exportCsv"],
+  "megacode-setup": [{}, "home.megacode"],
+  "megacode-unscored": [UNSCORED, "history.today"],
+  "megacode-score": [UNSCORED, "history.today", "megacode.scoreNow"],
+  "megacode-passed": [SAMPLES, openTab("history"), tapText("Student 4")],
+  "megacode-not-passed": [SAMPLES, openTab("history"), tapText("Student 3")],
+  settings: [{}, openTab("settings")],
+  "settings-warnings": [{ query: "fault=notifications&fault=voice" }, openTab("settings")],
+  "settings-references": [{}, openTab("settings"), "protocols.references.title"],
+  "settings-disclaimer": [{}, openTab("settings"), "onboarding.disclaimer.name"],
+  recovery: [{ ...RUNNING, query: "fault=render" }, "session.minimize", openTab("history")],
+};
+
+export async function openScreen(app, screenName) {
+  const [launchOptions, ...steps] = SCREEN_CATALOG[screenName];
+  await app.openApp(launchOptions);
+  for (const step of steps) {
+    await (typeof step === "string" ? app.tapControl(app.t(step)) : step(app));
+  }
+  // Lets entrance transitions finish.
+  await app.page.clock.runFor(50);
+  await app.page.clock.fastForward(400);
+}

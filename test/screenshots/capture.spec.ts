@@ -1,0 +1,9 @@
+import { test } from "../e2e/support/previewTest";
+import { openScreen, SCREEN_CATALOG } from "../e2e/support/screenCatalog";
+
+for (const screenName of Object.keys(SCREEN_CATALOG)) {
+  test(screenName, async ({ app }, { project }) => {
+    await openScreen(app, screenName);
+    await app.page.screenshot({ path: `screenshots/${project.name}/${screenName}.png` });
+  });
+}
