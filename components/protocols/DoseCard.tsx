@@ -49,6 +49,9 @@ export function DoseCard({ regimenId }: { regimenId: RegimenId }): ReactElement 
         navigation.navigate("DrugDetail", { drugId: getRegimen(regimenId).drugId, regimenId })
       }
     >
+      <AppText variant="footnote" weight="semibold">
+        {t(`regimens.${regimenId}.indication`)}
+      </AppText>
       <AppText variant="footnote" tone="neutral">
         {describeSchedule(regimenId, t)}
       </AppText>

@@ -1,17 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
-import type { NodeOption, StepText } from "../../src/protocols/protocolNode";
 import { advancePosition, type ProtocolPosition } from "../../src/protocols/protocolPosition";
 import { getNode } from "../../src/protocols/protocols";
 import { SPACING } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
-import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { EntranceView } from "../ui/EntranceView";
-import { Grid } from "../ui/Grid";
-import { isEmergencyAnswer } from "./answerStyles";
+import { ActionAnswers } from "./ActionAnswers";
 import { OptionCard } from "./OptionCard";
 import { StepContent } from "./StepContent";
 import { StepExtras } from "./StepExtras";
@@ -24,12 +20,7 @@ interface Props {
 export function StepView({ position, onMove }: Props): ReactElement {
   const { t } = useTranslation();
   const node = getNode(position.nodeId);
-  const { question }: StepText = t(`steps.${node.id}`, { returnObjects: true });
   const hasStrips = node.stripId !== undefined || node.options.some((option) => option.stripId);
-
-  function selectOption({ nextId, answerId }: NodeOption): void {
-    onMove(advancePosition(position, nextId, answerId));
-  }
 
   return (
     <EntranceView style={styles.step}>
@@ -42,7 +33,7 @@ export function StepView({ position, onMove }: Props): ReactElement {
             <OptionCard
               key={option.answerId}
               option={option}
-              onPress={() => selectOption(option)}
+              onPress={() => onMove(advancePosition(position, option.nextId, option.answerId))}
             />
           ))}
         </>
@@ -51,24 +42,7 @@ export function StepView({ position, onMove }: Props): ReactElement {
           <Card>
             <StepContent position={position} />
           </Card>
-          {question !== undefined && (
-            <AppText variant="heading" role="heading" style={styles.question}>
-              {question}
-            </AppText>
-          )}
-          <Grid columnCount={2}>
-            {node.options.map((option) => (
-              <Button
-                key={option.answerId}
-                label={t(`answers.${option.answerId}.label`)}
-                tone={isEmergencyAnswer(option.answerId) ? "danger" : "primary"}
-                size="medium"
-                guardMs={TOGGLE_GUARD_MS}
-                style={styles.answer}
-                onPress={() => selectOption(option)}
-              />
-            ))}
-          </Grid>
+          <ActionAnswers position={position} onMove={onMove} />
         </>
       )}
       {hasStrips && (
@@ -89,7 +63,5 @@ export function StepView({ position, onMove }: Props): ReactElement {
 const styles = StyleSheet.create({
   step: { flexGrow: 1, gap: 10 },
   inset: { padding: SPACING.xs },
-  question: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
-  answer: { flexGrow: 1 },
   extras: { marginTop: "auto", paddingTop: SPACING.md },
 });

@@ -4,6 +4,7 @@ import { useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { RADII, SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
+import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
@@ -37,9 +38,11 @@ export function TreatmentCard({
         </AppText>
         {onOpen && <Icon name="chevron-forward" color={colors.text} size={14} />}
       </Row>
-      <AppText variant={amount.length > 10 ? "title" : "display"} tone={tone}>
-        {amount}
-      </AppText>
+      <FontScaleLimit maxScale={1.25}>
+        <AppText variant={amount.length > 10 ? "title" : "display"} tone={tone}>
+          {amount}
+        </AppText>
+      </FontScaleLimit>
     </>
   );
   return (

@@ -39,7 +39,6 @@ export const DOSE_FIGURES = {
   glucoseHyperkalemia: "25 g",
   glucoseInfusion: "50 mL/h (10%)",
   salbutamolNebulized: "10–20 mg",
-  aminophyllineErc: "100–200 mg",
   isoproterenolErcStart: "5 mcg/min",
   lipidBolus: "1.5 mL/kg (20%)",
   lipidMaximum: "100 mL",

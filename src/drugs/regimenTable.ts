@@ -79,19 +79,6 @@ export const REGIMEN_TABLE = {
     timer: { intervalMinMin: 1, intervalMaxMin: 2 },
     maxDoses: 2,
   },
-  adenosineTransplant: { drugId: "adenosine", context: "pulse", doses: ["1 mg"], route: "ivRapid" },
-  adenosineCentralLine: {
-    drugId: "adenosine",
-    context: "pulse",
-    doses: ["1–3 mg"],
-    route: "ivRapid",
-  },
-  adenosineInteraction: {
-    drugId: "adenosine",
-    context: "pulse",
-    doses: ["≤ 3 mg"],
-    route: "ivRapid",
-  },
   amiodaroneWideComplex: {
     drugId: "amiodarone",
     context: "pulse",
@@ -231,6 +218,19 @@ export const REGIMEN_TABLE = {
     doses: ["1 g"],
     route: "iv",
     overMinutes: "5",
+  },
+  adenosineTransplant: { drugId: "adenosine", context: "pulse", doses: ["1 mg"], route: "ivRapid" },
+  adenosineCentralLine: {
+    drugId: "adenosine",
+    context: "pulse",
+    doses: ["1–3 mg"],
+    route: "ivRapid",
+  },
+  adenosineInteraction: {
+    drugId: "adenosine",
+    context: "pulse",
+    doses: ["≤ 3 mg"],
+    route: "ivRapid",
   },
   calciumGluconatePoisoning: {
     drugId: "calciumGluconate",

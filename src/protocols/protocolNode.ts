@@ -27,6 +27,8 @@ export interface ProtocolNode {
   notePreset?: NotePreset;
   stripId?: StripId;
   listsCauses?: boolean;
+  /** When opened by a link, this step only leads back, so the sequence keeps its position. */
+  isReference?: boolean;
   /** Steps that can be opened from this one without answering it. */
   relatedNodeIds?: NodeId[];
   relatedDrugId?: DrugId;

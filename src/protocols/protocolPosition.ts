@@ -1,6 +1,6 @@
 import { type FindingId, isFindingId } from "./findings";
 import type { AnswerId, NodeId } from "./protocolNode";
-import { type ProtocolId, PROTOCOLS } from "./protocols";
+import { getNode, type ProtocolId, PROTOCOLS } from "./protocols";
 
 export interface PathEntry {
   nodeId: NodeId;
@@ -30,6 +30,12 @@ export function advancePosition(
 export function rewindPosition(position: ProtocolPosition, pathIndex: number): ProtocolPosition {
   const entry = position.path.at(pathIndex);
   return entry ? { nodeId: entry.nodeId, path: position.path.slice(0, pathIndex) } : position;
+}
+
+export function isLinkedReference({ nodeId, path }: ProtocolPosition): boolean {
+  const origin = path.at(-1);
+  if (!origin || !getNode(nodeId).isReference) return false;
+  return getNode(origin.nodeId).relatedNodeIds?.includes(nodeId) ?? false;
 }
 
 /** Returns the answers of the latest pass through the Assessment. */

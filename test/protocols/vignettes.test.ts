@@ -7,8 +7,8 @@ const STABLE = "next notSinus notPolymorphic stable";
 const SVT = `${STABLE} narrowQrs narrowRegular notConverted`;
 const AF = `${STABLE} narrowQrs narrowIrregular atrialFibrillation`;
 const WIDE = `${STABLE} wideQrs`;
-const COMPROMISED = "tooSlow compromised next";
-const BRADY_CAUSE = `${COMPROMISED} infranodalBlock infusion bothFailed compromised`;
+const COMPROMISED = "tooSlow compromised compromised";
+const BRADY_CAUSE = `${COMPROMISED} infranodalBlock infusion bothFailed bothFailed`;
 
 /** Returns the doses, the shock and the prohibition that a clinician sees at the end of a path. */
 function getTreatment(protocolId, answerIds) {
@@ -102,7 +102,7 @@ it.each([
   ["pre-excited AF is cardioverted", `${WIDE} wideIrregular preexcitedAf`, expectSynchronized(200)],
   [
     "doubtful wide AF is treated as pre-excited",
-    `${WIDE} wideIrregular bundleBranchAf unsure`,
+    `${WIDE} wideIrregular bundleBranchAf notRuledOut`,
     expectProhibition(/cause VF/),
   ],
   [

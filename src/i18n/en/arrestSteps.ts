@@ -38,6 +38,7 @@ export const arrestSteps = {
   },
   arrestShockThird: {
     title: "Shock, CPR, then an antiarrhythmic",
+    doNotGive: "Both drugs, or a third dose.",
     body: "Dose 1 follows shock 3. The smaller dose 2 follows shock 5.",
     details: [
       "Check the pads, raise the energy and look for the cause.",
@@ -63,6 +64,7 @@ export const arrestSteps = {
   },
   arrestContinue: {
     title: "Continue CPR and epinephrine",
+    body: "Give each dose 3–5 min after the last.",
     doNotGive: "A shock or an antiarrhythmic.",
     question: "At the next rhythm check",
   },

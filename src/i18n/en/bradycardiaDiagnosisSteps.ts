@@ -65,8 +65,8 @@ export const bradycardiaDiagnosisSteps = {
   },
   betaBlockerPoisoning: {
     title: "Beta blocker poisoning",
-    body: "Start a vasopressor first.",
-    points: ["If that fails, add high-dose insulin", HIGH_DOSE_INSULIN.dose],
+    body: "Start a vasopressor. If that fails, add high-dose insulin. Glucagon is also reasonable.",
+    points: [HIGH_DOSE_INSULIN.dose],
     warning: HIGH_DOSE_INSULIN.warning,
     details: ["Calcium may be considered.", "ECMO is reasonable if refractory."],
     question: "Has perfusion improved?",

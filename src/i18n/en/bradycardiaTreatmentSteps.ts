@@ -11,7 +11,7 @@ export const bradycardiaTreatmentSteps = {
     points: [
       "Recent asystole",
       "Mobitz II block",
-      "Complete block with a wide QRS",
+      "2:1 or complete block with a wide QRS",
       "A pause over 3 s",
     ],
     details: ["This check comes from ERC."],
@@ -31,6 +31,7 @@ export const bradycardiaTreatmentSteps = {
       "Monitor, IV access and 12-lead ECG",
       "Treat causes as you go",
     ],
+    question: "Is the patient still compromised?",
   },
   atropineCheck: {
     title: "Before atropine: does any apply?",
@@ -50,6 +51,7 @@ export const bradycardiaTreatmentSteps = {
   },
   atropineSkip: {
     title: "Skip atropine",
+    points: ["Keep up airway, oxygen, monitor and IV access"],
     body: "The block is below the AV node.",
     doNotGive: "Atropine. It may worsen the block.",
     details: ["This follows ERC. AHA's 2025 flowchart shows no exception."],
@@ -58,9 +60,7 @@ export const bradycardiaTreatmentSteps = {
   bradyTransplant: {
     title: "Transplanted heart: skip atropine",
     doNotGive: "Atropine. It can cause high-grade block or sinus arrest.",
-    details: [
-      "ERC, on expert advice: aminophylline {{dose.aminophyllineErc}} slowly IV. It is also used in spinal cord injury.",
-    ],
+    details: ["ERC lists aminophylline, on expert advice. It is also used in spinal cord injury."],
     question: "Use either, or both",
   },
   bradySecondLine: {
@@ -107,7 +107,8 @@ export const bradycardiaTreatmentSteps = {
   pacingNoCapture: {
     title: "Fix the failed capture",
     points: [
-      "Move the pads",
+      "Raise the current in 10 mA steps, up to 120–130 mA",
+      "If that fails, move the pads",
       "Correct hypoxia, acidosis and potassium",
       "Start an infusion meanwhile",
     ],

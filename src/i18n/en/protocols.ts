@@ -38,6 +38,7 @@ export const protocols = {
   overview: "Overview",
   currentStep: "You are here",
   previousStep: "Back",
+  resumeSequence: "Back to the sequence",
   leave: "Close protocol",
   returnToStep: "{{label}}, return to step {{stepNumber}}",
   gettingWorse: "Getting worse",

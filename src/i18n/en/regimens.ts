@@ -87,7 +87,10 @@ export const regimens = {
   amiodaroneRateControl: {
     indication: "Rate control in atrial fibrillation (AF)",
     caution: "It may convert the rhythm, with a risk of stroke. Not in pre-excited AF.",
-    notes: ["The 2023 AF guideline gives {{dose.amiodaroneAfRange}} as the first dose."],
+    notes: [
+      "Run the infusion for 24 h.",
+      "The 2023 AF guideline gives {{dose.amiodaroneAfRange}} as the first dose.",
+    ],
   },
   procainamideWideComplex: {
     indication: "Stable wide-QRS tachycardia (VT)",

@@ -24,7 +24,7 @@ export const CARDIOVERSION_PROCEDURE = {
 
 export const REDUCED_ADENOSINE = {
   body: "A small dose may be enough. Get expert advice before repeating it.",
-  doNotGive: "The standard doses.",
+  doNotGive: "The standard doses, or any more once it reveals flutter or AF.",
   question: "Has the rhythm converted?",
 };
 

@@ -41,7 +41,7 @@ export const tachycardiaNarrowSteps = {
   svtAsthma: {
     title: "Asthma: use diltiazem or verapamil",
     doNotGive:
-      "Adenosine or a beta blocker. Nor these two in low pressure, heart failure, pre-excitation or acute coronary syndrome.",
+      "Adenosine or a beta blocker. Nor diltiazem or verapamil in low pressure, heart failure, pre-excitation or acute coronary syndrome.",
     question: "Has the rhythm converted?",
   },
   svtConductionDisease: {
@@ -75,7 +75,8 @@ export const tachycardiaNarrowSteps = {
   afAddOn: {
     title: "Get expert help; consider digoxin",
     points: ["A slow-acting add-on: {{dose.digoxinBolus}} IV"],
-    doNotGive: "An IV calcium blocker and a beta blocker together.",
+    doNotGive:
+      "An IV calcium blocker and a beta blocker together, or either in decompensated heart failure. Digoxin within 6 h of the last dose.",
     details: [DIGOXIN_REPEATS],
     question: "Has the rate come down?",
   },

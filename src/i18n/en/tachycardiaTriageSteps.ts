@@ -59,6 +59,8 @@ export const tachycardiaTriageSteps = {
   cardiovertSvt: {
     ...CARDIOVERSION_PROCEDURE,
     title: "Cardiovert the SVT",
+    doNotGive:
+      "Adenosine in asthma or conduction disease. Its standard doses after a transplant, by central line, or with dipyridamole or carbamazepine.",
     details: ["Adenosine may be tried while you set up.", "ERC: {{dose.ercNarrowComplexEnergy}}."],
   },
   cardiovertVt: {
@@ -76,7 +78,8 @@ export const tachycardiaTriageSteps = {
   cardioversionRefractory: {
     title: "Shocks are failing: get expert help",
     points: ["Look for the cause", "Add an antiarrhythmic, then shock again"],
-    doNotGive: "Amiodarone or a nodal blocker in pre-excited AF.",
+    doNotGive:
+      "Amiodarone or a nodal blocker in pre-excited AF. Amiodarone and procainamide together. Procainamide in long QT or heart failure.",
     details: [
       "ERC, after 3 shocks: amiodarone {{dose.amiodaroneErcCardioversion}} over 10–20 min, or procainamide {{dose.procainamideErcCardioversion}} ({{dose.procainamideErcMaximum}} at most) over 20 min.",
     ],

@@ -24,11 +24,14 @@ export const tachycardiaWideSteps = {
   },
   vtAdenosine: {
     title: "Try adenosine",
-    doNotGive: "Adenosine if the rhythm turns unstable, irregular or polymorphic.",
+    doNotGive:
+      "Adenosine if the rhythm turns unstable, irregular or polymorphic, or once it reveals flutter or AF.",
     question: "Has the rhythm converted?",
   },
   vtInfusion: {
     title: "Give one infusion",
+    warning:
+      "Stop loading procainamide when the rhythm ends, pressure falls, the QRS widens by over 50%, or at the maximum.",
     doNotGive: "Both together. Procainamide in long QT or heart failure. Verapamil or diltiazem.",
     question: "Has the rhythm converted?",
   },
@@ -44,7 +47,8 @@ export const tachycardiaWideSteps = {
   bundleBranchAf: {
     title: "Have an expert confirm it",
     body: "If in doubt, treat it as pre-excited AF.",
-    doNotGive: "Adenosine, diltiazem or verapamil.",
+    doNotGive:
+      "Adenosine, diltiazem or verapamil. Nor a beta blocker, digoxin or IV amiodarone until pre-excitation is ruled out.",
     question: "Is pre-excitation ruled out?",
   },
   polymorphicShock: {

@@ -37,6 +37,7 @@ export const arrestSteps: Translation<typeof source> = {
   },
   arrestShockThird: {
     title: "電擊、CPR，再給抗心律不整藥物",
+    doNotGive: "兩種藥物併用，或第三劑。",
     body: "第 3 次電擊後給首劑，第 5 次電擊後給較小的第二劑。",
     details: [
       "檢查電擊貼片、提高能量並尋找病因。",
@@ -62,6 +63,7 @@ export const arrestSteps: Translation<typeof source> = {
   },
   arrestContinue: {
     title: "持續 CPR 與 Epinephrine",
+    body: "每一劑與上一劑間隔 3–5 分鐘。",
     doNotGive: "電擊或抗心律不整藥物。",
     question: "下一次分析心律時",
   },

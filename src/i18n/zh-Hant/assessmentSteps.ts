@@ -18,7 +18,7 @@ export const assessmentSteps: Translation<typeof source> = {
   },
   foundBradycardia: {
     title: "有脈搏的心搏過緩",
-    body: "通常低於 50/min 時，症狀才是心律本身造成的。",
+    body: "心律本身通常在低於 50/min 時造成症狀。",
   },
   foundNormalRate: {
     title: "心跳速率正常",
@@ -26,6 +26,6 @@ export const assessmentSteps: Translation<typeof source> = {
   },
   foundTachycardia: {
     title: "有脈搏的心搏過速",
-    body: "通常達 150/min 以上時，症狀才是心律本身造成的。",
+    body: "心律本身通常在 150/min 以上時造成症狀。",
   },
 };

@@ -57,7 +57,7 @@ export const bradycardiaDiagnosisSteps: Translation<typeof source> = {
   hyperkalemiaShift: {
     title: "先轉移血鉀，再排除",
     points: [
-      "短效胰島素 {{dose.insulinHyperkalemia}} 加葡萄糖 {{dose.glucoseHyperkalemia}} IV",
+      "Regular insulin {{dose.insulinHyperkalemia}} 加葡萄糖 {{dose.glucoseHyperkalemia}} IV",
       "霧化吸入 Salbutamol {{dose.salbutamolNebulized}}",
       "頑固性高血鉀進行透析",
     ],
@@ -67,15 +67,15 @@ export const bradycardiaDiagnosisSteps: Translation<typeof source> = {
   },
   betaBlockerPoisoning: {
     title: "乙型阻斷劑中毒",
-    body: "先使用升壓劑。",
-    points: ["無效時加上高劑量胰島素", HIGH_DOSE_INSULIN.dose],
+    body: "先使用升壓劑，無效時加上高劑量 Insulin。也可給予 Glucagon。",
+    points: [HIGH_DOSE_INSULIN.dose],
     warning: HIGH_DOSE_INSULIN.warning,
     details: ["可考慮鈣劑。", "頑固性個案可使用 ECMO。"],
     question: "灌流是否改善？",
   },
   calciumBlockerPoisoning: {
     title: "鈣離子通道阻斷劑中毒",
-    body: "先使用高劑量胰島素與升壓劑。",
+    body: "先使用高劑量 Insulin 與升壓劑。",
     points: [HIGH_DOSE_INSULIN.dose],
     warning: HIGH_DOSE_INSULIN.warning,
     details: ["Glucagon 的效益尚不確定。", "頑固性個案可使用 ECMO。"],

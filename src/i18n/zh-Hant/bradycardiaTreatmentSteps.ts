@@ -3,11 +3,11 @@ import type { Translation } from "../translation";
 import { INSTABILITY_SIGNS } from "./stepFragments";
 
 export const bradycardiaTreatmentSteps: Translation<typeof source> = {
-  bradyRate: { title: "心跳對這位病人而言太慢嗎？", body: "通常低於 50/min 才會出現症狀。" },
+  bradyRate: { title: "心跳對這位病人而言太慢嗎？", body: "症狀通常在低於 50/min 時出現。" },
   bradyCompromise: { title: "心搏過緩是否造成不穩定？", points: INSTABILITY_SIGNS },
   bradyAsystoleRisk: {
     title: "是否有 Asystole 的風險？",
-    points: ["最近曾發生 Asystole", "Mobitz II 阻滯", "寬 QRS 的三度阻滯", "停頓超過 3 秒"],
+    points: ["最近曾發生 Asystole", "Mobitz II 阻滯", "寬 QRS 的 2:1 或三度阻滯", "停頓超過 3 秒"],
     details: ["此項評估出自 ERC。"],
   },
   bradyObserve: { title: "觀察並尋找病因", points: ["12 導程心電圖", "考慮給氧", "持續監測"] },
@@ -15,6 +15,7 @@ export const bradycardiaTreatmentSteps: Translation<typeof source> = {
   bradySupport: {
     title: "支持與監測",
     points: ["維持呼吸道並給氧，必要時輔助通氣", "監視器、IV 與 12 導程心電圖", "同時治療病因"],
+    question: "病人是否仍不穩定？",
   },
   atropineCheck: {
     title: "給 Atropine 前：是否有下列情形？",
@@ -32,6 +33,7 @@ export const bradycardiaTreatmentSteps: Translation<typeof source> = {
   },
   atropineSkip: {
     title: "略過 Atropine",
+    points: ["持續維持呼吸道、給氧、監測與 IV"],
     body: "阻滯位置在房室結以下。",
     doNotGive: "Atropine，可能使阻滯惡化。",
     details: ["此處依據 ERC；AHA 2025 流程圖未列例外。"],
@@ -40,9 +42,7 @@ export const bradycardiaTreatmentSteps: Translation<typeof source> = {
   bradyTransplant: {
     title: "心臟移植：略過 Atropine",
     doNotGive: "Atropine，可能造成高度阻滯或竇性停止。",
-    details: [
-      "ERC，依專科醫師建議：Aminophylline {{dose.aminophyllineErc}} 緩慢靜脈注射；脊髓損傷者亦適用。",
-    ],
+    details: ["ERC 列有 Aminophylline，請依專科醫師建議使用；脊髓損傷者亦適用。"],
     question: "擇一或併用",
   },
   bradySecondLine: {
@@ -86,11 +86,16 @@ export const bradycardiaTreatmentSteps: Translation<typeof source> = {
   },
   pacingNoCapture: {
     title: "處理無法奪取",
-    points: ["調整貼片位置", "矯正低血氧、酸中毒與血鉀", "同時開始藥物滴注"],
+    points: [
+      "每次調高 10 mA，最高至 120–130 mA",
+      "仍無奪取時調整貼片位置",
+      "矯正低血氧、酸中毒與血鉀",
+      "同時開始藥物滴注",
+    ],
     question: "接下來要做什麼？",
   },
   bradyTransvenous: {
-    title: "會診專科醫師，評估經靜脈節律器",
+    title: "會診專科醫師，評估經靜脈心臟節律器",
     body: "持續不穩定時，可放置暫時性經靜脈心臟節律器。",
     question: "病人目前狀況如何？",
   },

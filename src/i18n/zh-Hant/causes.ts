@@ -21,7 +21,7 @@ export const causes: Translation<typeof source> = {
     name: "高血鉀／低血鉀",
     clue: "高：洗腎、壓砸傷、T 波高尖。低：利尿劑、嘔吐、U 波",
     treatment: [
-      "高血鉀（ERC）：Calcium chloride {{dose.calciumChlorideVolume}}，沖管後給 Sodium bicarbonate {{regimen.bicarbonateArrest.doses.0}}；另給胰島素加葡萄糖。AHA 認為這些在心跳停止時的效益尚未證實。",
+      "高血鉀（ERC）：Calcium chloride {{dose.calciumChlorideVolume}}，沖管後給 Sodium bicarbonate {{regimen.bicarbonateArrest.doses.0}}；另給 Insulin 加葡萄糖。AHA 認為這些在心跳停止時的效益尚未證實。",
       "心跳停止期間不使用吸入型 Salbutamol。",
       "低血鉀：依所屬單位規範補充鉀與鎂。",
     ],

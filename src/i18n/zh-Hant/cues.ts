@@ -20,7 +20,7 @@ export const cues: Translation<typeof source> = {
     diltiazemRateControl: "若心跳仍過快：{{doseText}}",
     verapamilRateControl: "若心跳仍過快：{{doseText}}",
     metoprololRateControl: "若心跳仍過快：{{doseText}}",
-    epinephrineAnaphylaxis: "若過敏反應持續：{{doseText}} IM",
+    epinephrineAnaphylaxis: "若全身性過敏持續：{{doseText}} IM",
     naloxoneOverdose: "若呼吸仍不正常：{{doseText}}",
   },
   spoken: {

@@ -11,7 +11,7 @@ export const megacode: Translation<typeof source> = {
   stage: "階段",
   rubric: "評分項目",
   stagePosition: "第 {{stageNumber}}／{{stageCount}} 階段",
-  runningScore: "訓練 · {{total}} 分",
+  runningScore: "訓練 · 得分 {{total}}",
   nextStage: "下一階段",
   expectedActions: "預期處置",
   vitals: { heartRate: "心跳", bloodPressure: "血壓", spo2: "SpO2" },

@@ -41,6 +41,7 @@ export const protocols: Translation<typeof source> = {
   overview: "流程總覽",
   currentStep: "目前位置",
   previousStep: "上一步",
+  resumeSequence: "回到流程",
   leave: "關閉處置流程",
   returnToStep: "{{label}}，回到步驟 {{stepNumber}}",
   gettingWorse: "病況惡化",

@@ -84,7 +84,7 @@ export const regimens: Translation<typeof source> = {
   amiodaroneRateControl: {
     indication: "心房顫動的速率控制",
     caution: "可能使心律轉回竇性而有中風風險。勿用於預激合併心房顫動。",
-    notes: ["2023 年心房顫動指引的首劑為 {{dose.amiodaroneAfRange}}。"],
+    notes: ["滴注持續 24 小時。", "2023 年心房顫動指引的首劑為 {{dose.amiodaroneAfRange}}。"],
   },
   procainamideWideComplex: {
     indication: "穩定的寬 QRS 心搏過速（VT）",

@@ -11,7 +11,7 @@ export const CARDIOVERSION_PROCEDURE = {
 
 export const REDUCED_ADENOSINE = {
   body: "小劑量可能就足夠。追加前請先會診專科醫師。",
-  doNotGive: "標準劑量。",
+  doNotGive: "標準劑量。顯現心房撲動或心房顫動後，不再追加。",
   question: "心律是否恢復？",
 };
 
@@ -22,6 +22,6 @@ export const DIGOXIN_REPEATS =
   "Digoxin 每 6 小時可重複，24 小時內最多 {{dose.digoxinDailyMaximum}}。腎衰竭者須謹慎。";
 
 export const HIGH_DOSE_INSULIN = {
-  dose: "短效胰島素 {{dose.insulinPoisoningBolus}}，之後 {{dose.insulinPoisoningInfusion}}",
-  warning: "胰島素務必併用葡萄糖，並監測血糖、血鉀與輸液量。這不是治療高血鉀的劑量。",
+  dose: "Regular insulin {{dose.insulinPoisoningBolus}}，之後 {{dose.insulinPoisoningInfusion}}",
+  warning: "Insulin 務必併用葡萄糖，並監測血糖、血鉀與輸液量。這不是治療高血鉀的劑量。",
 };

@@ -35,7 +35,8 @@ export const tachycardiaNarrowSteps: Translation<typeof source> = {
   },
   svtAsthma: {
     title: "氣喘：使用 Diltiazem 或 Verapamil",
-    doNotGive: "Adenosine 或乙型阻斷劑。低血壓、心衰竭、預激或急性冠心症時，下列兩種藥也不給。",
+    doNotGive:
+      "Adenosine 或乙型阻斷劑。低血壓、心衰竭、預激或急性冠心症時，也不給 Diltiazem 或 Verapamil。",
     question: "心律是否恢復？",
   },
   svtConductionDisease: {
@@ -66,7 +67,8 @@ export const tachycardiaNarrowSteps: Translation<typeof source> = {
   afAddOn: {
     title: "會診專科醫師，考慮 Digoxin",
     points: ["作用較慢的輔助藥物：{{dose.digoxinBolus}} IV"],
-    doNotGive: "併用靜脈鈣離子通道阻斷劑與乙型阻斷劑。",
+    doNotGive:
+      "併用靜脈鈣離子通道阻斷劑與乙型阻斷劑；失代償心衰竭時兩者皆不給。距上一劑未滿 6 小時不給 Digoxin。",
     details: [DIGOXIN_REPEATS],
     question: "心跳是否已變慢？",
   },

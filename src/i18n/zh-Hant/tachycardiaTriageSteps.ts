@@ -50,6 +50,8 @@ export const tachycardiaTriageSteps: Translation<typeof source> = {
   cardiovertSvt: {
     ...CARDIOVERSION_PROCEDURE,
     title: "PSVT：同步整流",
+    doNotGive:
+      "氣喘或傳導系統病變者不給 Adenosine。心臟移植、經中心靜脈給藥，或併用 Dipyridamole、Carbamazepine 時，不給標準劑量。",
     details: ["準備期間可先嘗試 Adenosine。", "ERC：{{dose.ercNarrowComplexEnergy}}。"],
   },
   cardiovertVt: {
@@ -67,7 +69,8 @@ export const tachycardiaTriageSteps: Translation<typeof source> = {
   cardioversionRefractory: {
     title: "電擊無效：會診專科醫師",
     points: ["尋找病因", "加上抗心律不整藥物後再電擊"],
-    doNotGive: "預激合併心房顫動時，不給 Amiodarone 或房室結阻斷藥物。",
+    doNotGive:
+      "預激合併心房顫動時，不給 Amiodarone 或房室結阻斷藥物。Amiodarone 與 Procainamide 不併用。QT 延長或心衰竭時不給 Procainamide。",
     details: [
       "ERC，電擊 3 次後：Amiodarone {{dose.amiodaroneErcCardioversion}} 以 10–20 分鐘給予，或 Procainamide {{dose.procainamideErcCardioversion}}（最多 {{dose.procainamideErcMaximum}}）以 20 分鐘給予。",
     ],

@@ -22,11 +22,13 @@ export const tachycardiaWideSteps: Translation<typeof source> = {
   },
   vtAdenosine: {
     title: "嘗試 Adenosine",
-    doNotGive: "轉為不穩定、不規則或多型性時，不給 Adenosine。",
+    doNotGive: "轉為不穩定、不規則或多型性，或顯現心房撲動、心房顫動時，不給 Adenosine。",
     question: "心律是否恢復？",
   },
   vtInfusion: {
     title: "擇一藥物滴注",
+    warning:
+      "心律不整終止、血壓下降、QRS 增寬超過 50% 或達上限時，即停止 Procainamide 的負荷劑量。",
     doNotGive: "兩者併用。QT 延長或心衰竭時不給 Procainamide。不給 Verapamil 或 Diltiazem。",
     question: "心律是否恢復？",
   },
@@ -42,7 +44,8 @@ export const tachycardiaWideSteps: Translation<typeof source> = {
   bundleBranchAf: {
     title: "請專科醫師確認",
     body: "無法確定時，比照預激合併心房顫動處置。",
-    doNotGive: "Adenosine、Diltiazem 或 Verapamil。",
+    doNotGive:
+      "Adenosine、Diltiazem 或 Verapamil。排除預激之前，也不給乙型阻斷劑、Digoxin 或靜脈 Amiodarone。",
     question: "是否已排除預激？",
   },
   polymorphicShock: {
@@ -53,7 +56,7 @@ export const tachycardiaWideSteps: Translation<typeof source> = {
   },
   polymorphicQt: { title: "未發作時 QT 是否延長？" },
   torsadesCare: {
-    title: "尖端扭轉型：給予 Magnesium",
+    title: "尖端扭轉型心室頻脈：給予 Magnesium",
     points: ["矯正血鉀", "停用會延長 QT 的藥物"],
     doNotGive: "Amiodarone 或其他會延長 QT 的抗心律不整藥物。先天性 QT 延長者不給 Isoproterenol。",
     details: ["若發作與心跳過慢或停頓有關，請與專科醫師討論以節律器超速驅動或使用 Isoproterenol。"],

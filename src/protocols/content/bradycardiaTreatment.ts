@@ -43,7 +43,10 @@ export const BRADYCARDIA_TRIAGE: ProtocolSection = {
       kind: "action",
       notePreset: "twelveLeadEcg",
       relatedNodeIds: ["bradyCauses"],
-      options: [createOption("next", "atropineCheck")],
+      options: [
+        createOption("compromised", "atropineCheck"),
+        createOption("notCompromised", "bradyAsystoleRisk"),
+      ],
     },
   },
 };
@@ -131,7 +134,8 @@ export const PACING: ProtocolSection = {
       kind: "action",
       options: [
         createOption("notCompromised", "bradyObserve"),
-        createOption("compromised", "bradyCauses"),
+        createOption("compromised", "bradySecondLine"),
+        createOption("bothFailed", "bradyCauses"),
       ],
     },
   },

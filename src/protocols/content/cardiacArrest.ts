@@ -70,6 +70,7 @@ export const CARDIAC_ARREST_SECTIONS: ProtocolSection[] = [
       arrestCauses: {
         kind: "action",
         listsCauses: true,
+        isReference: true,
         options: createRhythmCheck("arrestShockFirst", "arrestContinue"),
       },
       arrestContinue: {
@@ -84,8 +85,16 @@ export const CARDIAC_ARREST_SECTIONS: ProtocolSection[] = [
     id: "reading",
     hasPulse: false,
     nodes: {
-      arrestAirway: { kind: "action", options: [createOption("reassess", "arrestRhythm")] },
-      arrestDuration: { kind: "action", options: [createOption("reassess", "arrestRhythm")] },
+      arrestAirway: {
+        kind: "action",
+        isReference: true,
+        options: [createOption("reassess", "arrestRhythm")],
+      },
+      arrestDuration: {
+        kind: "action",
+        isReference: true,
+        options: [createOption("reassess", "arrestRhythm")],
+      },
     },
   },
 ];

@@ -102,7 +102,7 @@ export const CARDIOVERSION: ProtocolSection = {
     },
     cardioversionRefractory: {
       kind: "action",
-      options: [CONVERTED, createOption("notConverted", "cardioversionRetry")],
+      options: [CONVERTED, createOption("notConverted", "cardioversionRetry"), TURNED_TO_VF],
     },
   },
 };

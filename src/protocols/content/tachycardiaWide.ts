@@ -56,7 +56,10 @@ export const WIDE_IRREGULAR: ProtocolSection = {
     },
     bundleBranchAf: {
       kind: "action",
-      options: [createOption("confirmed", "afStrokeRisk"), createOption("unsure", "preexcitedAf")],
+      options: [
+        createOption("ruledOut", "afStrokeRisk"),
+        createOption("notRuledOut", "preexcitedAf"),
+      ],
     },
     polymorphicShock: {
       kind: "action",
