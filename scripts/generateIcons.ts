@@ -1,16 +1,35 @@
-import { mkdirSync, writeFileSync } from "node:fs";
+import { writeFileSync } from "node:fs";
 import { Resvg } from "@resvg/resvg-js";
 import { LOGO } from "../src/ui/logo";
 
-const OUTPUT_DIRECTORY = "assets/images";
-
 /** A `cornerRadius` of `null` leaves the background transparent. */
 const ICONS = [
-  { fileName: "icon.png", sizePixels: 1024, markScale: 1, cornerRadius: 0 },
-  { fileName: "splash-icon.png", sizePixels: 512, markScale: 1, cornerRadius: LOGO.cornerRadius },
+  { filePath: "assets/images/icon.png", sizePixels: 1024, markScale: 1, cornerRadius: 0 },
+  {
+    filePath: "assets/images/splash-icon.png",
+    sizePixels: 512,
+    markScale: 1,
+    cornerRadius: LOGO.cornerRadius,
+  },
   // Android masks an adaptive icon to its central two thirds.
-  { fileName: "adaptive-icon.png", sizePixels: 1024, markScale: 0.68, cornerRadius: null },
-  { fileName: "notification-icon.png", sizePixels: 96, markScale: 1.35, cornerRadius: null },
+  {
+    filePath: "assets/images/adaptive-icon.png",
+    sizePixels: 1024,
+    markScale: 0.68,
+    cornerRadius: null,
+  },
+  {
+    filePath: "assets/images/notification-icon.png",
+    sizePixels: 96,
+    markScale: 1.35,
+    cornerRadius: null,
+  },
+  {
+    filePath: "dev/public/favicon.ico",
+    sizePixels: 64,
+    markScale: 1,
+    cornerRadius: LOGO.cornerRadius,
+  },
 ];
 
 function createSvg(markScale: number, cornerRadius: number | null): string {
@@ -27,10 +46,9 @@ function createSvg(markScale: number, cornerRadius: number | null): string {
     </g></svg>`;
 }
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-for (const { fileName, sizePixels, markScale, cornerRadius } of ICONS) {
+for (const { filePath, sizePixels, markScale, cornerRadius } of ICONS) {
   const renderer = new Resvg(createSvg(markScale, cornerRadius), {
     fitTo: { mode: "width", value: sizePixels },
   });
-  writeFileSync(`${OUTPUT_DIRECTORY}/${fileName}`, renderer.render().asPng());
+  writeFileSync(filePath, renderer.render().asPng());
 }

@@ -53,6 +53,7 @@ export function InstructorSheet(): ReactElement | null {
 
   return (
     <BottomSheet
+      isFullHeight
       title={t("megacode.stagePosition", {
         stageNumber: stageIndex + 1,
         stageCount: stageIds.length,

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
@@ -15,6 +15,7 @@ import { EntranceView } from "../../components/ui/EntranceView";
 import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
 import { ProgressBar } from "../../components/ui/ProgressBar";
 import { Column, Row } from "../../components/ui/Stack";
+import { useAnnouncement } from "../../components/ui/useAnnouncement";
 import type { ToneId } from "../../src/audio/tones";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { runBestEffort } from "../../src/services/runBestEffort";
@@ -27,7 +28,6 @@ const PAGE_COUNT = QUICK_START_PAGE_IDS.length;
 
 export function QuickStartScreen(): ReactElement {
   const { t } = useTranslation();
-  const { accessibility } = useServices();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { isCompact } = useLiveLayout();
@@ -36,7 +36,7 @@ export function QuickStartScreen(): ReactElement {
   const isLastPage = pageIndex === PAGE_COUNT - 1;
   const title = t(`onboarding.quickStart.pages.${pageId}.title`);
 
-  useEffect(() => accessibility.announceText(title), [accessibility, title]);
+  useAnnouncement(title);
 
   function closeGuide(): void {
     dispatch(settingsChanged({ quickStartSeen: true }));

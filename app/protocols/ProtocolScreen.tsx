@@ -10,10 +10,10 @@ import { IconButton } from "../../components/ui/IconButton";
 import { Row } from "../../components/ui/Stack";
 import { TitleBar } from "../../components/ui/TitleBar";
 import { useAndroidBack } from "../../components/ui/useAndroidBack";
+import { useAnnouncement } from "../../components/ui/useAnnouncement";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { rewindPosition } from "../../src/protocols/protocolPosition";
 import { getNode, PROTOCOLS } from "../../src/protocols/protocols";
-import { useServices } from "../../src/services/ServicesContext";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
 import { protocolStepViewed } from "../../src/store/slices/liveSlice";
@@ -22,7 +22,6 @@ import type { RouteProps } from "../navigation/routes";
 /** Shows one step. The route's params are the position, so every move is a `setParams`. */
 export function ProtocolScreen({ navigation, route }: RouteProps<"Protocol">): ReactElement {
   const { t } = useTranslation();
-  const { accessibility } = useServices();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const hasOpenSession = useAppSelector(selectHasOpenSession);
@@ -40,10 +39,7 @@ export function ProtocolScreen({ navigation, route }: RouteProps<"Protocol">): R
     if (hasOpenSession) dispatch(protocolStepViewed(position));
   }, [dispatch, hasOpenSession, position]);
 
-  useEffect(
-    () => accessibility.announceText(t(`steps.${nodeId}.title`)),
-    [accessibility, nodeId, t],
-  );
+  useAnnouncement(t(`steps.${nodeId}.title`));
 
   const header = (
     <TitleBar

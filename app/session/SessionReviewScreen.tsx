@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, StyleSheet } from "react-native";
 import { ScreenLayout, useContentPadding } from "../../components/layout/ScreenLayout";
@@ -15,9 +15,10 @@ import { MessagePanel } from "../../components/ui/MessagePanel";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { Column } from "../../components/ui/Stack";
 import { TitleBar } from "../../components/ui/TitleBar";
+import { useScrollAboveKeyboard } from "../../components/ui/useScrollAboveKeyboard";
 import { formatSessionDate, formatStartTime } from "../../src/format/formatSessionTime";
 import { joinFacts } from "../../src/format/joinFacts";
-import { sortEvents } from "../../src/session/sessionEvent";
+import { type SessionEvent, sortEvents } from "../../src/session/sessionEvent";
 import { getDurationMs, type SessionRecord } from "../../src/session/sessionRecord";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { loadRecord } from "../../src/store/thunks/historyThunks";
@@ -87,9 +88,12 @@ export function SessionReviewScreen({
 function ReviewList({ record }: { record: SessionRecord }): ReactElement {
   const { t } = useTranslation();
   const contentPadding = useContentPadding(true);
+  const list = useRef<FlatList>(null);
+  const handleNotesLayout = useScrollAboveKeyboard(list);
   const { session, events } = record;
   return (
-    <FlatList
+    <FlatList<SessionEvent>
+      ref={list}
       data={sortEvents(events)}
       contentContainerStyle={contentPadding}
       keyboardShouldPersistTaps="handled"
@@ -103,7 +107,9 @@ function ReviewList({ record }: { record: SessionRecord }): ReactElement {
             durationMs={getDurationMs(record)}
             outcome={session.outcome}
           />
-          <SessionNotes session={session} />
+          <Column onLayout={handleNotesLayout}>
+            <SessionNotes session={session} />
+          </Column>
           <SectionLabel>{t("sheets.timeline.title")}</SectionLabel>
         </Column>
       }

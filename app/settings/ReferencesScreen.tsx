@@ -72,9 +72,11 @@ function ReferenceCard({ reference }: { reference: Reference }): ReactElement {
       </Column>
       <Row>
         <Icon name="open-outline" color={theme.tones.primary.text} size={16} />
-        <AppText variant="footnote" weight="bold" tone="primary">
-          doi:{reference.doi}
-        </AppText>
+        <Column grows>
+          <AppText variant="footnote" weight="bold" tone="primary">
+            doi:{reference.doi}
+          </AppText>
+        </Column>
       </Row>
     </Touchable>
   );

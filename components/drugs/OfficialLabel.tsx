@@ -7,6 +7,7 @@ import { AppText } from "../ui/AppText";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 type Lookup =
   { status: "idle" | "loading" | "unavailable" } | { status: "loaded"; summary: string };
@@ -14,8 +15,9 @@ type Lookup =
 /** Fetches a label summary once per tap. Nothing is retried or stored. */
 export function OfficialLabel({ labelSearchName }: { labelSearchName: string }): ReactElement {
   const { t } = useTranslation();
-  const { labelSource, accessibility } = useServices();
+  const { labelSource } = useServices();
   const [lookup, setLookup] = useState<Lookup>({ status: "idle" });
+  useAnnouncement(lookup.status === "unavailable" ? t("drugs.labelUnavailable") : null);
 
   async function fetchLabel(): Promise<void> {
     if (lookup.status === "loading") return;
@@ -28,7 +30,6 @@ export function OfficialLabel({ labelSearchName }: { labelSearchName: string }):
       setLookup({ status: "loaded", summary });
     } catch {
       setLookup({ status: "unavailable" });
-      accessibility.announceText(t("drugs.labelUnavailable"));
     }
   }
 

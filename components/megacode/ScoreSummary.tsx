@@ -10,6 +10,7 @@ import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { NumericReadout } from "../ui/NumericReadout";
 import { ProgressRing } from "../ui/ProgressRing";
 import { Column, Row } from "../ui/Stack";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 interface Props {
   score: MegacodeScore;
@@ -22,14 +23,16 @@ export function ScoreSummary({ score, scenarioId }: Props): ReactElement {
   const isPass = isPassingScore(score);
   const tone = isPass ? "success" : "warning";
   const verdict = describeVerdict(score, t);
+  const accessibleName = `${t("megacode.score")} ${score.total}, ${verdict}`;
+  useAnnouncement(accessibleName);
   return (
     <FontScaleLimit maxScale={1.2}>
       <Row
         gap="lg"
         accessible
         role="group"
-        aria-live="polite"
-        aria-label={`${t("megacode.score")} ${score.total}, ${verdict}`}
+
+        aria-label={accessibleName}
       >
         <ProgressRing progress={score.total / 100} size={84} strokeWidth={9} tone={tone}>
           <NumericReadout value={String(score.total)} fontSize={30} align="center" />

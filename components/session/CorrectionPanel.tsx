@@ -13,17 +13,20 @@ import { Button } from "../ui/Button";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Grid } from "../ui/Grid";
 import { Column } from "../ui/Stack";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 const MOVE_STEPS_MS = [10 * SECOND_MS, MINUTE_MS];
 
 export function CorrectionPanel({ event }: { event: SessionEvent }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const description = joinFacts([formatOffset(event.tMs), describeEvent(event, t)]);
+  useAnnouncement(description);
   return (
     <FontScaleLimit maxScale={1.15}>
       <Column gap="sm">
-        <AppText variant="label" align="center" numberOfLines={2} aria-live="polite">
-          {joinFacts([formatOffset(event.tMs), describeEvent(event, t)])}
+        <AppText variant="label" align="center" numberOfLines={2}>
+          {description}
         </AppText>
         <Grid columnCount={2}>
           {MOVE_STEPS_MS.map((stepMs) => (

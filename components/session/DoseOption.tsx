@@ -78,5 +78,5 @@ const useStyles = createStylesHook(({ isLargeText }) => ({
     paddingVertical: 10,
   },
   text: isLargeText ? {} : { flex: 1, gap: 1 },
-  button: isLargeText ? {} : { maxWidth: 136, minWidth: 104 },
+  button: isLargeText ? {} : { minWidth: 104 },
 }));

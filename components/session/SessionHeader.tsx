@@ -11,6 +11,7 @@ import { Button } from "../ui/Button";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Stack";
+import { useAnnouncement } from "../ui/useAnnouncement";
 import { MuteButton } from "./MuteButton";
 
 export function SessionHeader(): ReactElement {
@@ -22,6 +23,8 @@ export function SessionHeader(): ReactElement {
     if (device.isAudioStopped) return t("session.audioStopped");
     return device.hasUnsavedChanges ? t("session.notSaved") : null;
   });
+
+  useAnnouncement(faultText);
 
   function openProtocols(): void {
     if (protocolPosition) navigation.navigate("Protocol", protocolPosition, { pop: true });
@@ -48,7 +51,6 @@ export function SessionHeader(): ReactElement {
                 variant="caption"
                 weight={faultText ? "bold" : "medium"}
                 tone={faultText ? "danger" : "neutral"}
-                aria-live="polite"
               >
                 {faultText ?? t("session.startedAt", { time: formatStartTime(session) })}
               </AppText>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useServices } from "../../src/services/ServicesContext";
 import { MAX_RATE_BPM, MIN_RATE_BPM } from "../../src/session/compressionRate";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { settingsChanged } from "../../src/store/slices/settingsSlice";
@@ -10,11 +11,13 @@ import { Row } from "../ui/Stack";
 
 export function RateStepper(): ReactElement {
   const { t } = useTranslation();
+  const { accessibility } = useServices();
   const dispatch = useAppDispatch();
   const rateBpm = useAppSelector((state) => state.settings.metronomeRate);
 
   function setRate(metronomeRate: number): void {
     dispatch(settingsChanged({ metronomeRate }));
+    accessibility.announceText(String(metronomeRate));
   }
 
   const stepper = (
@@ -25,7 +28,7 @@ export function RateStepper(): ReactElement {
         disabled={rateBpm <= MIN_RATE_BPM}
         onPress={() => setRate(rateBpm - 1)}
       />
-      <AppText variant="title" isTabular aria-live="polite">
+      <AppText variant="title" isTabular>
         {rateBpm}
       </AppText>
       <IconButton

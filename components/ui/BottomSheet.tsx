@@ -31,6 +31,8 @@ interface Props {
   footer?: ReactNode;
   /** Set when `children` is a virtualized list, which scrolls by itself. */
   hasOwnScrolling?: boolean;
+  /** Keeps the sheet at its full height, so its controls stay put when its content changes. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
@@ -41,6 +43,7 @@ export function BottomSheet({
   toolbar,
   footer,
   hasOwnScrolling,
+  isFullHeight,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -50,6 +53,7 @@ export function BottomSheet({
   const closeSheet = useCloseSheet();
   const bounds = {
     maxHeight: (height - insets.top) * MAX_HEIGHT_RATIO,
+    flexGrow: isFullHeight ? 1 : 0,
     paddingBottom: insets.bottom,
   };
 

@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 type Variant = "solid" | "tinted" | "outlined" | "plain";
 
-export interface ActionButtonProps extends TouchableProps {
+interface Props extends TouchableProps {
   label: string;
   icon?: IconName;
   tone?: Tone;
@@ -27,7 +27,7 @@ export function Button({
   isBusy,
   style,
   ...props
-}: ActionButtonProps): ReactElement {
+}: Props): ReactElement {
   const { color, ...fill } = getColors(useTheme(), tone, variant);
   const { textVariant, ...shape } = SIZES[size];
   return (

@@ -12,6 +12,7 @@ import type { IconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { Column } from "./Stack";
 import { useAndroidBack } from "./useAndroidBack";
+import { useAnnouncement } from "./useAnnouncement";
 
 export interface Confirmation {
   icon: IconName;
@@ -35,6 +36,7 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
   const styles = useStyles();
   const { icon, tone, title, message, confirmLabel, alternativeLabel } = confirmation;
 
+  useAnnouncement(`${title} ${message}`);
   useAndroidBack(() => onAnswer("cancel"));
 
   return (

@@ -27,9 +27,16 @@ export function SegmentedChoice<Value>({
   const { t } = useTranslation();
   const { theme, fontFamilies, fontScale } = useAppearance();
   const acceptPress = usePressGuard(0);
-  const [changeCount, setChangeCount] = useState(0);
+  const [lastRequest, setLastRequest] = useState<{ value: Value } | null>(null);
+  const [refusalCount, setRefusalCount] = useState(0);
+  if (lastRequest) {
+    setLastRequest(null);
+    if (lastRequest.value !== value) setRefusalCount(refusalCount + 1);
+  }
   const isIos = Platform.OS === "ios";
   const labels = options.map((option) => option.label);
+  // The iOS control cannot resolve fonts loaded at run time, and then drops the text color too.
+  const families = isIos ? undefined : fontFamilies;
   const font = {
     fontSize: isIos ? Math.round(FONT_SIZE * Math.min(fontScale, MAX_IOS_SCALE)) : FONT_SIZE,
     fontWeight: "normal",
@@ -42,14 +49,15 @@ export function SegmentedChoice<Value>({
 
   async function selectIndex(index: number): Promise<void> {
     const option = options[index];
-    if (option && option.value !== value && acceptPress()) await onChange(option.value);
-    setChangeCount((count) => count + 1);
+    if (!option || option.value === value) return;
+    if (acceptPress()) await onChange(option.value);
+    setLastRequest(option);
   }
 
   return (
     <SegmentedControl
       // iOS moves its own selection on a tap; remounting restores `value` after a refusal.
-      key={isIos ? changeCount : undefined}
+      key={isIos ? refusalCount : undefined}
       testID={testID}
       values={labels}
       selectedIndex={options.findIndex((option) => option.value === value)}
@@ -57,8 +65,9 @@ export function SegmentedChoice<Value>({
       appearance={theme.isDark ? "dark" : "light"}
       backgroundColor={theme.isDark ? theme.surface : theme.border}
       tintColor={theme.isDark ? theme.tones.neutral.solid : theme.surface}
-      fontStyle={{ ...font, color: theme.secondaryText, fontFamily: fontFamilies.semibold }}
-      activeFontStyle={{ ...font, color: theme.text, fontFamily: fontFamilies.bold }}
+      fontStyle={{ ...font, color: theme.secondaryText, fontFamily: families?.semibold }}
+      activeFontStyle={{ ...font, color: theme.text, fontFamily: families?.bold }}
+      tabStyle={{ alignSelf: "stretch" }}
       sliderStyle={{ borderRadius: RADII.badge }}
       style={{
         borderRadius: RADII.badge + 2,

@@ -7,6 +7,7 @@ import { RADII, SPACING, TARGET_SIZES, TEXT_VARIANTS } from "../../src/ui/tokens
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Stack";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface Props extends TextInputProps {
   label: string;
@@ -22,11 +23,13 @@ export function TextField({ label, icon, error, action, ...props }: Props): Reac
   const { theme, isLargeText } = useAppearance();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const errorMessage = error ? t(`common.inputErrors.${error.code}`, error) : null;
+  useAnnouncement(errorMessage);
 
   return (
     <Column gap="sm">
       {!icon && (
-        <AppText variant="overline" tone="neutral" style={styles.inset} aria-hidden>
+        <AppText variant="footnote" weight="bold" tone="neutral" style={styles.inset} aria-hidden>
           {label}
         </AppText>
       )}
@@ -51,10 +54,10 @@ export function TextField({ label, icon, error, action, ...props }: Props): Reac
           weight="semibold"
           tone="danger"
           role="alert"
-          aria-live="polite"
+
           style={styles.inset}
         >
-          {t(`common.inputErrors.${error.code}`, error)}
+          {errorMessage}
         </AppText>
       )}
       {isLargeText && action}

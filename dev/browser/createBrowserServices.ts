@@ -12,6 +12,7 @@ const objectUrlCache: FileCache = {
 
 /** Returns the real adapters, with a stand-in for each one that a browser lacks. */
 export function createBrowserServices(): Services {
+  window.addEventListener("unhandledrejection", ignoreInterruptedPlayback, { capture: true });
   return {
     ...createDeviceServices(),
     audio: requireUserActivation(createDeviceAudio(objectUrlCache)),
@@ -24,6 +25,13 @@ export function createBrowserServices(): Services {
     playHaptic: async (pattern) => console.debug(`Haptic: ${pattern}`),
     shareFile: downloadFile,
   };
+}
+
+/** A browser rejects `play()` if `pause()` follows at once, and expo-audio does not catch it. */
+function ignoreInterruptedPlayback(event: PromiseRejectionEvent): void {
+  if (!(event.reason instanceof DOMException) || event.reason.name !== "AbortError") return;
+  event.preventDefault();
+  event.stopImmediatePropagation();
 }
 
 async function downloadFile({ uri, fileName }: SharedFile): Promise<void> {

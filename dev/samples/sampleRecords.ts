@@ -27,7 +27,7 @@ function createMegacodeOptions(studentLabel: string, failedItemIds: RubricItemId
   return {
     scenarioId: "refractoryVf",
     studentLabel,
-    marks,
+    marks: { ...marks, noInappropriateShock: true },
     script: REFRACTORY_VF_SCRIPT,
     duration: "10:30",
     outcome: "rosc",

@@ -1,7 +1,7 @@
 import type { StripId } from "../ecg/strips";
 import type { RubricItemId, ScenarioId } from "./megacodeRecord";
 
-export interface Vitals {
+interface Vitals {
   heartRateBpm: number;
   bloodPressureMmHg: string;
   spo2Percent: number;

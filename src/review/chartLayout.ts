@@ -16,7 +16,7 @@ export interface RhythmSpan {
   durationMs: number;
 }
 
-export interface MarkerCluster {
+interface MarkerCluster {
   tMs: number;
   eventCount: number;
 }

@@ -1,3 +1,5 @@
+import { SECOND_MS } from "./time";
+
 export interface ClockReading {
   monotonicMs: number;
   wallClockMs: number;
@@ -6,6 +8,12 @@ export interface ClockReading {
 /** Ties a session's elapsed time to one reading of both device clocks. */
 export interface ClockAnchor extends ClockReading {
   elapsedMs: number;
+}
+
+/** Tells whether the two clocks have moved apart by a second or more since `anchor`. */
+export function hasWallClockChanged(anchor: ClockAnchor, reading: ClockReading): boolean {
+  const anchorSkewMs = anchor.wallClockMs - anchor.monotonicMs;
+  return Math.abs(reading.wallClockMs - reading.monotonicMs - anchorSkewMs) >= SECOND_MS;
 }
 
 /**

@@ -5,7 +5,7 @@ import { MINUTE_MS, SECOND_MS } from "./time";
 import { getBreathPhaseMs } from "./ventilation";
 
 /** The team is told to prepare when this much of the cycle remains. */
-export const PREPARE_LEAD_MS = 15 * SECOND_MS;
+const PREPARE_LEAD_MS = 15 * SECOND_MS;
 
 /** A cue that is detected later than this after its time is dropped. */
 const MAX_CUE_DELAY_MS = 5 * SECOND_MS;

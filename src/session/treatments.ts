@@ -6,8 +6,8 @@ export const ENERGY_PRESETS_JOULES = [100, 120, 150, 200, 300, 360];
 
 const FIRST_DEFIBRILLATION_JOULES = 200;
 
-export type ShockEvent = Extract<TimelineEvent, { type: "shock" }>;
-export type DoseEvent = Extract<TimelineEvent, { type: "drug" }>;
+type ShockEvent = Extract<TimelineEvent, { type: "shock" }>;
+type DoseEvent = Extract<TimelineEvent, { type: "drug" }>;
 
 export function isDefibrillation(event: EventData): boolean {
   return event.type === "shock" && !event.payload.isSynchronized;

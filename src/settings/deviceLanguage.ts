@@ -2,7 +2,7 @@ import type { Language } from "./settings";
 
 const TRADITIONAL_CHINESE_REGIONS = ["TW", "HK", "MO"];
 
-export interface DeviceLocale {
+interface DeviceLocale {
   languageCode: string | null;
   languageScriptCode: string | null;
   regionCode: string | null;

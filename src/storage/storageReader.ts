@@ -18,7 +18,7 @@ import { parseSettings } from "./settingsFormat";
 const READ_TIMEOUT_MS = 4000;
 const MAX_CONCURRENT_READS = 16;
 
-export interface StoredSessions {
+interface StoredSessions {
   entries: HistoryEntry[];
   /** The session to resume comes first. There are several only if the write of an End was lost. */
   openRecords: SessionRecord[];

@@ -4,7 +4,7 @@ import type { Theme } from "./themes";
 import type { FontWeight } from "./tokens";
 import { useRequiredContext } from "./useRequiredContext";
 
-export interface Appearance {
+interface Appearance {
   theme: Theme;
   fontFamilies: Record<FontWeight, string>;
   fontScale: number;

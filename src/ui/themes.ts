@@ -92,7 +92,7 @@ export const DARK_THEME: Theme = {
   controlOutline: "#6B7A99",
   text: "#F1F5F9",
   secondaryText: "#A9B6CC",
-  scrim: "rgba(0, 0, 0, 0.45)",
+  scrim: "rgba(0, 0, 0, 0.35)",
   cardBoxShadow: "0 1px 2px rgba(0, 0, 0, 0.3)",
   tones: {
     primary: {

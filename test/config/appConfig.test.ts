@@ -66,3 +66,8 @@ it("has the time-sensitive entitlement and no push entitlement", () => {
     "com.apple.developer.usernotifications.time-sensitive": true,
   });
 });
+
+it("keeps Android's activity across a text-size change", () => {
+  const [activity] = android.manifest.manifest.application[0].activity;
+  expect(activity.$["android:configChanges"].split("|")).toContain("fontScale");
+});

@@ -50,7 +50,7 @@ const stepArbitrary = fc.oneof(
   createStepArbitrary("move", 2, { eventIndex: fc.nat(9), durationMs: fc.nat(300_000) }),
   createStepArbitrary("wait", 4, { durationMs: fc.nat(8000) }),
   createStepArbitrary("sleep", 3, { durationMs: fc.oneof(fc.nat(240_000), fc.nat(2 * HOUR_MS)) }),
-  createStepArbitrary("shiftClock", 1, { durationMs: fc.integer({ min: -HOUR_MS, max: HOUR_MS }) }),
+  createStepArbitrary("shiftClock", 1, { seconds: fc.integer({ min: -3600, max: 3600 }) }),
   createStepArbitrary("relaunch", 1, { durationMs: fc.nat(120_000) }),
 );
 
@@ -78,7 +78,7 @@ function checkAfterEveryStep(checkInvariant) {
         if (step.kind === "tap" || step.kind === "pulse") tapCount += 1;
         if (step.kind === "wait") await jest.advanceTimersByTimeAsync(step.durationMs);
         if (step.kind === "sleep") driver.device.sleepFor(step.durationMs);
-        if (step.kind === "shiftClock") driver.device.shiftWallClock(step.durationMs);
+        if (step.kind === "shiftClock") driver.device.shiftWallClock(step.seconds * 1000);
         if (step.kind === "relaunch") driver = await relaunchDriver(driver.device, step.durationMs);
         await driver.dispatchAction(createAction(step, selectEvents(driver.getState())));
 

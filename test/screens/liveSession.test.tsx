@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { getDurationMs } from "../../src/session/sessionRecord";
 import { HOUR_MS } from "../../src/session/time";
 import {
   advanceMs,
@@ -194,6 +195,11 @@ describe("after 60 minutes with no event", () => {
   it("restarts it on Resume", async () => {
     await pressControl("Resume");
     expect(device.speaker.track).not.toBeNull();
+  });
+
+  it("ends at the last event when a new session replaces it", async () => {
+    await pressControls("Minimise session", "Start Live Session", "End and start new");
+    expect(getDurationMs(device.getStoredRecords()[0])).toBe(270_000);
   });
 
   it("can end at the last event", async () => {

@@ -103,3 +103,19 @@ it("reports the position from status events", async () => {
   player.emitStatus({ playing: true, currentTime: 1.5 });
   expect(listener).toHaveBeenCalledWith({ track: CLICKS, positionMs: 1500 });
 });
+
+it("pauses a player that the system resumes after the track was stopped", async () => {
+  await audio.playTrack(CLICKS, 0);
+  await audio.stopTrack();
+  player.paused = false;
+  player.emitStatus({ playing: true, currentTime: 1 });
+  expect(player.paused).toBe(true);
+});
+
+it("resumes a player that the system pauses", async () => {
+  await audio.playTrack(CLICKS, 0);
+  player.emitStatus({ playing: true, currentTime: 1 });
+  player.paused = true;
+  player.emitStatus({ playing: false, currentTime: 1 });
+  expect(player.paused).toBe(false);
+});

@@ -4,6 +4,7 @@ import type { NotificationScheduler } from "../services";
 
 const SOUNDING_CHANNEL_ID = "reminders";
 const SILENT_CHANNEL_ID = "reminders-silent";
+const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 
 const CHANNEL_OPTIONS = {
   importance: Notifications.AndroidImportance.HIGH,
@@ -41,7 +42,14 @@ export const deviceNotifications: NotificationScheduler = {
   async scheduleNotification({ id, title, body, delayMs, hasSound }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: hasSound, interruptionLevel: "timeSensitive" },
+      // With neither a sound nor a pattern, Android posts silently whatever the channel allows.
+      content: {
+        title,
+        body,
+        sound: hasSound,
+        vibrate: VIBRATION_PATTERN_MS,
+        interruptionLevel: "timeSensitive",
+      },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
         // Android truncates a fraction, and iOS rejects an interval of 0.

@@ -20,15 +20,35 @@ export function createLoopPlayer(onProgress: (positionMs: number) => void): Loop
     keepAudioSessionActive: true,
   });
   let loadedUri: string | null = null;
+  let playback: "stopped" | "starting" | "playing" = "stopped";
 
+  function resumePlayback(): void {
+    playback = "starting";
+    try {
+      player.play();
+    } catch {
+      // iOS refuses during a call. The metronome listener retries, and reports stopped audio.
+    }
+  }
+
+  // Calls, headphones and lock-screen controls start and stop the player without asking the app.
   player.addListener("playbackStatusUpdate", (status) => {
-    if (status.error) loadedUri = null;
-    if (status.playing) onProgress(status.currentTime * SECOND_MS);
+    if (status.error) {
+      loadedUri = null;
+    } else if (playback === "stopped") {
+      if (status.playing) player.pause();
+    } else if (status.playing) {
+      playback = "playing";
+      onProgress(status.currentTime * SECOND_MS);
+    } else if (playback === "playing" && !status.isBuffering) {
+      resumePlayback();
+    }
   });
 
   return {
     async playFile(uri, startPositionMs) {
       if (uri === loadedUri && !player.paused) return;
+      playback = "stopped";
       if (uri !== loadedUri) {
         loadedUri = null;
         player.pause();
@@ -38,9 +58,12 @@ export function createLoopPlayer(onProgress: (positionMs: number) => void): Loop
       player.loop = true;
       // The default seek tolerance on iOS is infinite.
       await pTimeout(player.seekTo(startPositionMs / SECOND_MS, 0, 0), OPERATION_TIMEOUT_MS);
-      player.play();
+      resumePlayback();
     },
-    pausePlayback: () => player.pause(),
+    pausePlayback() {
+      playback = "stopped";
+      player.pause();
+    },
     setVolume(volume) {
       player.volume = volume;
     },

@@ -1,4 +1,8 @@
-import { calculateElapsedMs, type ClockAnchor } from "../../session/sessionClock";
+import {
+  calculateElapsedMs,
+  type ClockAnchor,
+  hasWallClockChanged,
+} from "../../session/sessionClock";
 import type { AppThunk } from "../createStore";
 import { activeRecordChanged } from "../slices/activeRecordSlice";
 import { deviceStateChanged } from "../slices/deviceSlice";
@@ -15,8 +19,13 @@ export function tickClock(): AppThunk<ClockAnchor | null> {
     const reading = services.clock.getReading();
     const measuredMs = calculateElapsedMs(activeRecord.clockAnchor, reading, device.isForeground);
     const elapsedMs = Math.max(measuredMs, live.elapsedMs);
+    const clockAnchor = { ...reading, elapsedMs };
     dispatch(clockTicked(elapsedMs));
-    return { ...reading, elapsedMs };
+    // Storing a new anchor keeps the change from counting as elapsed time after a crash.
+    if (device.isForeground && hasWallClockChanged(activeRecord.clockAnchor, reading)) {
+      dispatch(activeRecordChanged({ clockAnchor }));
+    }
+    return clockAnchor;
   };
 }
 

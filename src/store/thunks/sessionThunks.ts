@@ -6,6 +6,7 @@ import {
   type SessionRecord,
 } from "../../session/sessionRecord";
 import type { AppThunk } from "../createStore";
+import { selectIsIdle } from "../selectors/sessionSelectors";
 import { activeRecordChanged, sessionEnded, sessionOpened } from "../slices/activeRecordSlice";
 import { tickClock } from "./clockThunks";
 import { logRhythm } from "./eventThunks";
@@ -16,10 +17,11 @@ export interface SessionOptions {
   hasPulse?: boolean;
 }
 
-/** Starts a session. An open session is first ended with no outcome. */
+/** Starts a session. An open one is first ended with no outcome; an idle one at its last event. */
 export function startSession({ megacode, hasPulse }: SessionOptions = {}): AppThunk {
-  return (dispatch, _getState, { services }) => {
-    dispatch(endSession(null));
+  return (dispatch, getState, { services }) => {
+    dispatch(tickClock());
+    dispatch(endSession(null, selectIsIdle(getState()) ? "lastEvent" : "now"));
     const reading = services.clock.getReading();
     dispatch(
       sessionOpened({

@@ -19,7 +19,8 @@ export function findLayoutDefects() {
       const { overflowX, overflowY, display } = getComputedStyle(ancestor);
       if (overflowX === "auto") return false;
       scrollsVertically ||= overflowY === "auto";
-      if (display === "contents") continue;
+      // A chart's axis labels overhang its plot, and must only stay inside the card.
+      if (display === "contents" || ancestor.closest("[role=img]")) continue;
       const bounds = ancestor.getBoundingClientRect();
       const horizontalExcess = Math.max(bounds.left - box.left, box.right - bounds.right);
       const verticalExcess = Math.max(bounds.top - box.top, box.bottom - bounds.bottom);
