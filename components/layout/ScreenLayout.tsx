@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useContext } from "react";
 import { ScrollView, StyleSheet, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -30,12 +31,15 @@ export function ScreenLayout({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const theme = useTheme();
+  const isFocused = useIsFocused();
+  // Visited tabs stay mounted, and their session bars would otherwise all render each second.
+  const isHiddenTab = useContext(BottomTabBarHeightContext) !== undefined && !isFocused;
   const contentPadding = useContentPadding(Boolean(footer));
   return (
     <PageBackground>
       <Column gap="md" style={styles.header}>
         {header}
-        <SessionBar />
+        {!isHiddenTab && <SessionBar />}
       </Column>
       {hasOwnScrolling ? (
         children

@@ -22,16 +22,27 @@ export interface Part {
 /** Mixes `parts` into 16-bit samples. Each onset is rounded separately, so no error accumulates. */
 export function renderParts(parts: Part[], durationMs: number): Int16Array {
   const samples = new Int16Array(toSampleCount(durationMs));
+  const soundingSpans: { startMs: number; endMs: number }[] = [];
   for (const { note, onsetsMs } of parts) {
     const noteSamples = renderNote(note);
     for (const onsetMs of onsetsMs) {
-      const startIndex = toSampleCount(onsetMs);
-      for (let index = 0; index < noteSamples.length; index++) {
-        (samples[startIndex + index] as number) += noteSamples[index] as number;
-      }
+      const span = { startMs: onsetMs, endMs: onsetMs + note.durationMs };
+      const overlaps = soundingSpans.some(
+        ({ startMs, endMs }) => startMs < span.endMs && span.startMs < endMs,
+      );
+      // Most notes fall on silence, where one native copy replaces a loop that Hermes interprets.
+      if (overlaps) addSamples(samples.subarray(toSampleCount(onsetMs)), noteSamples);
+      else samples.set(noteSamples, toSampleCount(onsetMs));
+      soundingSpans.push(span);
     }
   }
   return samples;
+}
+
+function addSamples(target: Int16Array, source: Int16Array): void {
+  for (let index = 0; index < source.length; index++) {
+    (target[index] as number) += source[index] as number;
+  }
 }
 
 function renderNote(note: Note): Int16Array {
