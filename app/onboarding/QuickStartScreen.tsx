@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
 import {
   QUICK_START_PAGE_IDS,
@@ -22,12 +21,14 @@ import { runBestEffort } from "../../src/services/runBestEffort";
 import { useServices } from "../../src/services/ServicesContext";
 import { useAppDispatch } from "../../src/store/hooks";
 import { settingsChanged } from "../../src/store/slices/settingsSlice";
+import { createStylesHook } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
 
 const PAGE_COUNT = QUICK_START_PAGE_IDS.length;
 
 export function QuickStartScreen(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { isCompact } = useLiveLayout();
@@ -93,7 +94,7 @@ export function QuickStartScreen(): ReactElement {
       <Card style={styles.card}>
         <EntranceView style={styles.page}>
           <FontScaleLimit maxScale={1}>
-            <Column gap="md">
+            <Column gap="md" style={styles.illustration}>
               <QuickStartIllustration pageId={pageId} onAdvance={showNextPage} />
             </Column>
           </FontScaleLimit>
@@ -104,13 +105,14 @@ export function QuickStartScreen(): ReactElement {
             <AppText variant={isCompact ? "detail" : "body"} tone="neutral" align="center">
               {t(`onboarding.quickStart.pages.${pageId}.body`)}
             </AppText>
+
+            {pageId === "metronome" && (
+              <SoundCheck toneId="clickSample" label={t("onboarding.quickStart.soundCheck")} />
+            )}
+            {pageId === "airway" && (
+              <SoundCheck toneId="breathSample" label={t("onboarding.quickStart.breathCheck")} />
+            )}
           </Column>
-          {pageId === "metronome" && (
-            <SoundCheck toneId="clickSample" label={t("onboarding.quickStart.soundCheck")} />
-          )}
-          {pageId === "airway" && (
-            <SoundCheck toneId="breathSample" label={t("onboarding.quickStart.breathCheck")} />
-          )}
         </EntranceView>
       </Card>
     </ScreenLayout>
@@ -119,6 +121,7 @@ export function QuickStartScreen(): ReactElement {
 
 function SoundCheck({ toneId, label }: { toneId: ToneId; label: string }): ReactElement {
   const services = useServices();
+  const styles = useStyles();
   return (
     <Button
       label={label}
@@ -131,11 +134,22 @@ function SoundCheck({ toneId, label }: { toneId: ToneId; label: string }): React
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: "center", paddingHorizontal: SPACING.md },
-  page: { gap: 20 },
-  text: { paddingHorizontal: SPACING.sm },
-  soundCheck: { alignSelf: "center", maxWidth: "100%", paddingHorizontal: SPACING.lg },
+const useStyles = createStylesHook(({ theme }) => ({
+  card: { flexGrow: 1, overflow: "hidden", padding: 0 },
+  page: { flexGrow: 1 },
+  illustration: {
+    backgroundColor: theme.inset,
+    flexGrow: 3,
+    justifyContent: "center",
+    padding: SPACING.md,
+  },
+  text: { flexGrow: 1, justifyContent: "center", padding: SPACING.lg },
+  soundCheck: {
+    marginTop: SPACING.xs,
+    alignSelf: "center",
+    maxWidth: "100%",
+    paddingHorizontal: SPACING.lg,
+  },
   back: { flex: 1 },
   next: { flex: 2 },
-});
+}));

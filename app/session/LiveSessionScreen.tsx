@@ -47,9 +47,9 @@ export function LiveSessionScreen(): ReactElement {
 }
 
 function FixedRows(): ReactElement {
-  const { isCompact } = useLiveLayout();
+  const { isCompact, contentScale } = useLiveLayout();
   return (
-    <FontScaleLimit maxScale={isCompact ? 1 : 1.05}>
+    <FontScaleLimit minScale={contentScale} maxScale={isCompact ? 1 : contentScale * 1.05}>
       {ROWS.map(({ Content, compactHeight, regularHeight, growth }, index) => (
         <View
           key={index}
@@ -82,7 +82,9 @@ function ScrollingRows(): ReactElement {
         <LastEventBar />
       </ScrollView>
       <View style={styles.pinned}>
-        <CprButton />
+        <FontScaleLimit maxScale={1.3}>
+          <CprButton />
+        </FontScaleLimit>
       </View>
     </>
   );

@@ -4,6 +4,7 @@ import { ScreenLayout } from "../../components/layout/ScreenLayout";
 import { AppText } from "../../components/ui/AppText";
 import { Button } from "../../components/ui/Button";
 import { useSurfaceStyles } from "../../components/ui/Card";
+import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
 import { Icon } from "../../components/ui/Icon";
 import { Column, Row } from "../../components/ui/Stack";
 import { TitleBar } from "../../components/ui/TitleBar";
@@ -72,11 +73,11 @@ function ReferenceCard({ reference }: { reference: Reference }): ReactElement {
       </Column>
       <Row>
         <Icon name="open-outline" color={theme.tones.primary.text} size={16} />
-        <Column grows>
+        <FontScaleLimit maxScale={1}>
           <AppText variant="footnote" weight="bold" tone="primary">
             doi:{reference.doi}
           </AppText>
-        </Column>
+        </FontScaleLimit>
       </Row>
     </Touchable>
   );

@@ -5,7 +5,7 @@ import { DRUGS } from "../../src/drugs/drugs";
 import { describeChart } from "../../src/format/describeChart";
 import { formatDuration } from "../../src/format/formatDuration";
 import { getAxisTicksMs, getRhythmSpans } from "../../src/review/chartLayout";
-import { getCprIntervals } from "../../src/session/compressionFraction";
+import { getCprIntervals, isLongPause } from "../../src/session/compressionFraction";
 import { SECOND_MS } from "../../src/session/time";
 import type { Timeline } from "../../src/session/timeline";
 import { getDoses, getShocks } from "../../src/session/treatments";
@@ -30,14 +30,13 @@ export function SessionChart({ timeline, durationMs }: Props): ReactElement {
   const [plotWidth, setPlotWidth] = useState(0);
   const axisMs = Math.max(durationMs, SECOND_MS);
   const pointsPerMs = plotWidth / axisMs;
+  const cprIntervals = getCprIntervals(timeline, durationMs);
   const doses = getDoses(timeline);
 
   const lanes = [
     {
       label: t("review.chart.cpr"),
-      content: (
-        <CprLane intervals={getCprIntervals(timeline, durationMs)} pointsPerMs={pointsPerMs} />
-      ),
+      content: <CprLane intervals={cprIntervals} pointsPerMs={pointsPerMs} />,
     },
     {
       label: t("session.rhythm"),
@@ -101,6 +100,14 @@ export function SessionChart({ timeline, durationMs }: Props): ReactElement {
           ))}
         </View>
       </View>
+      {cprIntervals.some(isLongPause) && (
+        <View style={styles.legend} aria-hidden>
+          <View style={styles.legendSwatch} />
+          <AppText variant="caption" tone="neutral">
+            {t("review.chart.longPause")}
+          </AppText>
+        </View>
+      )}
     </FontScaleLimit>
   );
 }
@@ -116,6 +123,19 @@ const useStyles = createStylesHook(({ theme }) => ({
     position: "absolute",
     top: 0,
     width: TICK_LABEL_WIDTH,
+  },
+  legend: {
+    alignItems: "center",
+    alignSelf: "flex-end",
+    flexDirection: "row",
+    gap: 6,
+    marginTop: -6,
+  },
+  legendSwatch: {
+    backgroundColor: theme.tones.danger.graphic,
+    borderRadius: 2,
+    height: 12,
+    width: 6,
   },
   gridLine: { backgroundColor: theme.border, flex: 1, width: 1 },
 }));

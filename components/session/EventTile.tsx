@@ -65,7 +65,7 @@ export function EventTile({
 const useStyles = createStylesHook(({ isLargeText }) => ({
   tile: {
     flexDirection: "column-reverse",
-    justifyContent: "center",
+    justifyContent: isLargeText ? "flex-end" : "center",
     paddingBottom: isLargeText ? SPACING.lg : SPACING.sm,
     paddingHorizontal: SPACING.sm,
     paddingTop: isLargeText ? SPACING.sm : 2,

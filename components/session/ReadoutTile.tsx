@@ -70,6 +70,7 @@ export function ReadoutFigure({ caption, ...readout }: FigureProps): ReactElemen
 const useStyles = createStylesHook(({ theme, fontScale }) => ({
   tile: {
     justifyContent: "center",
+    paddingLeft: 10 * fontScale,
     paddingRight: 6,
     paddingVertical: Math.max(fontScale - 1, 0) * SPACING.lg,
   },

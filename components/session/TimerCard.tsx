@@ -28,7 +28,7 @@ import { useLiveLayout } from "./useLiveLayout";
 /** The elapsed time, the cycle countdown and the state of CPR. Its color is the alert level. */
 export function TimerCard(): ReactElement {
   const theme = useTheme();
-  const { heightRatio, isScrolling } = useLiveLayout();
+  const { heightRatio, contentScale, isScrolling } = useLiveLayout();
   const tone = useAppSelector(selectAlertTone);
   const colors = tone && {
     backgroundColor: theme.tones[tone].tint,
@@ -38,10 +38,10 @@ export function TimerCard(): ReactElement {
     <FontScaleLimit maxScale={1.15}>
       <Card style={[styles.card, colors, isScrolling && styles.padded]}>
         <Column grows>
-          <ElapsedReadout fontSize={Math.round(40 + 24 * heightRatio)} />
+          <ElapsedReadout fontSize={Math.round((40 + 24 * heightRatio) * contentScale)} />
           <PhaseBadge />
         </Column>
-        <CycleRing size={Math.round(88 + 36 * heightRatio)} />
+        <CycleRing size={Math.round((88 + 36 * heightRatio) * contentScale)} />
       </Card>
     </FontScaleLimit>
   );

@@ -34,11 +34,12 @@ export function SegmentedChoice<Value>({
     if (lastRequest.value !== value) setRefusalCount(refusalCount + 1);
   }
   const isIos = Platform.OS === "ios";
+  const labelScale = isIos ? Math.min(fontScale, MAX_IOS_SCALE) : fontScale;
   const labels = options.map((option) => option.label);
   // The iOS control cannot resolve fonts loaded at run time, and then drops the text color too.
   const families = isIos ? undefined : fontFamilies;
   const font = {
-    fontSize: isIos ? Math.round(FONT_SIZE * Math.min(fontScale, MAX_IOS_SCALE)) : FONT_SIZE,
+    fontSize: isIos ? Math.round(FONT_SIZE * labelScale) : FONT_SIZE,
     fontWeight: "normal",
   } as const;
   // Android reads `testIDS` as the accessible names. The library's types omit both props.
@@ -71,7 +72,7 @@ export function SegmentedChoice<Value>({
       sliderStyle={{ borderRadius: RADII.badge }}
       style={{
         borderRadius: RADII.badge + 2,
-        height: TARGET_SIZES.standard * Math.min(Math.max(fontScale, 1), 1.8),
+        height: TARGET_SIZES.standard * Math.max(labelScale * 0.9, 1),
       }}
       {...androidAccessibility}
     />

@@ -26,7 +26,7 @@ export function SwitchItem({ isOn, onChange, ...layout }: Props): ReactElement {
   );
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
-      <ItemLayout {...layout} trailing={track} />
+      <ItemLayout {...layout} accessory={track} />
     </Touchable>
   );
 }

@@ -24,6 +24,7 @@ export function describeSummary(
     cardioversions: String(summary.cardioversionCount),
     drugs: joinList(summary.drugCounts.map((drugCount) => describeDrugCount(drugCount, t))),
     ccf: formatNullable(summary.ccfPercent, (percent) => `${percent}%`),
+    arrestOnset: formatNullable(summary.arrestOnsetMs, formatOffset),
     firstShock: formatNullable(summary.timeToFirstShockMs, formatDuration),
     firstEpinephrine: formatNullable(summary.timeToFirstEpinephrineMs, formatDuration),
     longestPause: formatNullable(summary.longestPause, (pause) =>

@@ -26,6 +26,7 @@ Shocks: 1
 Cardioversions: 0
 Drugs: Epinephrine ×1
 CCF estimate: 90%
+Arrest timed from (elapsed): 00:00
 Time to first shock: 0:46
 Time to first epinephrine: 1:00
 Longest pause: 12 s at 00:40

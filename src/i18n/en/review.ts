@@ -37,6 +37,7 @@ export const review = {
     cardioversions: "Cardioversions",
     drugs: "Drugs",
     ccf: "CCF estimate",
+    arrestOnset: "Arrest timed from (elapsed)",
     firstShock: "Time to first shock",
     firstEpinephrine: "Time to first epinephrine",
     longestPause: "Longest pause",
@@ -44,6 +45,7 @@ export const review = {
   },
   chart: {
     cpr: "CPR",
+    longPause: "Hands off for over 10 s",
     description:
       "Chart of {{duration}}. Runs of compressions: {{runCount}}. Pauses over 10 seconds: {{longPauseCount}}. Rhythms: {{rhythms}}. Shocks: {{shockCount}}. Doses: {{drugs}}.",
   },

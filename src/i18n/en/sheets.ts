@@ -20,7 +20,7 @@ export const sheets = {
     other: "Other drug or dose",
   },
   customDose: {
-    subtitle: "Pick a listed use to count the dose and get its reminder",
+    subtitle: "Pick a listed use to get its reminder",
     drugField: "Drug name",
     doseField: "Dose, with its unit",
     changeDrug: "Change",
@@ -47,7 +47,7 @@ export const sheets = {
   },
   end: {
     title: "End session",
-    subtitle: "Choose the outcome. The clock runs until you do.",
+    subtitle: "The clock runs until you choose",
     lastEventSubtitle: "It will end at the last event, {{offset}}.",
     keepGoing: "Keep the session open",
     outcomes: {

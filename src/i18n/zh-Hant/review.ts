@@ -30,6 +30,7 @@ export const review: Translation<typeof source> = {
     cardioversions: "同步整流",
     drugs: "藥物",
     ccf: "CCF 估計值",
+    arrestOnset: "心跳停止起算（經過時間）",
     firstShock: "至首次電擊",
     firstEpinephrine: "至首劑 Epinephrine",
     longestPause: "最長中斷",
@@ -37,6 +38,7 @@ export const review: Translation<typeof source> = {
   },
   chart: {
     cpr: "CPR",
+    longPause: "中斷按壓超過 10 秒",
     description:
       "全長{{duration}}的圖表。按壓共 {{runCount}} 段，有 {{longPauseCount}} 次中斷超過 10 秒。心律：{{rhythms}}。電擊：{{shockCount}} 次。給藥：{{drugs}}。",
   },

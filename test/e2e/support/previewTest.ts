@@ -43,6 +43,7 @@ function createPreviewDriver(page, language, fontScale) {
       if (localStorage.length === 0) Object.assign(localStorage, values);
     }, storedValues);
     if (!hasRealClock) await page.clock.install({ time: NOW_MS });
+    await page.context().setOffline(false);
     await page.goto(`/?fontScale=${fontScale}&${query}`);
     await page.getByRole("button").first().waitFor();
   }

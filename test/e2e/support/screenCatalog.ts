@@ -48,6 +48,10 @@ function waitForText(textKey) {
   return (app) => app.page.getByText(app.t(textKey)).last().scrollIntoViewIfNeeded();
 }
 
+async function finishToastEntrance({ page }) {
+  await page.clock.runFor(800);
+}
+
 function openStep(protocolId, nodeId) {
   const entrySteps = protocolId === "assessment" ? [] : [openTab("protocols")];
   return [
@@ -102,7 +106,7 @@ export const SCREEN_CATALOG = {
   "live-pulse": [WITH_PULSE],
   "live-idle": [{ session: { script: EARLY_VF, duration: "75:00" } }],
   "live-audio-stopped": [{ ...RUNNING, query: "fault=audio" }, waitForText("session.audioStopped")],
-  "live-save-failed": [{ ...RUNNING, query: "fault=storage" }],
+  "live-save-failed": [{ ...RUNNING, query: "fault=storage" }, finishToastEntrance],
   "live-megacode": [MEGACODE_RUN],
   "sheet-rhythm": [RUNNING, "session.rhythm"],
   "sheet-shock": [RUNNING, "session.shock"],
@@ -228,7 +232,12 @@ export const SCREEN_CATALOG = {
   ],
   "review-no-events": [createEnded({ duration: "0:12", outcome: null }), "history.today"],
   "review-unreadable": [UNREADABLE, openTab("history"), "history.unreadable.title"],
-  "review-export-failed": [{ query: "samples&fault=export" }, "history.today", "review.exportCsv"],
+  "review-export-failed": [
+    { query: "samples&fault=export" },
+    "history.today",
+    "review.exportCsv",
+    finishToastEntrance,
+  ],
   "megacode-setup": [{}, "home.megacode"],
   "megacode-unscored": [UNSCORED, "history.today"],
   "megacode-score": [UNSCORED, "history.today", "megacode.scoreNow"],
