@@ -9,6 +9,7 @@ export default defineConfig(PREVIEW_CONFIG, {
     { name: "flows", testIgnore: AUDIT },
     { name: "audit-en", testMatch: AUDIT, use: { viewport: VIEWPORTS.small } },
     { name: "audit-zh-dark", testMatch: AUDIT, use: { locale: "zh-TW", colorScheme: "dark" } },
+    { name: "audit-tablet", testMatch: AUDIT, use: { viewport: VIEWPORTS.tablet } },
     { name: "audit-en-200%", testMatch: AUDIT, use: { viewport: VIEWPORTS.small, fontScale: 2 } },
     {
       name: "audit-zh-200%",

@@ -138,7 +138,7 @@ const useStyles = createStylesHook(({ theme }) => ({
   card: { flexGrow: 1, overflow: "hidden", padding: 0 },
   page: { flexGrow: 1 },
   illustration: {
-    backgroundColor: theme.inset,
+    backgroundColor: theme.tones.primary.tint,
     flexGrow: 3,
     justifyContent: "center",
     padding: SPACING.md,

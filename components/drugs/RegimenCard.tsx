@@ -16,6 +16,7 @@ import { Banner } from "../ui/Banner";
 import { BulletList } from "../ui/BulletList";
 import { Card } from "../ui/Card";
 import { FactRow } from "../ui/FactRow";
+import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Column, Row } from "../ui/Stack";
 import { DoseHistory } from "./DoseHistory";
 
@@ -70,9 +71,11 @@ function DoseTile({ label, doseText }: { label: string; doseText: string }): Rea
       <AppText variant="footnote" tone="neutral">
         {label}
       </AppText>
-      <AppText variant="headline" tone="drug">
-        {doseText}
-      </AppText>
+      <FontScaleLimit maxScale={1.12}>
+        <AppText variant="headline" tone="drug">
+          {doseText}
+        </AppText>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -19,6 +19,8 @@ import { RateTile } from "../session/RateTile";
 import { ReminderPrompt } from "../session/ReminderPrompt";
 import { RhythmChoices } from "../session/RhythmChoices";
 import { TimerCard } from "../session/TimerCard";
+import { useLiveLayout } from "../session/useLiveLayout";
+import { Card } from "../ui/Card";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Column } from "../ui/Stack";
 import { getPracticeEvents } from "./practiceEvents";
@@ -36,6 +38,7 @@ export const QUICK_START_PAGE_IDS = [
 ] as const;
 
 const PRACTICE_DURATION_SECONDS = 570;
+const TIMER_HEIGHT = 142;
 const TILE_SCALE = 1.6;
 
 interface Props {
@@ -50,6 +53,7 @@ export function QuickStartIllustration({
   onAdvance,
 }: Props): ReactElement | ReactElement[] {
   const { t } = useTranslation();
+  const { contentScale } = useLiveLayout();
   switch (pageId) {
     case "start":
       return (
@@ -64,7 +68,7 @@ export function QuickStartIllustration({
     case "rhythmCheck":
       return (
         <PracticeSession elapsedSeconds={161}>
-          <View style={styles.timer}>
+          <View style={{ height: TIMER_HEIGHT * contentScale }}>
             <TimerCard />
           </View>
           <View>
@@ -120,10 +124,12 @@ export function QuickStartIllustration({
       ));
     case "debrief":
       return (
-        <SessionChart
-          timeline={buildTimeline(getPracticeEvents(PRACTICE_DURATION_SECONDS))}
-          durationMs={PRACTICE_DURATION_SECONDS * SECOND_MS}
-        />
+        <Card>
+          <SessionChart
+            timeline={buildTimeline(getPracticeEvents(PRACTICE_DURATION_SECONDS))}
+            durationMs={PRACTICE_DURATION_SECONDS * SECOND_MS}
+          />
+        </Card>
       );
   }
 }
@@ -144,7 +150,6 @@ function DueEpinephrinePrompt(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  timer: { height: 142 },
   tile: { alignSelf: "center", minHeight: 112, width: 168 },
   prompt: { minHeight: 72 },
 });

@@ -13,8 +13,6 @@ import { Icon } from "../ui/Icon";
 export const MARKER_SIZE = 18;
 
 const MIN_BAR_WIDTH = 2;
-const LABEL_WIDTH_PER_CHARACTER = 6.5;
-const MIN_LABELED_SPAN_WIDTH = 40;
 
 interface LaneProps {
   pointsPerMs: number;
@@ -55,8 +53,7 @@ export function RhythmLane({
     const { tint, graphic } = theme.tones[tone];
     const label = t(`events.shortRhythms.${rhythm}`);
     const width = Math.max(durationMs * pointsPerMs - 1, MIN_BAR_WIDTH);
-    const fitsLabel =
-      width >= Math.max(label.length * LABEL_WIDTH_PER_CHARACTER + 4, MIN_LABELED_SPAN_WIDTH);
+    const fitsLabel = width >= estimateLabelWidth(label);
     return (
       <View
         key={index}
@@ -79,6 +76,12 @@ export function RhythmLane({
       </View>
     );
   });
+}
+
+/** An upper bound in points at 12 pt bold, with the span's border. */
+function estimateLabelWidth(label: string): number {
+  const latinCount = label.match(/[a-z]/gi)?.length ?? 0;
+  return latinCount * 6.5 + (label.length - latinCount) * 12 + 8;
 }
 
 /** Events too close to draw apart become one marker that shows their number. */

@@ -34,7 +34,7 @@ export function EventTile({
   const theme = useTheme();
   const styles = useStyles();
   const surfaces = useSurfaceStyles();
-  const { isCompact } = useLiveLayout();
+  const { isCompact, contentScale } = useLiveLayout();
   return (
     // The reversed column puts the label first in the accessible name.
     <Touchable
@@ -52,7 +52,7 @@ export function EventTile({
         {isCompact ? (
           <Icon name={icon} color={theme.tones[tone].text} size={16} />
         ) : (
-          <IconBadge icon={icon} tone={tone} size={38} />
+          <IconBadge icon={icon} tone={tone} size={38 * contentScale} />
         )}
         <AppText variant="caption" weight="bold" tone="neutral" isTabular>
           {cornerText}

@@ -7,21 +7,25 @@ import { selectIsMetronomeOn } from "../../src/store/selectors/audioSelectors";
 import { metronomeOverridden } from "../../src/store/slices/liveSlice";
 import { Button } from "../ui/Button";
 
+const ON_STYLE = { icon: "volume-high", tone: "primary", variant: "tinted" } as const;
+const OFF_STYLE = { icon: "volume-mute", tone: "warning", variant: "tinted" } as const;
+const STOPPED_STYLE = { icon: "volume-mute", tone: "danger", variant: "solid" } as const;
+
 /** Shows the metronome's rate, and silences its clicks for this session. */
 export function MuteButton(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOn = useAppSelector(selectIsMetronomeOn);
   const rateBpm = useAppSelector((state) => state.settings.metronomeRate);
+  const isAudioStopped = useAppSelector((state) => state.device.isAudioStopped);
+  const switchStyle = isOn ? ON_STYLE : OFF_STYLE;
   return (
     <Button
       role="switch"
       aria-checked={isOn}
       aria-label={isOn ? t("session.mute", { rateBpm }) : t("session.unmute")}
       label={isOn ? String(rateBpm) : t("session.muted")}
-      icon={isOn ? "volume-high" : "volume-mute"}
-      tone={isOn ? "primary" : "warning"}
-      variant="tinted"
+      {...(isAudioStopped ? STOPPED_STYLE : switchStyle)}
       size="small"
       guardMs={TOGGLE_GUARD_MS}
       style={styles.button}

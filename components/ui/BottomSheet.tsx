@@ -132,7 +132,7 @@ export function useCloseSheet(): (commit?: () => unknown) => void {
 
 const useStyles = createStylesHook(({ theme }) => ({
   overlay: {
-    backgroundColor: theme.scrim,
+    backgroundColor: theme.sheetScrim,
     flex: 1,
     justifyContent: "flex-end",
     overflow: "hidden",

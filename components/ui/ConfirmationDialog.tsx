@@ -90,7 +90,7 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
 const useStyles = createStylesHook(({ theme }) => ({
   overlay: {
     alignItems: "center",
-    backgroundColor: theme.scrim,
+    backgroundColor: theme.dialogScrim,
     justifyContent: "center",
     padding: SPACING.lg,
   },

@@ -25,7 +25,7 @@ export function SegmentedChoice<Value>({
   testID,
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
-  const { theme, fontFamilies, fontScale } = useAppearance();
+  const { theme, fontFamilies, fontScale, isLargeText } = useAppearance();
   const acceptPress = usePressGuard(0);
   const [lastRequest, setLastRequest] = useState<{ value: Value } | null>(null);
   const [refusalCount, setRefusalCount] = useState(0);
@@ -72,7 +72,7 @@ export function SegmentedChoice<Value>({
       sliderStyle={{ borderRadius: RADII.badge }}
       style={{
         borderRadius: RADII.badge + 2,
-        height: TARGET_SIZES.standard * Math.max(labelScale * 0.9, 1),
+        height: TARGET_SIZES.standard * (isLargeText ? labelScale * 0.9 : 1),
       }}
       {...androidAccessibility}
     />

@@ -70,7 +70,7 @@ export function describeSchedule(regimenId: RegimenId, t: TFunction): string {
   const labelValue = (label: string, value: string | undefined): string | undefined =>
     value && t("common.labeledValue", { label, value });
   const lines = [
-    describeRoute(regimenId, t),
+    labelValue(t("drugs.route"), describeRoute(regimenId, t)),
     labelValue(t("drugs.repeat"), describeRepeat(regimenId, t)),
     labelValue(t("drugs.secondDose"), doses[1]),
     labelValue(t("drugs.maintenance"), maintenance),

@@ -22,7 +22,9 @@ export interface Theme {
   controlOutline: string;
   text: string;
   secondaryText: string;
-  scrim: string;
+  /** Light enough to read the timer through. */
+  sheetScrim: string;
+  dialogScrim: string;
   cardBoxShadow: string;
   tones: Record<Tone, ToneColors>;
 }
@@ -40,7 +42,8 @@ export const LIGHT_THEME: Theme = {
   controlOutline: "#7C8AA0",
   text: INK,
   secondaryText: "#475569",
-  scrim: "rgba(15, 23, 42, 0.32)",
+  sheetScrim: "rgba(15, 23, 42, 0.32)",
+  dialogScrim: "rgba(15, 23, 42, 0.5)",
   cardBoxShadow: "0 1px 2px rgba(15, 23, 42, 0.05)",
   tones: {
     primary: {
@@ -92,7 +95,8 @@ export const DARK_THEME: Theme = {
   controlOutline: "#6B7A99",
   text: "#F1F5F9",
   secondaryText: "#A9B6CC",
-  scrim: "rgba(0, 0, 0, 0.35)",
+  sheetScrim: "rgba(0, 0, 0, 0.35)",
+  dialogScrim: "rgba(0, 0, 0, 0.65)",
   cardBoxShadow: "0 1px 2px rgba(0, 0, 0, 0.3)",
   tones: {
     primary: {
