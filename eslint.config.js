@@ -3,19 +3,25 @@ const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier");
 const typescriptEslint = require("typescript-eslint");
 
+/** Each directory may import only from those listed before it. */
 const PURE_DIRECTORIES = [
-  "audio",
-  "drugs",
-  "ecg",
-  "export",
-  "format",
+  "time",
   "input",
-  "megacode",
+  "settings",
+  "ecg",
+  "clinical",
+  "drugs",
+  "record",
+  "session",
+  "audio",
   "protocols",
   "references",
+  "megacode",
+  "i18n",
+  "format",
+  "search",
   "review",
-  "session",
-  "settings",
+  "export",
 ].map((name) => `src/${name}`);
 
 const RELEASE_FILES = ["index.ts", "{app,components,src}/**/*.{ts,tsx}"];
@@ -44,6 +50,10 @@ const DEPENDENCY_ZONES = [
   { target: "src", from: "components" },
   { target: ["components/ui", "src/storage", "src/services"], from: "src/store" },
   { target: PURE_DIRECTORIES, from: ["src/store", "src/storage", "src/services"] },
+  ...PURE_DIRECTORIES.slice(0, -1).map((target, index) => ({
+    target,
+    from: PURE_DIRECTORIES.slice(index + 1),
+  })),
 ];
 
 module.exports = defineConfig([

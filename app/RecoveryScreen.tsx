@@ -6,13 +6,13 @@ import { Button } from "../components/ui/Button";
 import { MessagePanel } from "../components/ui/MessagePanel";
 import { NumericReadout } from "../components/ui/NumericReadout";
 import { PageBackground } from "../components/ui/PageBackground";
-import { formatOffset } from "../src/format/formatDuration";
 import { LOG_GUARD_MS } from "../src/input/pressGuard";
 import { useAppSelector } from "../src/store/hooks";
 import {
   selectDisplayedElapsedMs,
   selectHasOpenSession,
 } from "../src/store/selectors/sessionSelectors";
+import { formatOffset } from "../src/time/formatTime";
 import { SPACING } from "../src/ui/tokens";
 
 /** Replaces the navigator after a render error. The session runs outside React and goes on. */

@@ -1,7 +1,7 @@
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import subsetFont from "subset-font";
 import { DRUGS } from "../src/drugs/drugs";
-import { REGIMEN_TABLE } from "../src/drugs/regimenTable";
+import { REGIMEN_TABLE } from "../src/drugs/regimens";
 import { zhHant } from "../src/i18n/zh-Hant";
 import { REFERENCES } from "../src/references/references";
 

@@ -8,10 +8,10 @@ import { AppText } from "../../components/ui/AppText";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { TitleBar } from "../../components/ui/TitleBar";
-import { joinFacts } from "../../src/format/joinFacts";
+import { joinTextParts } from "../../src/format/joinTextParts";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { gradeMegacode } from "../../src/megacode/scoring";
-import { getDurationMs } from "../../src/session/sessionRecord";
+import { getDurationMs } from "../../src/record/sessionRecord";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { saveScore } from "../../src/store/thunks/megacodeThunks";
 import type { RouteProps } from "../navigation/routes";
@@ -36,7 +36,7 @@ export function MegacodeScoreScreen({
   const header = (
     <>
       <TitleBar
-        overline={joinFacts([t("review.kinds.megacode"), record.session.studentLabel])}
+        overline={joinTextParts([t("review.kinds.megacode"), record.session.studentLabel])}
         title={t("megacode.score")}
       />
       <Card>

@@ -6,7 +6,7 @@ import { useStudentForm } from "../../components/megacode/useStudentForm";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { Column } from "../../components/ui/Stack";
 import { TitleBar } from "../../components/ui/TitleBar";
-import { SCENARIO_IDS, type ScenarioId } from "../../src/megacode/megacodeRecord";
+import { SCENARIO_IDS, type ScenarioId } from "../../src/record/megacodeRecord";
 
 export function MegacodeSetupScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { DrugId } from "../../src/drugs/drugs";
 import type { RegimenId } from "../../src/drugs/regimens";
-import type { ScenarioId } from "../../src/megacode/megacodeRecord";
 import type { ProtocolPosition } from "../../src/protocols/protocolPosition";
 import type { ProtocolId } from "../../src/protocols/protocols";
+import type { ScenarioId } from "../../src/record/megacodeRecord";
 import type { EndTime } from "../../src/store/thunks/sessionThunks";
 
 export type TabRoutes = Record<"Home" | "Protocols" | "Drugs" | "History" | "Settings", undefined>;

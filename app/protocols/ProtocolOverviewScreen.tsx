@@ -5,7 +5,7 @@ import { OverviewStep } from "../../components/protocols/OverviewStep";
 import { Card } from "../../components/ui/Card";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { TitleBar } from "../../components/ui/TitleBar";
-import type { NodeId } from "../../src/protocols/protocolNode";
+import type { NodeId } from "../../src/clinical/nodeIds";
 import { advancePosition } from "../../src/protocols/protocolPosition";
 import { getNode, NODES, PROTOCOLS } from "../../src/protocols/protocols";
 import type { RouteProps } from "../navigation/routes";

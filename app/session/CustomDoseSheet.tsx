@@ -9,11 +9,11 @@ import { MenuItem } from "../../components/ui/MenuItem";
 import { TextField } from "../../components/ui/TextField";
 import { useDiscardConfirmation } from "../../components/ui/useDiscardConfirmation";
 import { getDrugName, getRegimenIdsOfDrug, type RegimenId } from "../../src/drugs/regimens";
-import { searchDrugs } from "../../src/drugs/searchDrugs";
 import { MAX_DRUG_TEXT_LENGTH } from "../../src/input/limits";
 import { parseRequiredText } from "../../src/input/parseInput";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { createDoseData, createUnlistedDoseData } from "../../src/session/sessionEvent";
+import { createDoseData, createUnlistedDoseData } from "../../src/record/sessionEvent";
+import { searchDrugs } from "../../src/search/searchDrugs";
 
 const MAX_SUGGESTION_COUNT = 5;
 

@@ -5,12 +5,12 @@ import { BottomSheet, useCloseSheet } from "../../components/ui/BottomSheet";
 import { Button } from "../../components/ui/Button";
 import { ListCard } from "../../components/ui/ListCard";
 import { MenuItem } from "../../components/ui/MenuItem";
-import { formatOffset } from "../../src/format/formatDuration";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { getLastEntryMs, type Outcome, OUTCOMES } from "../../src/session/sessionRecord";
+import { getLastEntryMs, type Outcome, OUTCOMES } from "../../src/record/sessionRecord";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectEvents, selectHasArrested } from "../../src/store/selectors/sessionSelectors";
 import { endSession } from "../../src/store/thunks/sessionThunks";
+import { formatOffset } from "../../src/time/formatTime";
 import type { RouteProps } from "../navigation/routes";
 
 export function EndSessionSheet({ navigation, route }: RouteProps<"EndSession">): ReactElement {

@@ -8,7 +8,7 @@ import { useDiscardConfirmation } from "../../components/ui/useDiscardConfirmati
 import { ETCO2_FIELD, MAX_NOTE_LENGTH } from "../../src/input/limits";
 import { parseRequiredText, parseWholeNumber } from "../../src/input/parseInput";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { NOTE_PRESETS, type NotePayload } from "../../src/session/sessionEvent";
+import { NOTE_PRESETS, type NotePayload } from "../../src/record/sessionEvent";
 import { useAppDispatch } from "../../src/store/hooks";
 import { logNote } from "../../src/store/thunks/eventThunks";
 

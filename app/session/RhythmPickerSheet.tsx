@@ -12,7 +12,7 @@ import { Row } from "../../components/ui/Stack";
 import { Touchable } from "../../components/ui/Touchable";
 import type { StripId } from "../../src/ecg/strips";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import type { RhythmCode } from "../../src/session/sessionEvent";
+import type { RhythmCode } from "../../src/record/sessionEvent";
 import { useAppDispatch } from "../../src/store/hooks";
 import { logRhythm } from "../../src/store/thunks/eventThunks";
 import { createStylesHook } from "../../src/ui/appearance";

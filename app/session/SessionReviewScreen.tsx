@@ -17,9 +17,9 @@ import { Column } from "../../components/ui/Stack";
 import { TitleBar } from "../../components/ui/TitleBar";
 import { useScrollAboveKeyboard } from "../../components/ui/useScrollAboveKeyboard";
 import { formatSessionDate, formatStartTime } from "../../src/format/formatSessionTime";
-import { joinFacts } from "../../src/format/joinFacts";
-import { type SessionEvent, sortEvents } from "../../src/session/sessionEvent";
-import { getDurationMs, type SessionRecord } from "../../src/session/sessionRecord";
+import { joinTextParts } from "../../src/format/joinTextParts";
+import { type SessionEvent, sortEvents } from "../../src/record/sessionEvent";
+import { getDurationMs, type SessionRecord } from "../../src/record/sessionRecord";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { loadRecord } from "../../src/store/thunks/historyThunks";
 import { useTheme } from "../../src/ui/appearance";
@@ -49,7 +49,8 @@ export function SessionReviewScreen({
   const header = (
     <TitleBar
       overline={
-        record && joinFacts([formatSessionDate(record.session, t), formatStartTime(record.session)])
+        record &&
+        joinTextParts([formatSessionDate(record.session, t), formatStartTime(record.session)])
       }
       title={t("review.title")}
       trailing={

@@ -8,7 +8,7 @@ import { ListCell } from "../../components/ui/ListCell";
 import { MessagePanel } from "../../components/ui/MessagePanel";
 import { Touchable } from "../../components/ui/Touchable";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { sortEvents } from "../../src/session/sessionEvent";
+import { sortEvents } from "../../src/record/sessionEvent";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectActiveRecord } from "../../src/store/selectors/sessionSelectors";
 import { createStylesHook } from "../../src/ui/appearance";

@@ -8,7 +8,7 @@ import { LargeTitle } from "../../components/ui/LargeTitle";
 import { ListCard } from "../../components/ui/ListCard";
 import { MessagePanel } from "../../components/ui/MessagePanel";
 import { TextField } from "../../components/ui/TextField";
-import { searchDrugs } from "../../src/drugs/searchDrugs";
+import { searchDrugs } from "../../src/search/searchDrugs";
 
 export function DrugsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { Icon } from "../../components/ui/Icon";
 import { ItemLayout } from "../../components/ui/ItemLayout";
 import { LargeTitle } from "../../components/ui/LargeTitle";
 import { Touchable } from "../../components/ui/Touchable";
-import { joinFacts } from "../../src/format/joinFacts";
+import { joinTextParts } from "../../src/format/joinTextParts";
 import { getStartPosition } from "../../src/protocols/protocolPosition";
 import type { ProtocolId } from "../../src/protocols/protocols";
 import { useTheme } from "../../src/ui/appearance";
@@ -60,7 +60,7 @@ export function ProtocolsScreen(): ReactElement {
         </Touchable>
       ))}
       <AppText variant="caption" tone="neutral" align="center">
-        {joinFacts([t("protocols.edition"), t("protocols.schematic")])}
+        {joinTextParts([t("protocols.edition"), t("protocols.schematic")])}
       </AppText>
     </ScreenLayout>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type DrugClass, type DrugId, DRUGS } from "../../src/drugs/drugs";
 import { getRegimenIdsOfDrug, hasReachedMaxDoses } from "../../src/drugs/regimens";
-import { joinFacts } from "../../src/format/joinFacts";
+import { joinTextParts } from "../../src/format/joinTextParts";
 import { getRegimenDoses } from "../../src/session/treatments";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectDoses } from "../../src/store/selectors/sessionSelectors";
@@ -18,6 +18,7 @@ const CLASS_ICONS: Record<DrugClass, IconName> = {
   calciumChannelBlocker: "trending-down",
   betaBlocker: "trending-down",
   electrolyte: "water-outline",
+  fibrinolytic: "git-merge-outline",
   antidote: "shield-checkmark-outline",
 };
 
@@ -34,7 +35,7 @@ export function DrugListItem({ drugId }: { drugId: DrugId }): ReactElement {
   const isMaxed = regimenIds.some((regimenId) =>
     hasReachedMaxDoses(regimenId, getRegimenDoses(doses, regimenId).length),
   );
-  const badgeLabel = joinFacts([
+  const badgeLabel = joinTextParts([
     t("drugs.given", { doseCount }),
     isMaxed && t("drugs.maxDosesReached"),
   ]);
@@ -44,7 +45,7 @@ export function DrugListItem({ drugId }: { drugId: DrugId }): ReactElement {
       icon={CLASS_ICONS[drugClass]}
       tone="drug"
       title={name}
-      subtitle={joinFacts([
+      subtitle={joinTextParts([
         mainIndication,
         otherIndications.length > 0 && t("drugs.moreUses", { useCount: otherIndications.length }),
       ])}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { type DoseOrder, formatDoseOrder } from "../../src/drugs/doseAmounts";
 import { getRegimen, isArrestRegimen, type RegimenId } from "../../src/drugs/regimens";
 import {
   describeMaximum,
@@ -24,7 +25,7 @@ export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactEleme
   const { t } = useTranslation();
   const { doses, maintenance } = getRegimen(regimenId);
   const [firstDose, secondDose] = doses;
-  const { indication, caution, notes } = getRegimenText(regimenId, t);
+  const { indication, caution, instruction, notes } = getRegimenText(regimenId, t);
   return (
     <Card>
       <Row>
@@ -38,14 +39,13 @@ export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactEleme
         {indication}
       </AppText>
       <Row wraps align="stretch">
-        <DoseTile label={t(secondDose ? "drugs.firstDose" : "drugs.dose")} doseText={firstDose} />
-        {secondDose !== undefined && (
-          <DoseTile label={t("drugs.secondDose")} doseText={secondDose} />
-        )}
+        <DoseTile label={t(secondDose ? "drugs.firstDose" : "drugs.dose")} order={firstDose} />
+        {secondDose !== undefined && <DoseTile label={t("drugs.secondDose")} order={secondDose} />}
         {maintenance !== undefined && (
-          <DoseTile label={t("drugs.maintenance")} doseText={maintenance} />
+          <DoseTile label={t("drugs.maintenance")} order={maintenance} />
         )}
       </Row>
+      {instruction !== undefined && <AppText variant="label">{instruction}</AppText>}
       <DoseHistory regimenId={regimenId} />
       <Column gap="sm">
         <FactRow label={t("drugs.route")} value={describeRoute(regimenId, t)} />
@@ -64,7 +64,7 @@ export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactEleme
   );
 }
 
-function DoseTile({ label, doseText }: { label: string; doseText: string }): ReactElement {
+function DoseTile({ label, order }: { label: string; order: DoseOrder }): ReactElement {
   const styles = useStyles();
   return (
     <View accessible style={styles.tile}>
@@ -73,7 +73,7 @@ function DoseTile({ label, doseText }: { label: string; doseText: string }): Rea
       </AppText>
       <FontScaleLimit maxScale={1.12}>
         <AppText variant="headline" tone="drug">
-          {doseText}
+          {formatDoseOrder(order)}
         </AppText>
       </FontScaleLimit>
     </View>

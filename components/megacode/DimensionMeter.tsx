@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { DimensionId } from "../../src/megacode/megacodeRecord";
 import { MAX_DIMENSION_POINTS, MIN_DIMENSION_POINTS } from "../../src/megacode/verdict";
+import type { DimensionId } from "../../src/record/megacodeRecord";
 import { AppText } from "../ui/AppText";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Column, Row } from "../ui/Stack";

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailedItems } from "../../src/format/describeScore";
-import { joinFacts } from "../../src/format/joinFacts";
-import { DIMENSION_IDS, type ScenarioId } from "../../src/megacode/megacodeRecord";
-import type { SessionRecord } from "../../src/session/sessionRecord";
+import { joinTextParts } from "../../src/format/joinTextParts";
+import { DIMENSION_IDS, type ScenarioId } from "../../src/record/megacodeRecord";
+import type { SessionRecord } from "../../src/record/sessionRecord";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { BulletList } from "../ui/BulletList";
@@ -32,7 +32,7 @@ export function ReviewScore({
     <Card>
       <Row>
         <Badge
-          label={joinFacts([t("megacode.training"), session.studentLabel])}
+          label={joinTextParts([t("megacode.training"), session.studentLabel])}
           tone="primary"
           icon="school"
         />

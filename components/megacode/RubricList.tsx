@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeItemBasis } from "../../src/format/describeScore";
-import { DIMENSION_IDS } from "../../src/megacode/megacodeRecord";
 import type { Grading } from "../../src/megacode/scoring";
+import { DIMENSION_IDS } from "../../src/record/megacodeRecord";
 import { useAppDispatch } from "../../src/store/hooks";
 import { markRubricItem } from "../../src/store/thunks/megacodeThunks";
 import { CheckItem } from "../ui/CheckItem";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScenarioId } from "../../src/megacode/megacodeRecord";
 import { opensWithPulse, SCENARIOS, STAGES } from "../../src/megacode/scenarios";
+import type { ScenarioId } from "../../src/record/megacodeRecord";
 import { createStylesHook, useTheme } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
 import { EcgStrip } from "../protocols/EcgStrip";

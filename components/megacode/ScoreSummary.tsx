@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailureReasons, describeVerdict } from "../../src/format/describeScore";
-import type { MegacodeScore, ScenarioId } from "../../src/megacode/megacodeRecord";
 import { isPassingScore } from "../../src/megacode/verdict";
+import type { MegacodeScore, ScenarioId } from "../../src/record/megacodeRecord";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";

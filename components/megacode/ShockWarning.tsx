@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeInappropriateShocks } from "../../src/format/describeScore";
-import type { SessionEvent } from "../../src/session/sessionEvent";
+import type { SessionEvent } from "../../src/record/sessionEvent";
 import { Banner } from "../ui/Banner";
 
 export function ShockWarning({ events }: { events: SessionEvent[] }): ReactElement | null {

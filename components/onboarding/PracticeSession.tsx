@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { Provider } from "react-redux";
-import { SECOND_MS, TICK_INTERVAL_MS } from "../../src/session/time";
 import { useAppDispatch } from "../../src/store/hooks";
 import { tickClock } from "../../src/store/thunks/clockThunks";
 import { createPracticeStore } from "../../src/store/thunks/practiceThunks";
+import { SECOND_MS, TICK_INTERVAL_MS } from "../../src/time/time";
 import { getPracticeEvents } from "./practiceEvents";
 
 interface Props {

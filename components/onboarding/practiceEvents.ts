@@ -1,6 +1,6 @@
 import { getNextDoseText, type RegimenId } from "../../src/drugs/regimens";
-import { createDoseData, type EventData, type SessionEvent } from "../../src/session/sessionEvent";
-import { SECOND_MS } from "../../src/session/time";
+import { createDoseData, type EventData, type SessionEvent } from "../../src/record/sessionEvent";
+import { SECOND_MS } from "../../src/time/time";
 
 type ScriptEntry = [seconds: number, data: EventData];
 

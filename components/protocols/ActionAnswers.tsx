@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import type { StepText } from "../../src/i18n/translation";
 import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
-import type { StepText } from "../../src/protocols/protocolNode";
 import {
   advancePosition,
   isLinkedReference,

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatOffset } from "../../src/format/formatDuration";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import type { NotePayload } from "../../src/session/sessionEvent";
+import type { NotePayload } from "../../src/record/sessionEvent";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectHasOpenSession, selectTimeline } from "../../src/store/selectors/sessionSelectors";
 import { logNote } from "../../src/store/thunks/eventThunks";
+import { formatOffset } from "../../src/time/formatTime";
 import { TARGET_SIZES } from "../../src/ui/tokens";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";

@@ -1,17 +1,20 @@
-import { Fragment, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { StepText } from "../../src/protocols/protocolNode";
-import { getFindings, type ProtocolPosition } from "../../src/protocols/protocolPosition";
+import type { StepText } from "../../src/i18n/translation";
+import {
+  getAssessmentAnswerIds,
+  type ProtocolPosition,
+} from "../../src/protocols/protocolPosition";
 import { getNode } from "../../src/protocols/protocols";
 import { AppText } from "../ui/AppText";
 import { Banner } from "../ui/Banner";
 import { BulletList } from "../ui/BulletList";
 import { Column } from "../ui/Stack";
-import { CauseList } from "./CauseList";
-import { DoseCard } from "./DoseCard";
+import { DoseAlternatives } from "./DoseAlternatives";
 import { EcgStrip } from "./EcgStrip";
 import { LogNoteButton } from "./LogNoteButton";
 import { ShockCard } from "./ShockCard";
+import { TreatmentList } from "./TreatmentList";
 
 /** What a step says and orders. A prohibition comes before the doses that it qualifies. */
 export function StepContent({ position }: { position: ProtocolPosition }): ReactElement {
@@ -19,7 +22,7 @@ export function StepContent({ position }: { position: ProtocolPosition }): React
   const node = getNode(position.nodeId);
   const text: StepText = t(`steps.${node.id}`, { returnObjects: true });
   const isAssessmentResult = node.protocolId === "assessment" && node.kind === "action";
-  const findingIds = isAssessmentResult ? getFindings(position) : [];
+  const findingIds = isAssessmentResult ? getAssessmentAnswerIds(position) : [];
 
   return (
     <Column gap="md">
@@ -44,23 +47,17 @@ export function StepContent({ position }: { position: ProtocolPosition }): React
       {node.shock && <ShockCard order={node.shock} />}
       {node.regimenIds && (
         <Column gap="xs">
-          {node.regimenIds.map((regimenId, index) => (
-            <Fragment key={regimenId}>
-              {index > 0 && (
-                <AppText variant="overline" tone="neutral" align="center">
-                  {t("protocols.or")}
-                </AppText>
-              )}
-              <DoseCard regimenId={regimenId} />
-            </Fragment>
-          ))}
+          <DoseAlternatives regimenIds={node.regimenIds} />
+          {node.additionalRegimenIds && (
+            <DoseAlternatives regimenIds={node.additionalRegimenIds} isAdditional />
+          )}
         </Column>
       )}
       {text.points && <BulletList items={text.points} />}
       {text.warning !== undefined && (
         <Banner tone="warning" icon="warning-outline" message={text.warning} />
       )}
-      {node.listsCauses && <CauseList />}
+      {node.list && <TreatmentList list={node.list} />}
       {node.notePreset && (
         <LogNoteButton
           label={t("common.labeledValue", {

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { NodeId } from "../../src/clinical/nodeIds";
 import { DRUGS } from "../../src/drugs/drugs";
+import type { StepText } from "../../src/i18n/translation";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import type { NodeId, StepText } from "../../src/protocols/protocolNode";
 import type { LocatedNode } from "../../src/protocols/protocols";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";

@@ -1,4 +1,4 @@
-import type { AnswerId } from "../../src/protocols/protocolNode";
+import type { AnswerId } from "../../src/clinical/answerIds";
 
 const EMERGENCY_ANSWER_IDS: AnswerId[] = [
   "pulseLost",

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { createExportFile, type ExportFormat } from "../../src/export/createExportFile";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import type { SessionRecord } from "../../src/session/sessionRecord";
+import type { SessionRecord } from "../../src/record/sessionRecord";
 import { useAppDispatch } from "../../src/store/hooks";
 import { shareExportFile } from "../../src/store/thunks/exportThunks";
 import { Button } from "../ui/Button";

@@ -2,12 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { describeDrugCount } from "../../src/format/describeSummary";
-import { formatOffset, formatSpokenDuration } from "../../src/format/formatDuration";
-import { joinFacts } from "../../src/format/joinFacts";
-import type { Outcome } from "../../src/session/sessionRecord";
+import { formatSpokenDuration } from "../../src/format/formatDuration";
+import { joinTextParts } from "../../src/format/joinTextParts";
+import type { Outcome } from "../../src/record/sessionRecord";
 import type { SessionSummary } from "../../src/session/sessionSummary";
 import { findPulseOnset, isRosc, type Timeline } from "../../src/session/timeline";
 import { getDoses } from "../../src/session/treatments";
+import { formatOffset } from "../../src/time/formatTime";
 import { OUTCOME_STYLES } from "../session/eventStyles";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
@@ -32,7 +33,7 @@ export function OverviewCard({ timeline, summary, outcome }: Props): ReactElemen
     outcome === "rosc" && pulseOnset && isRosc(pulseOnset)
       ? t("review.roscAt", { offset: formatOffset(pulseOnset.tMs) })
       : t(`review.outcomes.${outcomeKey}`);
-  const counts = joinFacts([
+  const counts = joinTextParts([
     cycleCount !== null && t("review.cycleCount", { count: cycleCount }),
     t("review.shockCount", { count: defibrillationCount }),
     cardioversionCount > 0 && t("review.cardioversionCount", { count: cardioversionCount }),

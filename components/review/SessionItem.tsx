@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatApproximateDuration } from "../../src/format/formatDuration";
 import { formatStartTime } from "../../src/format/formatSessionTime";
-import { joinFacts } from "../../src/format/joinFacts";
-import type { HistoryEntry } from "../../src/session/historyEntry";
-import type { Session } from "../../src/session/sessionRecord";
+import { joinTextParts } from "../../src/format/joinTextParts";
+import type { Session } from "../../src/record/sessionRecord";
+import type { HistoryEntry } from "../../src/review/historyEntry";
 import { OUTCOME_STYLES } from "../session/eventStyles";
 import { Badge, type BadgeProps } from "../ui/Badge";
 import { ItemLayout } from "../ui/ItemLayout";
@@ -27,7 +27,7 @@ export function EndedSessionItem({ entry, title }: Props): ReactElement {
     <ItemLayout
       {...KIND_STYLES[entry.kind]}
       title={title ?? entry.studentLabel ?? t(`review.kinds.${entry.kind}`)}
-      subtitle={joinFacts([
+      subtitle={joinTextParts([
         formatStartTime(entry),
         formatApproximateDuration(entry.durationMs, t),
         entry.ccfPercent === null ? t("history.noCpr") : `CCF\u00A0${entry.ccfPercent}%`,

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MAX_SESSION_NOTES_LENGTH } from "../../src/input/limits";
 import { getLengthError } from "../../src/input/parseInput";
-import type { Session } from "../../src/session/sessionRecord";
+import type { Session } from "../../src/record/sessionRecord";
 import { useAppDispatch } from "../../src/store/hooks";
 import { saveSessionNotes } from "../../src/store/thunks/historyThunks";
 import { TextField } from "../ui/TextField";

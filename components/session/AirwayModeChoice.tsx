@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AIRWAY_MODES } from "../../src/session/sessionEvent";
+import { AIRWAY_MODES } from "../../src/record/sessionEvent";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectAirwayMode } from "../../src/store/selectors/sessionSelectors";
 import { SegmentedChoice } from "../ui/SegmentedChoice";

@@ -7,9 +7,9 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { getPhaseMs, MINUTE_MS } from "../../src/session/time";
 import { useAppSelector, useAppStore } from "../../src/store/hooks";
 import { selectElapsedMs } from "../../src/store/selectors/sessionSelectors";
+import { getPeriodOffsetMs, MINUTE_MS } from "../../src/time/time";
 import { useTheme } from "../../src/ui/appearance";
 import { Icon } from "../ui/Icon";
 
@@ -24,7 +24,7 @@ export function BeatPulse(): ReactElement {
   useEffect(() => {
     const beatMs = MINUTE_MS / rateBpm;
     const beatFraction =
-      getPhaseMs(beatOriginMs, selectElapsedMs(store.getState()), beatMs) / beatMs;
+      getPeriodOffsetMs(beatOriginMs, selectElapsedMs(store.getState()), beatMs) / beatMs;
     beatCount.set(beatFraction);
     // One animation per minute: one per beat would lose up to a frame on every beat.
     beatCount.set(

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatSpokenDuration } from "../../src/format/formatDuration";
-import { ceilToSecond, SECOND_MS } from "../../src/session/time";
-import { BREATH_INTERVAL_MS, getBreathPhaseMs } from "../../src/session/ventilation";
+import { BREATH_INTERVAL_MS, getTimeSinceBreathMs } from "../../src/session/ventilation";
 import type { RootState } from "../../src/store/createStore";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectBreathOriginMs } from "../../src/store/selectors/audioSelectors";
 import { selectElapsedMs } from "../../src/store/selectors/sessionSelectors";
+import { ceilToSecond, SECOND_MS } from "../../src/time/time";
 import { useAppearance } from "../../src/ui/appearance";
 import { NumericReadout } from "../ui/NumericReadout";
 import { ProgressRing } from "../ui/ProgressRing";
@@ -56,6 +56,6 @@ function selectBreathRemainingMs(state: RootState): number | null {
   const breathOriginMs = selectBreathOriginMs(state);
   if (breathOriginMs === null) return null;
   return ceilToSecond(
-    BREATH_INTERVAL_MS - getBreathPhaseMs(breathOriginMs, selectElapsedMs(state)),
+    BREATH_INTERVAL_MS - getTimeSinceBreathMs(breathOriginMs, selectElapsedMs(state)),
   );
 }

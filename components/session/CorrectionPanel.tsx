@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeEvent } from "../../src/format/describeEvent";
-import { formatApproximateDuration, formatOffset } from "../../src/format/formatDuration";
-import { joinFacts } from "../../src/format/joinFacts";
+import { formatApproximateDuration } from "../../src/format/formatDuration";
+import { joinTextParts } from "../../src/format/joinTextParts";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { getEntryTMs, type SessionEvent } from "../../src/session/sessionEvent";
-import { MINUTE_MS, SECOND_MS } from "../../src/session/time";
+import { getEntryTMs, type SessionEvent } from "../../src/record/sessionEvent";
 import { useAppDispatch } from "../../src/store/hooks";
 import { moveEvent, setEventVoided } from "../../src/store/thunks/eventThunks";
+import { formatOffset } from "../../src/time/formatTime";
+import { MINUTE_MS, SECOND_MS } from "../../src/time/time";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
@@ -20,7 +21,7 @@ const MOVE_STEPS_MS = [10 * SECOND_MS, MINUTE_MS];
 export function CorrectionPanel({ event }: { event: SessionEvent }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const description = joinFacts([formatOffset(event.tMs), describeEvent(event, t)]);
+  const description = joinTextParts([formatOffset(event.tMs), describeEvent(event, t)]);
   useAnnouncement(description);
   return (
     <FontScaleLimit maxScale={1.15}>

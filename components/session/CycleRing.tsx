@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { shallowEqual } from "react-redux";
-import { formatDuration, formatSpokenDuration } from "../../src/format/formatDuration";
+import { formatSpokenDuration } from "../../src/format/formatDuration";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { CYCLE_MS } from "../../src/session/cprCycle";
-import { ceilToSecond, floorToSecond } from "../../src/session/time";
 import { isRosc, type TimelineEvent } from "../../src/session/timeline";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import {
@@ -15,6 +14,8 @@ import {
   selectSnapshot,
 } from "../../src/store/selectors/sessionSelectors";
 import { dismissReminder } from "../../src/store/thunks/eventThunks";
+import { formatDuration } from "../../src/time/formatTime";
+import { ceilToSecond, floorToSecond } from "../../src/time/time";
 import { createStylesHook, useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { RADII } from "../../src/ui/tokens";

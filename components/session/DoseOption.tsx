@@ -9,12 +9,12 @@ import {
   type RegimenId,
 } from "../../src/drugs/regimens";
 import { describeRoute } from "../../src/format/describeDose";
-import { formatOffset } from "../../src/format/formatDuration";
-import { joinFacts } from "../../src/format/joinFacts";
+import { joinTextParts } from "../../src/format/joinTextParts";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { getRegimenDoses } from "../../src/session/treatments";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectDoses } from "../../src/store/selectors/sessionSelectors";
+import { formatOffset } from "../../src/time/formatTime";
 import { createStylesHook } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
 import { DoseHistory } from "../drugs/DoseHistory";
@@ -44,7 +44,7 @@ export function DoseOption({ regimenId, onPress }: Props): ReactElement {
       <View style={styles.text}>
         <AppText variant="label">{getDrugName(regimenId)}</AppText>
         <AppText variant="footnote" tone="neutral">
-          {joinFacts([indication, describeRoute(regimenId, t)])}
+          {joinTextParts([indication, describeRoute(regimenId, t)])}
         </AppText>
         <DoseHistory regimenId={regimenId} />
         {otherRegimenDose && (

@@ -3,8 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { getDrugName, getNextDoseText } from "../../src/drugs/regimens";
-import { formatDuration } from "../../src/format/formatDuration";
-import { ceilToSecond } from "../../src/session/time";
 import { useAppSelector } from "../../src/store/hooks";
 import {
   selectDoseCount,
@@ -12,6 +10,8 @@ import {
   selectPhase,
   selectReminder,
 } from "../../src/store/selectors/sessionSelectors";
+import { formatDuration } from "../../src/time/formatTime";
+import { ceilToSecond } from "../../src/time/time";
 import { AppText } from "../ui/AppText";
 import { ProgressBar } from "../ui/ProgressBar";
 import { EventTile } from "./EventTile";

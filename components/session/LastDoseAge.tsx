@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import type { RegimenId } from "../../src/drugs/regimens";
-import { formatDuration } from "../../src/format/formatDuration";
 import { getRegimenDoses } from "../../src/session/treatments";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectDoses, selectElapsedMs } from "../../src/store/selectors/sessionSelectors";
+import { formatDuration } from "../../src/time/formatTime";
 
 /** Inline text that counts by itself, so the buttons beside it do not render on each second. */
 export function LastDoseAge({ regimenId }: { regimenId: RegimenId }): string | null {

@@ -3,9 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
-import { formatDuration } from "../../src/format/formatDuration";
-
-import { floorToSecond, MINUTE_MS, SECOND_MS } from "../../src/session/time";
 import type { RootState } from "../../src/store/createStore";
 import { useAppSelector } from "../../src/store/hooks";
 import {
@@ -13,6 +10,8 @@ import {
   selectIsRhythmCheckDue,
   selectSnapshot,
 } from "../../src/store/selectors/sessionSelectors";
+import { formatDuration } from "../../src/time/formatTime";
+import { floorToSecond, MINUTE_MS, SECOND_MS } from "../../src/time/time";
 import { Badge, type BadgeProps } from "../ui/Badge";
 import { Row } from "../ui/Stack";
 import { BeatPulse } from "./BeatPulse";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { RHYTHM_CODES } from "../../src/session/sessionEvent";
+import { RHYTHM_CODES } from "../../src/record/sessionEvent";
 import { useAppDispatch } from "../../src/store/hooks";
 import { logRhythm } from "../../src/store/thunks/eventThunks";
 import { useAppearance } from "../../src/ui/appearance";

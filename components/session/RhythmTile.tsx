@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
-import { formatOffset } from "../../src/format/formatDuration";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectLastRhythm } from "../../src/store/selectors/sessionSelectors";
+import { formatOffset } from "../../src/time/formatTime";
 import { AppText } from "../ui/AppText";
 import { EventTile } from "./EventTile";
 

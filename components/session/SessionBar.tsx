@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
 import { describeNextDue } from "../../src/format/describeNextDue";
-import { formatOffset, formatSpokenDuration } from "../../src/format/formatDuration";
+import { formatSpokenDuration } from "../../src/format/formatDuration";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { getDueReminders } from "../../src/session/sessionSnapshot";
 import { useAppSelector } from "../../src/store/hooks";
@@ -16,6 +16,7 @@ import {
   selectSnapshot,
 } from "../../src/store/selectors/sessionSelectors";
 import { selectOnboardingStep } from "../../src/store/selectors/settingsSelectors";
+import { formatOffset } from "../../src/time/formatTime";
 import { useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { RADII, SPACING } from "../../src/ui/tokens";

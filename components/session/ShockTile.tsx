@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import { formatEnergy } from "../../src/format/describeEvent";
-import { formatOffset } from "../../src/format/formatDuration";
-import { joinFacts } from "../../src/format/joinFacts";
+import { joinTextParts } from "../../src/format/joinTextParts";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectLastShock } from "../../src/store/selectors/sessionSelectors";
+import { formatOffset } from "../../src/time/formatTime";
 import { AppText } from "../ui/AppText";
 import { EventTile } from "./EventTile";
 
@@ -15,7 +15,7 @@ export function ShockTile(): ReactElement {
   const navigation = useNavigation();
   const shock = useAppSelector(selectLastShock, shallowEqual);
   const caption = shock
-    ? joinFacts([
+    ? joinTextParts([
         shock.energyJoules !== null && formatEnergy(shock.energyJoules),
         formatOffset(shock.tMs),
       ])

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { formatOffset, formatSpokenDuration } from "../../src/format/formatDuration";
-
+import { formatSpokenDuration } from "../../src/format/formatDuration";
 import type { RootState } from "../../src/store/createStore";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import {
@@ -12,6 +11,7 @@ import {
   selectSnapshot,
 } from "../../src/store/selectors/sessionSelectors";
 import { timeReadoutRequested } from "../../src/store/slices/liveSlice";
+import { formatOffset } from "../../src/time/formatTime";
 import { useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { SPACING } from "../../src/ui/tokens";

@@ -1,5 +1,5 @@
-import type { EventData, RhythmCode } from "../../src/session/sessionEvent";
-import type { Outcome } from "../../src/session/sessionRecord";
+import type { EventData, RhythmCode } from "../../src/record/sessionEvent";
+import type { Outcome } from "../../src/record/sessionRecord";
 import type { Tone } from "../../src/ui/themes";
 import type { IconName } from "../ui/Icon";
 

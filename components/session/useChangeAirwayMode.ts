@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { AirwayMode } from "../../src/session/sessionEvent";
+import type { AirwayMode } from "../../src/record/sessionEvent";
 import { useAppDispatch } from "../../src/store/hooks";
 import { setAirwayMode } from "../../src/store/thunks/eventThunks";
 import { useConfirmation } from "../ui/ConfirmationProvider";

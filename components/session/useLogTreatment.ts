@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { getNextDoseText, hasReachedMaxDoses, type RegimenId } from "../../src/drugs/regimens";
 import { describeEvent } from "../../src/format/describeEvent";
-import { createDoseData, type TreatmentData } from "../../src/session/sessionEvent";
+import { createDoseData, type TreatmentData } from "../../src/record/sessionEvent";
 import { impliesArrest } from "../../src/session/sessionPhase";
 import { useAppStore } from "../../src/store/hooks";
 import { selectDoseCount, selectPhase } from "../../src/store/selectors/sessionSelectors";

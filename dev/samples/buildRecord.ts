@@ -1,5 +1,5 @@
-import type { RubricMarks } from "../../src/megacode/megacodeRecord";
-import { getEndedAt, type Session, type SessionRecord } from "../../src/session/sessionRecord";
+import type { RubricMarks } from "../../src/record/megacodeRecord";
+import { getEndedAt, type Session, type SessionRecord } from "../../src/record/sessionRecord";
 import { parseEvents, parseTime } from "./eventScript";
 
 export interface RecordOptions extends Partial<Omit<Session, "kind" | "endedAt">> {

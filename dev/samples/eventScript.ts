@@ -1,7 +1,7 @@
 import { getNextDoseText, REGIMEN_IDS, type RegimenId } from "../../src/drugs/regimens";
-import { createDoseData, type EventData, type SessionEvent } from "../../src/session/sessionEvent";
-import { SECOND_MS } from "../../src/session/time";
+import { createDoseData, type EventData, type SessionEvent } from "../../src/record/sessionEvent";
 import { eventSchema } from "../../src/storage/eventSchema";
+import { SECOND_MS } from "../../src/time/time";
 
 const REGIMEN_ALIASES: Record<string, RegimenId> = {
   epinephrine: "epinephrineArrest",

@@ -1,9 +1,9 @@
-import { RUBRIC_ITEM_IDS, type RubricItemId } from "../../src/megacode/megacodeRecord";
 import { EVIDENCE_RULES } from "../../src/megacode/rubric";
 import { gradeMegacode } from "../../src/megacode/scoring";
-import { getDurationMs, type SessionRecord } from "../../src/session/sessionRecord";
-import { HOUR_MS } from "../../src/session/time";
+import { RUBRIC_ITEM_IDS, type RubricItemId } from "../../src/record/megacodeRecord";
+import { getDurationMs, type SessionRecord } from "../../src/record/sessionRecord";
 import { DEFAULT_SETTINGS, type Settings } from "../../src/settings/settings";
+import { HOUR_MS } from "../../src/time/time";
 import { buildRecord, type RecordOptions } from "./buildRecord";
 import {
   BRADYCARDIA_SCRIPT,

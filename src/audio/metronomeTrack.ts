@@ -1,5 +1,5 @@
-import { MINUTE_MS } from "../session/time";
 import { BREATH_INTERVAL_MS } from "../session/ventilation";
+import { MINUTE_MS } from "../time/time";
 import { type Note, type Part, renderParts } from "./synthesis";
 
 /** The first beat and the first breath sound here, which keeps the loop seam silent. */

@@ -5,6 +5,7 @@ export type DrugClass =
   | "calciumChannelBlocker"
   | "betaBlocker"
   | "electrolyte"
+  | "fibrinolytic"
   | "antidote";
 
 interface Drug {
@@ -88,6 +89,13 @@ export const DRUGS = {
     aliases: [],
     labelSearchName: "esmolol",
   },
+  digoxin: {
+    name: "Digoxin",
+    abbreviation: "Digox",
+    drugClass: "antiarrhythmic",
+    aliases: ["Lanoxin"],
+    labelSearchName: "digoxin",
+  },
   magnesium: {
     name: "Magnesium sulfate",
     abbreviation: "Magnes",
@@ -143,6 +151,27 @@ export const DRUGS = {
     drugClass: "antidote",
     aliases: ["升糖素"],
     labelSearchName: "glucagon",
+  },
+  insulin: {
+    name: "Insulin with glucose",
+    abbreviation: "Insulin",
+    drugClass: "antidote",
+    aliases: ["Regular insulin", "胰島素"],
+    labelSearchName: "insulin human",
+  },
+  lipid: {
+    name: "Lipid emulsion 20%",
+    abbreviation: "Lipid",
+    drugClass: "antidote",
+    aliases: ["Intralipid", "脂肪乳劑"],
+    labelSearchName: "lipid injectable emulsion",
+  },
+  alteplase: {
+    name: "Alteplase",
+    abbreviation: "Altep",
+    drugClass: "fibrinolytic",
+    aliases: ["tPA", "Actilyse"],
+    labelSearchName: "alteplase",
   },
 } satisfies Record<string, Drug>;
 

@@ -1,5 +1,12 @@
+import { type DoseOrder, formatDoseOrder } from "./doseAmounts";
 import { type DrugId, DRUGS } from "./drugs";
-import { type Regimen, REGIMEN_TABLE } from "./regimenTable";
+import type { Regimen } from "./regimen";
+import { ARREST_REGIMENS } from "./table/arrestRegimens";
+import { RHYTHM_REGIMENS } from "./table/rhythmRegimens";
+import { SUPPORT_REGIMENS } from "./table/supportRegimens";
+
+/** Stored events refer to these keys, so a key is never renamed or removed. */
+export const REGIMEN_TABLE = { ...ARREST_REGIMENS, ...RHYTHM_REGIMENS, ...SUPPORT_REGIMENS };
 
 export type RegimenId = keyof typeof REGIMEN_TABLE;
 
@@ -31,9 +38,13 @@ export function isArrestRegimen(regimenId: RegimenId): boolean {
 }
 
 /** Returns the dose that follows `doseCount` doses already given. */
+export function getNextDoseOrder(regimenId: RegimenId, doseCount: number): DoseOrder {
+  const [firstDose, laterDose = firstDose] = getRegimen(regimenId).doses;
+  return doseCount === 0 ? firstDose : laterDose;
+}
+
 export function getNextDoseText(regimenId: RegimenId, doseCount: number): string {
-  const { doses } = getRegimen(regimenId);
-  return doses[Math.min(doseCount, doses.length - 1)] as string;
+  return formatDoseOrder(getNextDoseOrder(regimenId, doseCount));
 }
 
 export function hasReachedMaxDoses(regimenId: RegimenId, doseCount: number): boolean {

@@ -1,10 +1,10 @@
 import type { TFunction } from "i18next";
 import { unparse } from "papaparse";
 import { describeEventInFull } from "../format/describeEvent";
-import { formatFullOffset } from "../format/formatDuration";
 import { formatIsoClockTime } from "../format/formatSessionTime";
-import { sortEvents } from "../session/sessionEvent";
-import type { SessionRecord } from "../session/sessionRecord";
+import { sortEvents } from "../record/sessionEvent";
+import type { SessionRecord } from "../record/sessionRecord";
+import { formatFullOffset } from "../time/formatTime";
 
 const HEADER = ["offset", "clock_time", "type", "detail"];
 

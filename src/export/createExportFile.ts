@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import { getLocalTimestamp } from "../format/formatSessionTime";
-import type { SessionRecord } from "../session/sessionRecord";
+import type { SessionRecord } from "../record/sessionRecord";
 import { createCsv } from "./createCsv";
 import { createHandoverNote } from "./createHandoverNote";
 

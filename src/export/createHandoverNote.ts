@@ -7,15 +7,16 @@ import {
   describeVerdict,
 } from "../format/describeScore";
 import { describeSummary, type FigureId } from "../format/describeSummary";
-import { formatOffset, NO_VALUE } from "../format/formatDuration";
-import { formatSessionDate, getLocalTimestamp, formatUtcOffset } from "../format/formatSessionTime";
-import { joinFacts } from "../format/joinFacts";
-import { DIMENSION_IDS } from "../megacode/megacodeRecord";
+import { NO_VALUE } from "../format/formatDuration";
+import { formatSessionDate, formatUtcOffset, getLocalTimestamp } from "../format/formatSessionTime";
+import { joinTextParts } from "../format/joinTextParts";
 import { MAX_DIMENSION_POINTS } from "../megacode/verdict";
-import { sortEvents } from "../session/sessionEvent";
-import { getDurationMs, type SessionRecord } from "../session/sessionRecord";
+import { DIMENSION_IDS } from "../record/megacodeRecord";
+import { sortEvents } from "../record/sessionEvent";
+import { getDurationMs, type SessionRecord } from "../record/sessionRecord";
 import { summarizeSession } from "../session/sessionSummary";
 import { buildTimeline } from "../session/timeline";
+import { formatOffset } from "../time/formatTime";
 
 /** Returns the session as plain text that can be pasted into a chart. */
 export function createHandoverNote(record: SessionRecord, t: TFunction): string {
@@ -47,7 +48,7 @@ function getSessionLines({ session }: SessionRecord, t: TFunction): string[] {
   if (scenarioId) {
     const { title, sequence } = t(`scenarios.cases.${scenarioId}`, { returnObjects: true });
     lines.push(formatField(t("megacode.student"), studentLabel ?? NO_VALUE, t));
-    lines.push(formatField(t("megacode.scenario"), joinFacts([title, sequence]), t));
+    lines.push(formatField(t("megacode.scenario"), joinTextParts([title, sequence]), t));
   }
   lines.push(formatField(t("review.handover.started"), formatTimestamp(startedAt), t));
   if (endedAt) lines.push(formatField(t("review.handover.ended"), formatTimestamp(endedAt), t));
@@ -67,7 +68,7 @@ function getScoreLines({ score, events }: SessionRecord, t: TFunction): string[]
   if (!score) return [t("megacode.notScored"), ...warnings];
   const failedItems = describeFailedItems(score, t).map((item) => `- ${item}`);
   return [
-    joinFacts([
+    joinTextParts([
       `${score.total}/100`,
       describeVerdict(score, t),
       t(`megacode.standards.${score.standard}`),

@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { formatDoseOrder } from "../drugs/doseAmounts";
 import {
   getNextDoseText,
   getRegimen,
@@ -6,6 +7,7 @@ import {
   type RegimenId,
   type TimedRegimenId,
 } from "../drugs/regimens";
+import type { RegimenText } from "../i18n/translation";
 
 /** `IV over 10 min`. */
 export function describeRoute(regimenId: RegimenId, t: TFunction): string {
@@ -32,14 +34,6 @@ export function describeDoseCount(regimenId: RegimenId, doseCount: number, t: TF
   return maxDoses
     ? t("drugs.givenOfMax", { doseCount, maxDoses })
     : t("drugs.given", { doseCount });
-}
-
-interface RegimenText {
-  indication: string;
-  caution: string;
-  /** Present if the regimen repeats but has no timer. */
-  repeat?: string;
-  notes?: string[];
 }
 
 export function getRegimenText(regimenId: RegimenId, t: TFunction): RegimenText {
@@ -72,9 +66,10 @@ export function describeSchedule(regimenId: RegimenId, t: TFunction): string {
   const lines = [
     labelValue(t("drugs.route"), describeRoute(regimenId, t)),
     labelValue(t("drugs.repeat"), describeRepeat(regimenId, t)),
-    labelValue(t("drugs.secondDose"), doses[1]),
-    labelValue(t("drugs.maintenance"), maintenance),
+    labelValue(t("drugs.secondDose"), doses[1] && formatDoseOrder(doses[1])),
+    labelValue(t("drugs.maintenance"), maintenance && formatDoseOrder(maintenance)),
     labelValue(t("drugs.maximum"), describeMaximum(regimenId, t)),
+    getRegimenText(regimenId, t).instruction,
   ];
   return lines.filter(Boolean).join("\n");
 }

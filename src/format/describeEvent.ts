@@ -1,9 +1,9 @@
 import type { TFunction } from "i18next";
 import { DRUGS } from "../drugs/drugs";
 import { getDrugName } from "../drugs/regimens";
-import type { EventData, NotePayload, SessionEvent } from "../session/sessionEvent";
-import { formatOffset } from "./formatDuration";
-import { joinFacts } from "./joinFacts";
+import type { EventData, NotePayload, SessionEvent } from "../record/sessionEvent";
+import { formatOffset } from "../time/formatTime";
+import { joinTextParts } from "./joinTextParts";
 
 /** Translates an event's stored codes. Text that the user typed is returned unchanged. */
 export function describeEvent(event: EventData, t: TFunction): string {
@@ -42,7 +42,7 @@ export function describeEvent(event: EventData, t: TFunction): string {
 /** Returns a dose's indication, a confirmed pulse and any corrections; empty if none applies. */
 export function describeEventAnnotations(event: SessionEvent, t: TFunction): string {
   const isTreatment = event.type === "drug" || event.type === "shock";
-  return joinFacts([
+  return joinTextParts([
     event.isVoided && t("events.enteredInError"),
     event.type === "drug" &&
       event.payload.regimenId &&
@@ -70,7 +70,7 @@ function describeNote(note: NotePayload, t: TFunction): string {
     case "preset":
       return t(`events.presets.${note.preset}`);
     case "etco2":
-      return `ETCO2 ${note.etco2MmHg} mmHg`;
+      return `EtCO₂ ${note.etco2MmHg} mmHg`;
     case "cause":
       return t("events.causeConsidered", { cause: t(`causes.${note.causeId}.name`) });
     case "assessment": {

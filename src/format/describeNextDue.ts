@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { getDrugName } from "../drugs/regimens";
 import type { NextDue } from "../session/nextDue";
-import { formatDuration } from "./formatDuration";
+import { formatDuration } from "../time/formatTime";
 
 export function describeNextDue(nextDue: NextDue, t: TFunction): string {
   switch (nextDue.kind) {

@@ -1,6 +1,5 @@
 import type { TFunction } from "i18next";
 import { findInappropriateShocks } from "../megacode/evidence/shockEvidence";
-import type { MegacodeScore } from "../megacode/megacodeRecord";
 import type { GradedItem } from "../megacode/scoring";
 import {
   getFailingDimensions,
@@ -8,9 +7,10 @@ import {
   MIN_DIMENSION_POINTS,
   PASS_TOTAL,
 } from "../megacode/verdict";
-import type { SessionEvent } from "../session/sessionEvent";
+import type { MegacodeScore } from "../record/megacodeRecord";
+import type { SessionEvent } from "../record/sessionEvent";
 import { buildTimeline } from "../session/timeline";
-import { formatOffset } from "./formatDuration";
+import { formatOffset } from "../time/formatTime";
 
 export function describeVerdict(score: MegacodeScore, t: TFunction): string {
   return t(isPassingScore(score) ? "megacode.pass" : "megacode.notPassed");

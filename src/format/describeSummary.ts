@@ -1,9 +1,10 @@
 import type { TFunction } from "i18next";
 import { DRUGS } from "../drugs/drugs";
 import type { en } from "../i18n/en";
-import type { Outcome } from "../session/sessionRecord";
+import type { Outcome } from "../record/sessionRecord";
 import type { DrugCount, SessionSummary } from "../session/sessionSummary";
-import { formatDuration, formatOffset, formatPause, NO_VALUE } from "./formatDuration";
+import { formatDuration, formatOffset } from "../time/formatTime";
+import { formatPause, NO_VALUE } from "./formatDuration";
 
 export type FigureId = keyof typeof en.review.figures;
 

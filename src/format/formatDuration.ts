@@ -1,35 +1,12 @@
 import type { TFunction } from "i18next";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../session/time";
+import { roundPauseToSeconds, splitDuration } from "../time/formatTime";
+import { MINUTE_MS, SECOND_MS } from "../time/time";
 
 export const NO_VALUE = "—";
 
-/** `3:05`, or `1:03:05` from one hour. */
-export function formatDuration(durationMs: number): string {
-  const { hours, minutes, seconds } = splitDuration(durationMs);
-  return hours > 0
-    ? `${hours}:${padDigits(minutes)}:${padDigits(seconds)}`
-    : `${minutes}:${padDigits(seconds)}`;
-}
-
-/** `03:05`, or `1:03:05` from one hour. */
-export function formatOffset(offsetMs: number): string {
-  return formatDuration(offsetMs).padStart("00:00".length, "0");
-}
-
-/** Always `HH:MM:SS`. */
-export function formatFullOffset(offsetMs: number): string {
-  const { hours, minutes, seconds } = splitDuration(offsetMs);
-  return [hours, minutes, seconds].map(padDigits).join(":");
-}
-
-/** Rounds up to a tenth of a second, so a pause over its limit never reads as the limit. */
-export function toPauseSeconds(durationMs: number): number {
-  return Math.ceil(durationMs / 100) / 10;
-}
-
 /** `23.6 s`. */
 export function formatPause(durationMs: number, t: TFunction): string {
-  return t("common.seconds", { value: toPauseSeconds(durationMs) });
+  return t("common.seconds", { value: roundPauseToSeconds(durationMs) });
 }
 
 /** `13 min`, or `45 s` under one minute. */
@@ -66,16 +43,4 @@ function spellNumber(value: number, t: TFunction): string {
   return value % 10 === 0
     ? tens
     : t("cues.spoken.compound", { tens, ones: underTwenty[value % 10] });
-}
-
-function splitDuration(durationMs: number): Record<"hours" | "minutes" | "seconds", number> {
-  return {
-    hours: Math.floor(durationMs / HOUR_MS),
-    minutes: Math.floor((durationMs % HOUR_MS) / MINUTE_MS),
-    seconds: Math.floor((durationMs % MINUTE_MS) / SECOND_MS),
-  };
-}
-
-function padDigits(value: number): string {
-  return String(value).padStart(2, "0");
 }

@@ -1,9 +1,9 @@
 import { addMilliseconds } from "date-fns/addMilliseconds";
 import { addMinutes } from "date-fns/addMinutes";
 import type { TFunction } from "i18next";
-import type { Session } from "../session/sessionRecord";
-import { MINUTE_MS } from "../session/time";
-import { formatFullOffset } from "./formatDuration";
+import type { Session } from "../record/sessionRecord";
+import { formatFullOffset } from "../time/formatTime";
+import { MINUTE_MS } from "../time/time";
 
 export type SessionStart = Pick<Session, "startedAt" | "utcOffsetMinutes">;
 

@@ -1,12 +1,9 @@
 // Hermes has no Intl.PluralRules, and i18next needs it to select plural forms.
 import "intl-pluralrules";
 import { createInstance, type i18n as I18n } from "i18next";
-import { DOSE_FIGURES } from "../drugs/doseFigures";
-import { REGIMEN_TABLE } from "../drugs/regimenTable";
-import { MAX_EVENT_COUNT } from "../input/limits";
-import { CARDIOVERSION_JOULES } from "../protocols/cardioversionEnergies";
 import type { Language } from "../settings/settings";
 import { en } from "./en";
+import { SHARED_FIGURES } from "./sharedFigures";
 import { zhHant } from "./zh-Hant";
 
 declare module "i18next" {
@@ -14,14 +11,6 @@ declare module "i18next" {
     resources: { translation: typeof en };
   }
 }
-
-/** Any string can interpolate these, so each figure is written once for all languages. */
-const SHARED_FIGURES = {
-  dose: DOSE_FIGURES,
-  regimen: REGIMEN_TABLE,
-  joules: CARDIOVERSION_JOULES,
-  maxEventCount: MAX_EVENT_COUNT,
-};
 
 export function createI18n(language: Language): I18n {
   const i18n = createInstance();

@@ -1,4 +1,5 @@
-import type { AirwayMode, NotePayload } from "../session/sessionEvent";
+import type { DimensionId, RubricItemId, ScenarioId } from "../record/megacodeRecord";
+import type { AirwayMode, NotePayload } from "../record/sessionEvent";
 import type { Timeline } from "../session/timeline";
 import { getCardioversions, getRegimenDoses } from "../session/treatments";
 import {
@@ -20,7 +21,6 @@ import {
   checkFirstShockTime,
   checkNoInappropriateShock,
 } from "./evidence/shockEvidence";
-import type { DimensionId, RubricItemId, ScenarioId } from "./megacodeRecord";
 import { opensWithPulse, SCENARIOS } from "./scenarios";
 
 /** Each dimension has 4 or 5 items, so its 20 points divide evenly. */

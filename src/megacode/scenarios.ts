@@ -1,5 +1,5 @@
 import type { StripId } from "../ecg/strips";
-import type { RubricItemId, ScenarioId } from "./megacodeRecord";
+import type { RubricItemId, ScenarioId } from "../record/megacodeRecord";
 
 interface Vitals {
   heartRateBpm: number;

@@ -1,13 +1,13 @@
-import type { SessionRecord } from "../session/sessionRecord";
-import { buildTimeline } from "../session/timeline";
-import { getAirwayMode } from "../session/ventilation";
-import type { Evidence } from "./evidence/evidence";
 import {
   DIMENSION_IDS,
   type DimensionId,
   type MegacodeScore,
   type RubricItemId,
-} from "./megacodeRecord";
+} from "../record/megacodeRecord";
+import type { SessionRecord } from "../record/sessionRecord";
+import { buildTimeline } from "../session/timeline";
+import { getAirwayMode } from "../session/ventilation";
+import type { Evidence } from "./evidence/evidence";
 import { EVIDENCE_RULES, getRubric } from "./rubric";
 import { MAX_DIMENSION_POINTS } from "./verdict";
 

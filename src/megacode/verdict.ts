@@ -1,4 +1,4 @@
-import { DIMENSION_IDS, type DimensionId, type MegacodeScore } from "./megacodeRecord";
+import { DIMENSION_IDS, type DimensionId, type MegacodeScore } from "../record/megacodeRecord";
 
 export const MAX_DIMENSION_POINTS = 20;
 export const MIN_DIMENSION_POINTS = 10;

@@ -1,12 +1,28 @@
+import type { AnswerId } from "../clinical/answerIds";
+import type { NodeId } from "../clinical/nodeIds";
 import type { DrugId } from "../drugs/drugs";
 import type { RegimenId } from "../drugs/regimens";
 import type { StripId } from "../ecg/strips";
-import type { en } from "../i18n/en";
-import type { NotePreset } from "../session/sessionEvent";
+import type { NotePreset } from "../record/sessionEvent";
 
-/** A node's id is also the key of its text, so a node without text does not compile. */
-export type NodeId = keyof typeof en.steps;
-export type AnswerId = keyof typeof en.answers;
+export type SectionId =
+  | "firstSteps"
+  | "cardioversion"
+  | "narrowRegular"
+  | "narrowIrregular"
+  | "wideRegular"
+  | "wideIrregular"
+  | "aftercare"
+  | "atropineAndInfusions"
+  | "pacing"
+  | "blocks"
+  | "antidotes"
+  | "shockable"
+  | "nonShockable"
+  | "reading"
+  | "criticalCare"
+  | "noPulse"
+  | "withPulse";
 
 export interface NodeOption {
   answerId: AnswerId;
@@ -22,11 +38,14 @@ export type ShockOrder =
 export interface ProtocolNode {
   kind: "question" | "action";
   options: NodeOption[];
+  /** The step orders one of these. */
   regimenIds?: RegimenId[];
+  /** It also orders one of these. */
+  additionalRegimenIds?: RegimenId[];
   shock?: ShockOrder;
   notePreset?: NotePreset;
   stripId?: StripId;
-  listsCauses?: boolean;
+  list?: "causes" | "circumstances";
   /** When opened by a link, this step only leads back, so the sequence keeps its position. */
   isReference?: boolean;
   /** Steps that can be opened from this one without answering it. */
@@ -35,20 +54,10 @@ export interface ProtocolNode {
 }
 
 export interface ProtocolSection {
-  id: keyof typeof en.protocols.sections;
+  id: SectionId;
   /** True if every patient who reaches this section has a pulse. */
   hasPulse: boolean;
   nodes: Partial<Record<NodeId, ProtocolNode>>;
-}
-
-export interface StepText {
-  title: string;
-  body?: string;
-  points?: string[];
-  warning?: string;
-  doNotGive?: string;
-  details?: string[];
-  question?: string;
 }
 
 export function createOption(answerId: AnswerId, nextId: NodeId, stripId?: StripId): NodeOption {

@@ -1,5 +1,9 @@
-import { type FindingId, isFindingId } from "./findings";
-import type { AnswerId, NodeId } from "./protocolNode";
+import {
+  type AnswerId,
+  type AssessmentAnswerId,
+  isAssessmentAnswerId,
+} from "../clinical/answerIds";
+import type { NodeId } from "../clinical/nodeIds";
 import { getNode, type ProtocolId, PROTOCOLS } from "./protocols";
 
 export interface PathEntry {
@@ -39,12 +43,12 @@ export function isLinkedReference({ nodeId, path }: ProtocolPosition): boolean {
 }
 
 /** Returns the answers of the latest pass through the Assessment. */
-export function getFindings({ path }: ProtocolPosition): FindingId[] {
+export function getAssessmentAnswerIds({ path }: ProtocolPosition): AssessmentAnswerId[] {
   const startIndex = path.findLastIndex(
     (entry) => entry.nodeId === PROTOCOLS.assessment.startNodeId,
   );
   return path
     .slice(Math.max(startIndex, 0))
     .map((entry) => entry.answerId)
-    .filter(isFindingId);
+    .filter(isAssessmentAnswerId);
 }

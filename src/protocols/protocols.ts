@@ -1,3 +1,4 @@
+import type { NodeId } from "../clinical/nodeIds";
 import { ASSESSMENT_SECTIONS } from "./content/assessment";
 import { BLOCK_GUIDE, BRADYCARDIA_CAUSES } from "./content/bradycardiaDiagnosis";
 import { BRADYCARDIA_DRUGS, BRADYCARDIA_TRIAGE, PACING } from "./content/bradycardiaTreatment";
@@ -12,7 +13,6 @@ import {
 import { WIDE_IRREGULAR, WIDE_REGULAR } from "./content/tachycardiaWide";
 import {
   createOption,
-  type NodeId,
   type NodeOption,
   type ProtocolNode,
   type ProtocolSection,

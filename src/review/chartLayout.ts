@@ -1,7 +1,7 @@
+import type { RhythmCode } from "../record/sessionEvent";
 import { getEventRhythm } from "../session/rhythms";
-import type { RhythmCode } from "../session/sessionEvent";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../session/time";
 import { isPulseLoss, type Timeline } from "../session/timeline";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../time/time";
 
 const MAX_TICK_INTERVAL_COUNT = 4;
 

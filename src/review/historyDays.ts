@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { formatSessionDate, type SessionStart } from "../format/formatSessionTime";
-import type { HistoryEntry } from "../session/historyEntry";
-import { HOUR_MS, MINUTE_MS } from "../session/time";
+import { HOUR_MS, MINUTE_MS } from "../time/time";
+import type { HistoryEntry } from "./historyEntry";
 
 const DAY_MS = 24 * HOUR_MS;
 

@@ -1,7 +1,7 @@
 import type { MetronomeTrack } from "../audio/metronomeTrack";
 import type { ToneId } from "../audio/tones";
-import type { ClockReading } from "../session/sessionClock";
 import type { Language } from "../settings/settings";
+import type { ClockReading } from "../time/sessionClock";
 
 export interface Clock {
   /** Returns both clocks in whole milliseconds. */

@@ -1,4 +1,4 @@
-import { SECOND_MS } from "./time";
+import { SECOND_MS } from "../time/time";
 import { getPhase, type Timeline } from "./timeline";
 
 export const CCF_TARGET_PERCENT = 60;

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from "./time";
+import { MINUTE_MS, SECOND_MS } from "../time/time";
 
 export const MIN_RATE_BPM = 100;
 export const MAX_RATE_BPM = 120;

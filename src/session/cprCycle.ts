@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from "./time";
+import { MINUTE_MS, SECOND_MS } from "../time/time";
 import { isPulseLoss, type Timeline, type TimelineEvent } from "./timeline";
 import { isDefibrillation } from "./treatments";
 

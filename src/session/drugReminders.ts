@@ -1,12 +1,12 @@
 import {
   getRegimen,
   hasReachedMaxDoses,
+  REGIMEN_TABLE,
   TIMED_REGIMEN_IDS,
   type TimedRegimenId,
 } from "../drugs/regimens";
-import { REGIMEN_TABLE } from "../drugs/regimenTable";
+import { MINUTE_MS } from "../time/time";
 import { getLastRhythm, isNonShockable } from "./rhythms";
-import { MINUTE_MS } from "./time";
 import { getPhase, type Timeline } from "./timeline";
 import { getDoses } from "./treatments";
 

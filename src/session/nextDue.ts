@@ -1,6 +1,6 @@
 import type { TimedRegimenId } from "../drugs/regimens";
+import { ceilToSecond } from "../time/time";
 import { isInLongPause, type SessionSnapshot } from "./sessionSnapshot";
-import { ceilToSecond } from "./time";
 
 export type NextDue =
   | { kind: "longPause" | "rhythmCheck" | "none" }

@@ -1,5 +1,5 @@
-import type { EventData, RhythmCode } from "./sessionEvent";
-import { SECOND_MS } from "./time";
+import type { EventData, RhythmCode } from "../record/sessionEvent";
+import { SECOND_MS } from "../time/time";
 import type { Timeline } from "./timeline";
 
 /** Recorders often log the shock first, so a shock this shortly before a rhythm counts for it. */

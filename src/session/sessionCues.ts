@@ -1,8 +1,8 @@
 import type { TimedRegimenId } from "../drugs/regimens";
+import { MINUTE_MS, SECOND_MS } from "../time/time";
 import { MAX_PAUSE_MS } from "./compressionFraction";
 import { getDueReminders, type SessionSnapshot } from "./sessionSnapshot";
-import { MINUTE_MS, SECOND_MS } from "./time";
-import { getBreathPhaseMs } from "./ventilation";
+import { getTimeSinceBreathMs } from "./ventilation";
 
 /** The team is told to prepare when this much of the cycle remains. */
 const PREPARE_LEAD_MS = 15 * SECOND_MS;
@@ -48,7 +48,7 @@ export function isBreathDue(
   previousMs: number,
   currentMs: number,
 ): boolean {
-  const phaseMs = getBreathPhaseMs(breathOriginMs, currentMs);
+  const phaseMs = getTimeSinceBreathMs(breathOriginMs, currentMs);
   return phaseMs < Math.min(currentMs - previousMs, MAX_BREATH_CUE_DELAY_MS);
 }
 

@@ -1,5 +1,5 @@
 import { isArrestRegimen } from "../drugs/regimens";
-import type { EventData } from "./sessionEvent";
+import type { EventData } from "../record/sessionEvent";
 
 export type SessionPhase = "unknown" | "arrest" | "pulse";
 

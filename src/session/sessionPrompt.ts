@@ -1,4 +1,6 @@
 import type { TimedRegimenId } from "../drugs/regimens";
+import type { RhythmCode } from "../record/sessionEvent";
+import { SECOND_MS } from "../time/time";
 import {
   getEventRhythm,
   getLastRhythm,
@@ -7,9 +9,7 @@ import {
   type LoggedRhythm,
   SHOCK_BEFORE_RHYTHM_MS,
 } from "./rhythms";
-import type { RhythmCode } from "./sessionEvent";
 import { getDueReminders, type SessionSnapshot } from "./sessionSnapshot";
-import { SECOND_MS } from "./time";
 import { isRosc, type Timeline } from "./timeline";
 import {
   getAntiarrhythmicDoses,

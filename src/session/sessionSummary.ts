@@ -1,4 +1,5 @@
 import type { DrugId } from "../drugs/drugs";
+import type { RhythmCode } from "../record/sessionEvent";
 import {
   calculateCcfPercent,
   type CprInterval,
@@ -7,7 +8,6 @@ import {
 } from "./compressionFraction";
 import { getCprCycle } from "./cprCycle";
 import { getLoggedRhythms } from "./rhythms";
-import type { RhythmCode } from "./sessionEvent";
 import { getArrestEvents, getArrestOnsetMs, isRosc, type Timeline } from "./timeline";
 import { getCardioversions, getDefibrillations, getDoses, getRegimenDoses } from "./treatments";
 

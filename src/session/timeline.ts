@@ -1,4 +1,4 @@
-import { type SessionEvent, sortEvents } from "./sessionEvent";
+import { type SessionEvent, sortEvents } from "../record/sessionEvent";
 import { getNextPhase, type SessionPhase } from "./sessionPhase";
 
 /** An event with the phase before it, and the phase and CPR state after it. */

@@ -1,5 +1,5 @@
 import type { RegimenId } from "../drugs/regimens";
-import type { EventData } from "./sessionEvent";
+import type { EventData } from "../record/sessionEvent";
 import type { Timeline, TimelineEvent } from "./timeline";
 
 export const ENERGY_PRESETS_JOULES = [100, 120, 150, 200, 300, 360];

@@ -1,5 +1,5 @@
-import type { AirwayMode } from "./sessionEvent";
-import { getPhaseMs, SECOND_MS } from "./time";
+import type { AirwayMode } from "../record/sessionEvent";
+import { getPeriodOffsetMs, SECOND_MS } from "../time/time";
 import type { Timeline } from "./timeline";
 
 export const BREATH_INTERVAL_MS = 6 * SECOND_MS;
@@ -15,6 +15,6 @@ export function getAirwayMode(timeline: Timeline): AirwayMode {
 }
 
 /** Returns the time since the last breath. `breathOriginMs` is the time of any one breath. */
-export function getBreathPhaseMs(breathOriginMs: number, elapsedMs: number): number {
-  return getPhaseMs(breathOriginMs, elapsedMs, BREATH_INTERVAL_MS);
+export function getTimeSinceBreathMs(breathOriginMs: number, elapsedMs: number): number {
+  return getPeriodOffsetMs(breathOriginMs, elapsedMs, BREATH_INTERVAL_MS);
 }

@@ -1,14 +1,14 @@
 import { z } from "zod";
+import { ASSESSMENT_ANSWER_IDS } from "../clinical/answerIds";
+import { CAUSE_IDS } from "../clinical/reversibleCauses";
 import { DRUG_IDS } from "../drugs/drugs";
 import { REGIMEN_IDS, TIMED_REGIMEN_IDS } from "../drugs/regimens";
-import { FINDING_IDS } from "../protocols/findings";
-import { CAUSE_IDS } from "../protocols/reversibleCauses";
 import {
   AIRWAY_MODES,
   NOTE_PRESETS,
   RHYTHM_CODES,
   type SessionEvent,
-} from "../session/sessionEvent";
+} from "../record/sessionEvent";
 
 const offsetSchema = z.int().nonnegative();
 const hasPulseSchema = z.literal(true).optional();
@@ -26,7 +26,7 @@ const notePayloadSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("preset"), preset: z.enum(NOTE_PRESETS) }),
   z.object({ kind: z.literal("etco2"), etco2MmHg: z.number() }),
   z.object({ kind: z.literal("cause"), causeId: z.enum(CAUSE_IDS) }),
-  z.object({ kind: z.literal("assessment"), findingIds: z.array(z.enum(FINDING_IDS)) }),
+  z.object({ kind: z.literal("assessment"), findingIds: z.array(z.enum(ASSESSMENT_ANSWER_IDS)) }),
 ]);
 
 export const eventSchema: z.ZodType<SessionEvent> = z.discriminatedUnion("type", [

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { type HistoryEntry, isFinalEntry } from "../session/historyEntry";
+import { type HistoryEntry, isFinalEntry } from "../review/historyEntry";
 import { sessionSchema } from "./recordFormat";
 
 const indexSchema = z.array(

@@ -1,14 +1,14 @@
 import { z } from "zod";
 import { getRegimen } from "../drugs/regimens";
-import { DIMENSION_IDS, RUBRIC_ITEM_IDS, SCENARIO_IDS } from "../megacode/megacodeRecord";
-import { AIRWAY_MODES } from "../session/sessionEvent";
+import { DIMENSION_IDS, RUBRIC_ITEM_IDS, SCENARIO_IDS } from "../record/megacodeRecord";
+import { AIRWAY_MODES } from "../record/sessionEvent";
 import {
   getDurationMs,
   OUTCOMES,
   type Session,
   SESSION_KINDS,
   type SessionRecord,
-} from "../session/sessionRecord";
+} from "../record/sessionRecord";
 import { getSessionSnapshot, type SessionSnapshot } from "../session/sessionSnapshot";
 import { buildTimeline } from "../session/timeline";
 import { getAirwayMode } from "../session/ventilation";

@@ -1,8 +1,8 @@
 import pLimit from "p-limit";
 import pTimeout from "p-timeout";
+import type { SessionRecord } from "../record/sessionRecord";
+import { createHistoryEntry, type HistoryEntry } from "../review/historyEntry";
 import type { Services } from "../services/services";
-import { createHistoryEntry, type HistoryEntry } from "../session/historyEntry";
-import type { SessionRecord } from "../session/sessionRecord";
 import type { Settings } from "../settings/settings";
 import { parseIndex } from "./indexFormat";
 import {

@@ -1,6 +1,6 @@
+import type { SessionRecord } from "../record/sessionRecord";
+import type { HistoryEntry } from "../review/historyEntry";
 import type { KeyValueStore } from "../services/services";
-import type { HistoryEntry } from "../session/historyEntry";
-import type { SessionRecord } from "../session/sessionRecord";
 import type { Settings } from "../settings/settings";
 import { serializeIndex } from "./indexFormat";
 import { ACTIVE_SESSION_KEY, getRecordKey, SESSION_INDEX_KEY, SETTINGS_KEY } from "./keys";

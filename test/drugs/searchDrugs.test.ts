@@ -1,4 +1,4 @@
-import { searchDrugs } from "../../src/drugs/searchDrugs";
+import { searchDrugs } from "../../src/search/searchDrugs";
 
 it.each([" ADRENALINE ", "ｅｐｉ", "腎上腺素", "bosmin", "anaphylaxis"])(
   "finds epinephrine first for %j",
@@ -10,7 +10,12 @@ it.each([" ADRENALINE ", "ｅｐｉ", "腎上腺素", "bosmin", "anaphylaxis"])(
 it.each(["hyperkalemia", "Hyperkalaemia", "高血鉀"])(
   "finds drugs by the indication %j",
   (query) => {
-    expect(searchDrugs(query)).toEqual(["calciumChloride", "calciumGluconate", "bicarbonate"]);
+    expect(searchDrugs(query)).toEqual([
+      "calciumChloride",
+      "calciumGluconate",
+      "bicarbonate",
+      "insulin",
+    ]);
   },
 );
 
@@ -18,6 +23,6 @@ it("matches words in any order", () => {
   expect(searchDrugs("chloride　 calcium")).toEqual(["calciumChloride"]);
 });
 
-it("lists all 18 drugs for an empty query", () => {
-  expect(searchDrugs(" ")).toHaveLength(18);
+it("lists all 22 drugs for an empty query", () => {
+  expect(searchDrugs(" ")).toHaveLength(22);
 });

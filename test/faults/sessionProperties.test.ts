@@ -1,8 +1,7 @@
 import * as fc from "fast-check";
 import { parseEvents } from "../../dev/samples/eventScript";
 import { isArrestRegimen } from "../../src/drugs/regimens";
-import { getLastEntryMs } from "../../src/session/sessionRecord";
-import { HOUR_MS } from "../../src/session/time";
+import { getLastEntryMs } from "../../src/record/sessionRecord";
 import {
   selectElapsedMs,
   selectEvents,
@@ -18,6 +17,7 @@ import {
   setEventVoided,
   undoLastEvent,
 } from "../../src/store/thunks/eventThunks";
+import { HOUR_MS } from "../../src/time/time";
 import { relaunchDriver, startDriverSession } from "../support/runtimeDriver";
 
 const TAP_COMMANDS = [

@@ -1,5 +1,6 @@
 import { parseTime } from "../../dev/samples/eventScript";
-import { formatOffset, formatPause, formatSpokenDuration } from "../../src/format/formatDuration";
+import { formatPause, formatSpokenDuration } from "../../src/format/formatDuration";
+import { formatOffset } from "../../src/time/formatTime";
 import { tChinese, tEnglish } from "../support/translators";
 
 describe.each([

@@ -43,7 +43,9 @@ it("writes no dose or energy into a string", () => {
 
 it("resolves every shared figure", () => {
   expect(
-    ENGLISH_STRINGS.filter(([key]) => /{{(dose|regimen|joules)\./.test(tEnglish(key))),
+    ENGLISH_STRINGS.filter(([key]) =>
+      /{{(dose|firstDose|laterDose|infusion|maximum|joules)\./.test(tEnglish(key)),
+    ),
   ).toEqual([]);
 });
 

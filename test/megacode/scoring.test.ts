@@ -1,11 +1,11 @@
 import { buildRecord } from "../../dev/samples/buildRecord";
 import { describeFailureReasons } from "../../src/format/describeScore";
-import { RUBRIC_ITEM_IDS, SCENARIO_IDS } from "../../src/megacode/megacodeRecord";
 import { EVIDENCE_RULES, getRubric } from "../../src/megacode/rubric";
 import { SCENARIOS } from "../../src/megacode/scenarios";
 import { gradeMegacode } from "../../src/megacode/scoring";
 import { isPassingScore } from "../../src/megacode/verdict";
-import { getLastEntryMs } from "../../src/session/sessionRecord";
+import { RUBRIC_ITEM_IDS, SCENARIO_IDS } from "../../src/record/megacodeRecord";
+import { getLastEntryMs } from "../../src/record/sessionRecord";
 import { tEnglish } from "../support/translators";
 
 function gradeRun(options) {

@@ -13,7 +13,7 @@ const BRADY_CAUSE = `${COMPROMISED} infranodalBlock infusion bothFailed bothFail
 /** Returns the doses, the shock and the prohibition that a clinician sees at the end of a path. */
 function getTreatment(protocolId, answerIds) {
   const node = walkProtocol(protocolId, answerIds);
-  const doses = (node.regimenIds ?? []).map(
+  const doses = [...(node.regimenIds ?? []), ...(node.additionalRegimenIds ?? [])].map(
     (regimenId) => `${getDrugName(regimenId)} ${getNextDoseText(regimenId, 0)}`,
   );
   return {
@@ -23,11 +23,11 @@ function getTreatment(protocolId, answerIds) {
   };
 }
 
-function expectSynchronized(energy) {
+function createCardioversionMatcher(energy) {
   return { shock: { isSynchronized: true, energy } };
 }
 
-function expectProhibition(pattern, doses = []) {
+function createProhibitionMatcher(pattern, doses = []) {
   return { doses, doNotGive: expect.stringMatching(pattern) };
 }
 
@@ -40,19 +40,23 @@ it.each([
   [
     "unstable AF gets 200 J synchronized",
     `${UNSTABLE} atrialFibrillation`,
-    expectSynchronized(200),
+    createCardioversionMatcher(200),
   ],
   [
     "unstable flutter gets 200 J synchronized",
     `${UNSTABLE} atrialFlutter`,
-    expectSynchronized(200),
+    createCardioversionMatcher(200),
   ],
-  ["unstable SVT gets 100 J synchronized", `${UNSTABLE} svt`, expectSynchronized(100)],
-  ["unstable VT gets 100 J synchronized", `${UNSTABLE} monomorphicVt`, expectSynchronized(100)],
+  ["unstable SVT gets 100 J synchronized", `${UNSTABLE} svt`, createCardioversionMatcher(100)],
+  [
+    "unstable VT gets 100 J synchronized",
+    `${UNSTABLE} monomorphicVt`,
+    createCardioversionMatcher(100),
+  ],
   [
     "a failed cardioversion gets more energy",
     `${UNSTABLE} svt notConverted`,
-    expectSynchronized("higher"),
+    createCardioversionMatcher("higher"),
   ],
   [
     "VF after a cardioversion is defibrillated",
@@ -79,7 +83,7 @@ it.each([
   [
     "SVT in asthma gets a calcium blocker",
     `${SVT} asthma`,
-    expectProhibition(/^Adenosine or a beta blocker/, [
+    createProhibitionMatcher(/^Adenosine or a beta blocker/, [
       "Diltiazem 0.25 mg/kg",
       "Verapamil 5–10 mg",
     ]),
@@ -90,20 +94,42 @@ it.each([
     { doses: expect.arrayContaining(["Metoprolol 2.5–5 mg"]) },
   ],
   [
-    "AF in heart failure gets amiodarone",
+    "AF in heart failure gets amiodarone or digoxin",
     `${AF} heartFailure`,
-    expectProhibition(/^Diltiazem, verapamil/, ["Amiodarone 300 mg"]),
+    createProhibitionMatcher(/^Diltiazem, verapamil/, ["Amiodarone 300 mg", "Digoxin 0.25 mg"]),
   ],
   [
     "stable VT gets one infusion",
-    `${WIDE} wideRegular infusion`,
-    expectProhibition(/Verapamil/, ["Amiodarone 150 mg", "Procainamide 20–50 mg/min"]),
+    `${WIDE} wideRegular antiarrhythmicInfusion`,
+    createProhibitionMatcher(/Verapamil/, ["Amiodarone 150 mg", "Procainamide 20–50 mg/min"]),
   ],
-  ["pre-excited AF is cardioverted", `${WIDE} wideIrregular preexcitedAf`, expectSynchronized(200)],
+  [
+    "pre-excited AF is cardioverted",
+    `${WIDE} wideIrregular preexcitedAf`,
+    createCardioversionMatcher(200),
+  ],
   [
     "doubtful wide AF is treated as pre-excited",
     `${WIDE} wideIrregular bundleBranchAf notRuledOut`,
-    expectProhibition(/cause VF/),
+    createProhibitionMatcher(/cause VF/),
+  ],
+  [
+    "AF with bundle branch block gets rate control",
+    `${WIDE} wideIrregular bundleBranchAf ruledOut noException`,
+    {
+      title: "Slow the rate with one drug",
+      doNotGive: expect.stringContaining("verapamil with a wide QRS"),
+    },
+  ],
+  [
+    "cardioverted AF is anticoagulated",
+    `${UNSTABLE} atrialFibrillation converted`,
+    { points: expect.arrayContaining(["Anticoagulation for at least 4 weeks"]) },
+  ],
+  [
+    "cardioverted flutter is anticoagulated",
+    `${UNSTABLE} atrialFlutter converted`,
+    { points: expect.arrayContaining(["Anticoagulation for at least 4 weeks"]) },
   ],
   [
     "polymorphic VT gets an unsynchronized maximum",
@@ -113,12 +139,12 @@ it.each([
   [
     "torsades gets magnesium",
     "next notSinus polymorphicVt converted longQt",
-    expectProhibition(/^Amiodarone/, ["Magnesium sulfate 2 g"]),
+    createProhibitionMatcher(/^Amiodarone/, ["Magnesium sulfate 2 g"]),
   ],
   [
     "polymorphic VT with a normal QT gets no magnesium",
     "next notSinus polymorphicVt converted normalQt",
-    expectProhibition(/magnesium/, ["Lidocaine 1–1.5 mg/kg", "Amiodarone 150 mg"]),
+    createProhibitionMatcher(/magnesium/, ["Lidocaine 1–1.5 mg/kg", "Amiodarone 150 mg"]),
   ],
 ])("tachycardia: %s", (_name, answerIds, expected) => {
   expect(getTreatment("tachycardia", answerIds)).toMatchObject(expected);
@@ -142,12 +168,12 @@ it.each([
   [
     "a transplanted heart skips atropine",
     `${COMPROMISED} transplant`,
-    expectProhibition(/^Atropine/),
+    createProhibitionMatcher(/^Atropine/),
   ],
   [
     "a wide complete block skips atropine",
     `${COMPROMISED} infranodalBlock`,
-    expectProhibition(/^Atropine/),
+    createProhibitionMatcher(/^Atropine/),
   ],
   ["no access is paced at once", `${COMPROMISED} noAccess`, { title: "Attach pads and leads" }],
   [
@@ -166,9 +192,9 @@ it.each([
     { doses: ["Calcium gluconate 10% 3 g", "Calcium chloride 10% 1 g"] },
   ],
   [
-    "beta blocker poisoning gets glucagon",
+    "beta blocker poisoning gets insulin and glucagon",
     `${BRADY_CAUSE} betaBlocker`,
-    { doses: ["Glucagon 2–10 mg"] },
+    { doses: ["Insulin with glucose 1 unit/kg", "Glucagon 2–10 mg"] },
   ],
 ])("bradycardia: %s", (_name, answerIds, expected) => {
   expect(getTreatment("bradycardia", answerIds)).toMatchObject(expected);
@@ -209,4 +235,40 @@ it.each([
   ["a normal rate has its own result", "responsive normalRate", "The rate is normal"],
 ])("assessment: %s", (_name, answerIds, expected) => {
   expect(getTreatment("assessment", answerIds).title).toBe(expected);
+});
+
+it.each([
+  [
+    "a low pressure gets one vasopressor",
+    "next lowPressure",
+    {
+      doses: [
+        "Norepinephrine 0.1–0.5 mcg/kg/min",
+        "Epinephrine 2–10 mcg/min",
+        "Dopamine 5–20 mcg/kg/min",
+      ],
+    },
+  ],
+  [
+    "an adequate pressure goes to the ECG with no drug",
+    "next adequatePressure",
+    { title: "Record a 12-lead ECG", doses: [] },
+  ],
+  [
+    "ST elevation gets angiography, awake or not",
+    "next adequatePressure angiographyIndicated",
+    { title: "Arrange angiography now" },
+  ],
+  [
+    "a comatose patient gets temperature control",
+    "next adequatePressure noException noCommands",
+    { points: expect.arrayContaining(["Hold 32–37.5 °C for at least 36 h"]) },
+  ],
+  [
+    "an awake patient skips temperature control",
+    "next adequatePressure noException followsCommands",
+    { title: "Continue critical care" },
+  ],
+])("post-ROSC: %s", (_name, answerIds, expected) => {
+  expect(getTreatment("postRosc", answerIds)).toMatchObject(expected);
 });

@@ -1,6 +1,6 @@
 import { parseTime } from "../../dev/samples/eventScript";
-import { formatDuration } from "../../src/format/formatDuration";
 import { clusterEvents, getAxisTicksMs, getRhythmSpans } from "../../src/review/chartLayout";
+import { formatDuration } from "../../src/time/formatTime";
 import { getTimeline } from "../support/sessionBuilders";
 
 it.each([

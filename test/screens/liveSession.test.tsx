@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
-import { getDurationMs } from "../../src/session/sessionRecord";
-import { HOUR_MS } from "../../src/session/time";
+import { getDurationMs } from "../../src/record/sessionRecord";
+import { HOUR_MS } from "../../src/time/time";
 import {
   advanceMs,
   advanceTime,

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { MAX_STUDENT_LABEL_LENGTH } from "../../src/input/limits";
-import { RUBRIC_ITEM_IDS } from "../../src/megacode/megacodeRecord";
+import { RUBRIC_ITEM_IDS } from "../../src/record/megacodeRecord";
 import {
   launchApp,
   launchIntoReview,

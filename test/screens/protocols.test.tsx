@@ -129,6 +129,6 @@ it("logs an assessment path as one note", async () => {
 
 it("returns from a linked reference to the same point of the arrest sequence", async () => {
   await openStep("Cardiac arrest", "Shock, CPR, then epinephrine");
-  await pressControls("Advanced airway and ETCO2", "Back to the sequence");
+  await pressControls("Advanced airway and EtCO₂", "Back to the sequence");
   expectStep("Shock, CPR, then epinephrine");
 });

@@ -1,9 +1,9 @@
 import { parseTime } from "../../dev/samples/eventScript";
 import { getNextDoseText } from "../../src/drugs/regimens";
-import { formatDuration } from "../../src/format/formatDuration";
 import { getPauses } from "../../src/session/compressionFraction";
 import { summarizeSession } from "../../src/session/sessionSummary";
 import { getRegimenDoses } from "../../src/session/treatments";
+import { formatDuration } from "../../src/time/formatTime";
 import { getReminderAt, getSnapshotAt, getTimeline } from "../support/sessionBuilders";
 
 /** Returns `[cycle, time left, CCF]`. "P" after the cycle number means that the prompt shows. */

@@ -1,6 +1,6 @@
-import { HOUR_MS } from "../../src/session/time";
 import { selectElapsedMs } from "../../src/store/selectors/sessionSelectors";
 import { tickClock } from "../../src/store/thunks/clockThunks";
+import { HOUR_MS } from "../../src/time/time";
 import { relaunchDriver, startDriverSession } from "../support/runtimeDriver";
 
 it("never goes back when the wall clock is set back between launches", async () => {

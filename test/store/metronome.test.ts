@@ -1,4 +1,4 @@
-import { getBreathPhaseMs } from "../../src/session/ventilation";
+import { getTimeSinceBreathMs } from "../../src/session/ventilation";
 import { selectBreathOriginMs } from "../../src/store/selectors/audioSelectors";
 import { metronomeOverridden } from "../../src/store/slices/liveSlice";
 import { settingsChanged } from "../../src/store/slices/settingsSlice";
@@ -66,7 +66,7 @@ it("moves the breath countdown to a track that started a second late", async () 
     setTimeout(() => playTrack(...request), 1000);
   const { advanceTo, getState } = await startDriverSession("0:10 airway", device);
   await advanceTo("0:13");
-  expect(getBreathPhaseMs(selectBreathOriginMs(getState()), 13_000)).toBe(2000);
+  expect(getTimeSinceBreathMs(selectBreathOriginMs(getState()), 13_000)).toBe(2000);
 });
 
 it("resumes after an interruption", async () => {

@@ -1,8 +1,8 @@
-import { formatDuration } from "../../src/format/formatDuration";
-import { HOUR_MS } from "../../src/session/time";
 import { settingsChanged } from "../../src/store/slices/settingsSlice";
 import { logRhythm, undoLastEvent } from "../../src/store/thunks/eventThunks";
 import { endSession } from "../../src/store/thunks/sessionThunks";
+import { formatDuration } from "../../src/time/formatTime";
+import { HOUR_MS } from "../../src/time/time";
 import { createFakeDevice } from "../support/fakeDevice";
 import { startDriverSession } from "../support/runtimeDriver";
 

@@ -1,11 +1,11 @@
 import { parseTime } from "../../dev/samples/eventScript";
-import { HOUR_MS } from "../../src/session/time";
 import {
   selectElapsedMs,
   selectEvents,
   selectReminder,
   selectSnapshot,
 } from "../../src/store/selectors/sessionSelectors";
+import { HOUR_MS } from "../../src/time/time";
 import { relaunchDriver, startDriverSession } from "../support/runtimeDriver";
 
 describe("early dose", () => {

@@ -1,3 +1,6 @@
+import type { AnswerId } from "../../clinical/answerIds";
+import type { AnswerText } from "../translation";
+
 export const answers = {
   next: { label: "Next" },
   reassess: { label: "Reassess" },
@@ -113,4 +116,5 @@ export const answers = {
   angiographyIndicated: { label: "One applies" },
   followsCommands: { label: "Follows commands" },
   noCommands: { label: "Does not follow commands" },
-};
+  antiarrhythmicInfusion: { label: "Start an infusion", hint: "Amiodarone or procainamide" },
+} satisfies Record<AnswerId, AnswerText>;

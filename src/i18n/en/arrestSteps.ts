@@ -10,7 +10,6 @@ export const arrestSteps = {
       "Give each breath over about 1 s, to a visible chest rise. Do not over-ventilate.",
       "Change compressor every 2 min, or sooner if tired.",
       "Aim for a compression fraction of at least 60%, and ideally over 80%.",
-      "In pregnancy with the uterus at or above the navel, push it to the left by hand and aim to deliver within 5 min.",
     ],
   },
   arrestRhythm: {
@@ -69,14 +68,14 @@ export const arrestSteps = {
     question: "At the next rhythm check",
   },
   arrestAirway: {
-    title: "Advanced airway and ETCO2",
+    title: "Advanced airway and EtCO₂",
     points: [
       "Postpone it if it would interrupt compressions",
       "Once in: continuous compressions, 1 breath every 6 s",
       "Confirm it by waveform capnography",
     ],
     details: [
-      "Aim for an ETCO2 of at least 10 mmHg, and ideally 20 or more. If it is lower or falling, improve CPR.",
+      "Aim for an EtCO₂ of at least 10 mmHg, and ideally 20 or more. If it is lower or falling, improve CPR.",
       "A sudden rise of more than 10 mmHg suggests ROSC.",
     ],
   },
@@ -89,10 +88,14 @@ export const arrestSteps = {
       "Continuing VF or pVT, or intermittent ROSC",
     ],
     details: [
-      "An ETCO2 of 10 mmHg or less after 20 min, in an intubated patient, is one factor and never decides alone.",
+      "An EtCO₂ of 10 mmHg or less after 20 min, in an intubated patient, is one factor and never decides alone.",
       "Out-of-hospital BLS rule, all three: not witnessed by EMS, no shock, no ROSC.",
       "Out-of-hospital ALS rule, all four: not witnessed, no bystander CPR, no shock, no ROSC.",
       "ERC has no stopping rule in hospital.",
     ],
+  },
+  arrestCircumstances: {
+    title: "Special circumstances",
+    body: "Each of these changes the sequence.",
   },
 };

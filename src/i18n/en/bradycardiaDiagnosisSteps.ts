@@ -1,4 +1,4 @@
-import { HIGH_DOSE_INSULIN } from "./stepFragments";
+import { HIGH_DOSE_INSULIN_WARNING } from "./stepFragments";
 
 export const bradycardiaDiagnosisSteps = {
   blockGuide: { title: "Identify the block", body: "How do the P waves relate to the QRS?" },
@@ -54,11 +54,7 @@ export const bradycardiaDiagnosisSteps = {
   },
   hyperkalemiaShift: {
     title: "Shift potassium, then remove it",
-    points: [
-      "Regular insulin {{dose.insulinHyperkalemia}} with glucose {{dose.glucoseHyperkalemia}} IV",
-      "Nebulised salbutamol {{dose.salbutamolNebulized}}",
-      "Dialysis if refractory",
-    ],
+    points: ["Nebulised salbutamol {{dose.salbutamolNebulized}}", "Dialysis if refractory"],
     warning:
       "Recheck the glucose. If it began under 7 mmol/L (126 mg/dL), add glucose at {{dose.glucoseInfusion}} for 5 h.",
     question: "Has perfusion improved?",
@@ -66,16 +62,14 @@ export const bradycardiaDiagnosisSteps = {
   betaBlockerPoisoning: {
     title: "Beta blocker poisoning",
     body: "Start a vasopressor. If that fails, add high-dose insulin. Glucagon is also reasonable.",
-    points: [HIGH_DOSE_INSULIN.dose],
-    warning: HIGH_DOSE_INSULIN.warning,
+    warning: HIGH_DOSE_INSULIN_WARNING,
     details: ["Calcium may be considered.", "ECMO is reasonable if refractory."],
     question: "Has perfusion improved?",
   },
   calciumBlockerPoisoning: {
     title: "Calcium blocker poisoning",
     body: "Start high-dose insulin and a vasopressor first.",
-    points: [HIGH_DOSE_INSULIN.dose],
-    warning: HIGH_DOSE_INSULIN.warning,
+    warning: HIGH_DOSE_INSULIN_WARNING,
     details: ["The value of glucagon is uncertain.", "ECMO is reasonable if refractory."],
     question: "Has perfusion improved?",
   },

@@ -6,7 +6,7 @@ export const causes = {
   },
   hypoxia: {
     name: "Hypoxia",
-    clue: "Low SpO2 earlier; blocked airway",
+    clue: "Low SpO₂ earlier; blocked airway",
     treatment: ["Open the airway and ventilate with oxygen."],
   },
   acidosis: {
@@ -18,7 +18,7 @@ export const causes = {
     name: "High or low potassium",
     clue: "High: dialysis, crush injury, peaked T. Low: diuretics, vomiting, U waves",
     treatment: [
-      "High (ERC): calcium chloride {{dose.calciumChlorideVolume}}, a flush, then bicarbonate {{regimen.bicarbonateArrest.doses.0}}; also insulin with glucose. AHA considers these unproven in arrest.",
+      "High (ERC): calcium chloride {{firstDose.calciumChlorideArrest}} or gluconate {{firstDose.calciumGluconateArrest}}, a flush, then bicarbonate {{firstDose.bicarbonateArrest}}; also insulin with glucose. AHA considers these unproven in arrest.",
       "No inhaled salbutamol during the arrest.",
       "Low: replace potassium and magnesium per local protocol.",
     ],
@@ -47,7 +47,7 @@ export const causes = {
     treatment: [
       "Opioid: naloxone, if it does not hinder CPR.",
       "Tricyclic: sodium bicarbonate.",
-      "Local anaesthetic: lipid emulsion {{dose.lipidBolus}}, up to {{dose.lipidMaximum}}.",
+      "Local anaesthetic: 20% lipid {{firstDose.lipidArrest}}, or {{dose.lipidFixedBolus}} over 70 kg.",
     ],
   },
   pulmonaryEmbolism: {
@@ -55,7 +55,7 @@ export const causes = {
     clue: "DVT, sudden dyspnoea; large right ventricle",
     treatment: [
       "Confirmed: fibrinolysis or embolectomy. Suspected: consider fibrinolysis.",
-      "AHA gives no dose; alteplase {{dose.alteplaseBolus}} as an IV bolus is customary.",
+      "AHA gives no dose; alteplase {{firstDose.alteplaseArrest}} as an IV bolus is customary.",
       "ERC: consider 60–90 min of CPR afterwards.",
     ],
   },

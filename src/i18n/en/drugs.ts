@@ -15,6 +15,7 @@ export const drugs = {
     betaBlocker: "Beta blocker",
     electrolyte: "Electrolyte",
     antidote: "Antidote",
+    fibrinolytic: "Fibrinolytic",
   },
   routes: {
     iv: "IV",

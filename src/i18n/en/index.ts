@@ -1,9 +1,12 @@
+import type { NodeId } from "../../clinical/nodeIds";
+import type { StepText } from "../translation";
 import { answers } from "./answers";
 import { arrestSteps } from "./arrestSteps";
 import { assessmentSteps } from "./assessmentSteps";
 import { bradycardiaDiagnosisSteps } from "./bradycardiaDiagnosisSteps";
 import { bradycardiaTreatmentSteps } from "./bradycardiaTreatmentSteps";
 import { causes } from "./causes";
+import { circumstances } from "./circumstances";
 import { common } from "./common";
 import { cues } from "./cues";
 import { drugs } from "./drugs";
@@ -28,6 +31,7 @@ import { tachycardiaWideSteps } from "./tachycardiaWideSteps";
 export const en = {
   answers,
   causes,
+  circumstances,
   common,
   cues,
   drugs,
@@ -53,5 +57,5 @@ export const en = {
     ...tachycardiaNarrowSteps,
     ...tachycardiaTriageSteps,
     ...tachycardiaWideSteps,
-  },
+  } satisfies Record<NodeId, StepText>,
 };

@@ -11,7 +11,7 @@ export const megacode = {
   runningScore: "Training · score {{total}}",
   nextStage: "Next stage",
   expectedActions: "Expected actions",
-  vitals: { heartRate: "Rate", bloodPressure: "BP", spo2: "SpO2" },
+  vitals: { heartRate: "Rate", bloodPressure: "BP", spo2: "SpO₂" },
   score: "Score",
   saveScore: "Save score",
   saveHint: "Saving locks the score.",

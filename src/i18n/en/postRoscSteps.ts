@@ -3,13 +3,13 @@ export const postRoscSteps = {
     title: "Secure airway and breathing",
     points: [
       "Place or confirm the airway",
-      "100% oxygen until SpO2 reads reliably, then 90–98%",
-      "PaCO2 35–45 mmHg; start near 10 breaths/min",
+      "100% oxygen until SpO₂ reads reliably, then 90–98%",
+      "PaCO₂ 35–45 mmHg, unless severely acidaemic; start near 10 breaths/min",
     ],
     details: [
-      "The PaO2 target is 60–105 mmHg.",
+      "The PaO₂ target is 60–105 mmHg.",
       "Oximeters can over-read on dark skin.",
-      "ERC: SpO2 94–98%.",
+      "ERC: SpO₂ 94–98%.",
     ],
   },
   roscPressure: { title: "Is the MAP at least 65 mmHg?" },

@@ -72,4 +72,5 @@ export const protocols = {
       "The clinical content is paraphrased from these works. Opening a DOI needs a connection.",
     showAll: "Show all references",
   },
+  and: "and",
 };

@@ -1,15 +1,22 @@
+import type { RegimenId } from "../../drugs/regimens";
+import type { RegimenText } from "../translation";
+import { HIGH_DOSE_INSULIN_WARNING } from "./stepFragments";
+
+const CALCIUM_BLOCKER_CAUTION =
+  "Not in a wide-QRS rhythm, pre-excitation, low pressure, heart failure or acute coronary syndrome. Nor in second- or third-degree block or sick sinus syndrome without a pacemaker, or within a few hours of an IV beta blocker.";
+
 export const regimens = {
   epinephrineArrest: {
     indication: "Cardiac arrest",
     caution: "Only for a patient with no pulse. Do not mix with bicarbonate.",
     notes: [
-      "One dose is {{dose.epinephrineDiluteVolume}} or {{dose.epinephrineAmpouleVolume}}.",
+      "{{firstDose.epinephrineArrest}} is {{dose.epinephrineDiluteVolume}} or {{dose.epinephrineAmpouleVolume}}.",
       "PEA or asystole: as early as possible. VF or pVT: after shock 2 (ERC: after shock 3).",
     ],
   },
   amiodaroneArrest: {
     indication: "VF or pVT despite shocks",
-    caution: "Use this or lidocaine. Not for PEA or asystole.",
+    caution: "Use this or lidocaine. Not for PEA or asystole. Avoid in torsades or long QT.",
     notes: ["First dose after shock 3, second after shock 5."],
   },
   lidocaineArrest: {
@@ -21,16 +28,13 @@ export const regimens = {
     indication: "Pulseless torsades de pointes",
     repeat: "Once, after 10–15 min",
     caution: "Not routine in cardiac arrest.",
-    notes: [
-      "Dilute the dose to {{dose.magnesiumDiluent}}.",
-      "A customary dose: AHA 2025 gives none.",
-    ],
+    notes: ["A customary dose: AHA 2025 gives none."],
   },
   calciumChlorideArrest: {
     indication: "Arrest from hyperkalaemia",
     caution: "Not routine in cardiac arrest. Never in a line with bicarbonate.",
     notes: [
-      "One dose is {{dose.calciumChlorideVolume}}.",
+      "{{firstDose.calciumChlorideArrest}} is {{dose.calciumChlorideVolume}}. Check the strength: one product is 2%.",
       "The ERC dose. AHA considers the benefit unproven.",
     ],
   },
@@ -60,7 +64,7 @@ export const regimens = {
     notes: [
       "Use a vein near the heart and record a strip. Keep a defibrillator at hand.",
       "Expect brief flushing, chest pain, breathlessness and AV block. It can set off AF.",
-      "Some protocols add a third dose: {{regimen.adenosineStandard.doses.1}}, or {{dose.adenosineErcThird}} (ERC).",
+      "Some protocols add a third dose: {{laterDose.adenosineStandard}}, or {{dose.adenosineErcThird}} (ERC).",
     ],
   },
   adenosineTransplant: {
@@ -104,6 +108,8 @@ export const regimens = {
     repeat: "After 5–10 min",
     caution: "Lower the infusion in liver disease and old age.",
     notes: ["A customary dose: AHA 2025 gives none."],
+    instruction:
+      "Inject at {{dose.lidocaineInjectionRate}}, and {{dose.lidocaineHourlyMaximum}} in an hour at most.",
   },
   magnesiumWithPulse: {
     indication: "Torsades de pointes with a pulse",
@@ -111,14 +117,12 @@ export const regimens = {
   },
   diltiazemRateControl: {
     indication: "Atrial fibrillation (AF), flutter or SVT",
-    caution:
-      "Not in a wide-QRS rhythm, pre-excitation, low pressure, heart failure or acute coronary syndrome.",
+    caution: CALCIUM_BLOCKER_CAUTION,
     notes: ["Start the infusion at {{dose.diltiazemInfusionStart}}."],
   },
   verapamilRateControl: {
     indication: "Atrial fibrillation (AF), flutter or SVT",
-    caution:
-      "Not in a wide-QRS rhythm, pre-excitation, low pressure, heart failure or acute coronary syndrome.",
+    caution: CALCIUM_BLOCKER_CAUTION,
     notes: [
       "By weight, the first dose is {{dose.verapamilByWeight}}.",
       "Give over 3 min in the elderly.",
@@ -182,7 +186,7 @@ export const regimens = {
     repeat: "After 5–10 min if the ECG is no better",
     caution: "Never in a line with bicarbonate.",
     notes: [
-      "One dose is {{dose.calciumGluconateVolume}}.",
+      "{{firstDose.calciumGluconateHyperkalemia}} is {{dose.calciumGluconateVolume}}.",
       "Gentler on peripheral veins than calcium chloride.",
     ],
   },
@@ -190,17 +194,20 @@ export const regimens = {
     indication: "Hyperkalaemia with ECG changes",
     repeat: "After 5–10 min if the ECG is no better",
     caution: "Holds three times the calcium of gluconate. Never in a line with bicarbonate.",
-    notes: ["One dose is {{dose.calciumChlorideVolume}}.", "A central line is preferred."],
+    notes: [
+      "{{firstDose.calciumChlorideHyperkalemia}} is {{dose.calciumChlorideVolume}}. Check the strength: one product is 2%.",
+      "A central line is preferred.",
+    ],
   },
   calciumGluconatePoisoning: {
     indication: "Calcium channel or beta blocker poisoning",
     caution: "Keep ionised calcium to 1.5–2 times the upper limit of normal at most.",
-    notes: ["The first dose is {{dose.calciumGluconatePoisoningVolume}}."],
+    notes: ["{{firstDose.calciumGluconatePoisoning}} is {{dose.calciumGluconatePoisoningVolume}}."],
   },
   calciumChloridePoisoning: {
     indication: "Calcium channel or beta blocker poisoning",
     caution: "Keep ionised calcium to 1.5–2 times the upper limit of normal at most.",
-    notes: ["The first dose is {{dose.calciumChloridePoisoningVolume}}."],
+    notes: ["{{firstDose.calciumChloridePoisoning}} is {{dose.calciumChloridePoisoningVolume}}."],
   },
   bicarbonatePoisoning: {
     indication: "Tricyclic or sodium channel blocker poisoning",
@@ -209,4 +216,43 @@ export const regimens = {
     notes: ["Then infuse at {{dose.bicarbonateInfusion}}."],
   },
   glucagonPoisoning: { indication: "Beta blocker poisoning", caution: "Causes vomiting." },
-};
+  calciumGluconateArrest: {
+    indication: "Arrest from hyperkalaemia",
+    caution: "Not routine in cardiac arrest. Never in a line with bicarbonate.",
+    notes: ["{{firstDose.calciumGluconateArrest}} is {{dose.calciumGluconateVolume}}."],
+    instruction: "Use it if there is no calcium chloride.",
+  },
+  alteplaseArrest: {
+    indication: "Arrest from pulmonary embolism",
+    caution: "For a confirmed embolism. Consider it for a suspected one.",
+    notes: [
+      "A customary bolus: AHA 2025 gives no dose.",
+      "ERC: consider 60–90 min of CPR afterwards.",
+    ],
+  },
+  lipidArrest: {
+    indication: "Arrest from local anaesthetic toxicity",
+    instruction:
+      "Over 70 kg: {{dose.lipidFixedBolus}}, then {{dose.lipidFixedInfusion}} over 15–20 min.",
+    caution:
+      "Keep each epinephrine dose under {{dose.epinephrineToxicityLimit}}. No lidocaine, beta blocker or calcium blocker.",
+    notes: ["These are the ASRA doses."],
+  },
+  digoxinRateControl: {
+    indication: "Rate control in atrial fibrillation (AF) or flutter",
+    repeat: "After 6 h",
+    caution: "Not in pre-excited AF. Take care in renal failure.",
+    notes: ["It acts slowly. Use it as an add-on, or in heart failure."],
+  },
+  insulinHyperkalemia: {
+    indication: "Hyperkalaemia with ECG changes",
+    instruction: "Regular insulin, with glucose {{dose.glucoseHyperkalemia}} IV.",
+    caution:
+      "Recheck the glucose. If it began under 7 mmol/L (126 mg/dL), add glucose at {{dose.glucoseInfusion}} for 5 h.",
+  },
+  insulinPoisoning: {
+    indication: "Calcium channel or beta blocker poisoning",
+    instruction: "Regular insulin, always with glucose.",
+    caution: HIGH_DOSE_INSULIN_WARNING,
+  },
+} satisfies Record<RegimenId, RegimenText>;

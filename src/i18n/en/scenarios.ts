@@ -116,9 +116,9 @@ export const scenarios = {
     },
     rosc: {
       title: "ROSC",
-      cue: "The ETCO2 jumps, and there is a pulse. The patient does not follow commands.",
+      cue: "The EtCO₂ jumps, and there is a pulse. The patient does not follow commands.",
       actions: [
-        "Ask for pressure, SpO2, 12-lead ECG and blood tests",
+        "Ask for pressure, SpO₂, 12-lead ECG and blood tests",
         "Secure the airway, with capnography",
         "State the targets, and plan temperature control",
       ],

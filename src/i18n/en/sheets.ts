@@ -33,9 +33,9 @@ export const sheets = {
   note: {
     subtitle: "Leave out names and other identifiers",
     textField: "Free text",
-    etco2Field: "ETCO2 (mmHg)",
+    etco2Field: "EtCO₂ (mmHg)",
     logText: "Log note",
-    logEtco2: "Log ETCO2",
+    logEtco2: "Log EtCO₂",
   },
   timeline: {
     title: "Timeline",

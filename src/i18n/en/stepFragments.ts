@@ -29,13 +29,7 @@ export const REDUCED_ADENOSINE = {
 };
 
 export const NODAL_BLOCKER_EXCLUSIONS =
-  "Two of these together, or any in low pressure or pre-excitation. Diltiazem or verapamil in heart failure or acute coronary syndrome. A beta blocker in asthma, AV block or decompensated failure.";
+  "Two of these together, or any in low pressure, pre-excitation, AV block or sinus node disease. Diltiazem or verapamil with a wide QRS, in heart failure or in acute coronary syndrome. A beta blocker in asthma or decompensated failure.";
 
-export const DIGOXIN_REPEATS =
-  "Repeat digoxin every 6 h, to {{dose.digoxinDailyMaximum}} in 24 h at most. Take care in renal failure.";
-
-export const HIGH_DOSE_INSULIN = {
-  dose: "Regular insulin {{dose.insulinPoisoningBolus}}, then {{dose.insulinPoisoningInfusion}}",
-  warning:
-    "Always give insulin with glucose, and watch glucose, potassium and fluid load. This is not the hyperkalaemia dose.",
-};
+export const HIGH_DOSE_INSULIN_WARNING =
+  "Always give insulin with glucose, and watch glucose, potassium and fluid load. This is not the hyperkalaemia dose.";

@@ -1,4 +1,4 @@
-import { DIGOXIN_REPEATS, NODAL_BLOCKER_EXCLUSIONS, REDUCED_ADENOSINE } from "./stepFragments";
+import { NODAL_BLOCKER_EXCLUSIONS, REDUCED_ADENOSINE } from "./stepFragments";
 
 export const tachycardiaNarrowSteps = {
   svtVagal: {
@@ -46,7 +46,7 @@ export const tachycardiaNarrowSteps = {
   },
   svtConductionDisease: {
     title: "Conduction disease: ask an expert first",
-    doNotGive: "Adenosine, or a beta blocker in AV block.",
+    doNotGive: "Adenosine, diltiazem, verapamil, a beta blocker or digoxin.",
     question: "Has the rhythm converted?",
   },
   svtExpert: {
@@ -62,9 +62,11 @@ export const tachycardiaNarrowSteps = {
   },
   afHeartFailure: {
     title: "Heart failure: amiodarone or digoxin",
-    points: ["Digoxin acts slowly: {{dose.digoxinBolus}} IV"],
     doNotGive: "Diltiazem, verapamil or an IV beta blocker.",
-    details: [DIGOXIN_REPEATS, "Amiodarone may convert the rhythm, with a risk of stroke."],
+    details: [
+      "Digoxin acts slowly. Take care with it in renal failure.",
+      "Amiodarone may convert the rhythm, with a risk of stroke.",
+    ],
     question: "Has the rate come down?",
   },
   afAmiodarone: {
@@ -74,11 +76,10 @@ export const tachycardiaNarrowSteps = {
   },
   afAddOn: {
     title: "Get expert help; consider digoxin",
-    points: ["A slow-acting add-on: {{dose.digoxinBolus}} IV"],
     doNotGive:
       "An IV calcium blocker and a beta blocker together, or either in decompensated heart failure. Digoxin within 6 h of the last dose.",
-    details: [DIGOXIN_REPEATS],
     question: "Has the rate come down?",
+    body: "Digoxin is a slow-acting add-on. Take care in renal failure.",
   },
   afStrokeRisk: {
     title: "Weigh the stroke risk",
@@ -87,7 +88,7 @@ export const tachycardiaNarrowSteps = {
       "Before: 3 weeks of anticoagulation, or imaging",
       "After: at least 4 weeks of anticoagulation",
     ],
-    warning: "An unstable patient is shocked at once.",
+    warning: "An unstable patient is shocked at once, and then needs the same 4 weeks.",
     details: ["ERC's threshold is 24 h."],
   },
   multifocalCare: {

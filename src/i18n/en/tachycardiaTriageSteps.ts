@@ -87,7 +87,21 @@ export const tachycardiaTriageSteps = {
   },
   tachyMonitor: {
     title: "Keep monitoring",
-    points: ["Repeat the 12-lead ECG", "Treat the cause", "Get expert advice"],
+    points: [
+      "Repeat the 12-lead ECG",
+      "Treat the cause",
+      "Get expert advice",
+      "After cardioverting AF or flutter: anticoagulate for at least 4 weeks",
+    ],
+    question: "If the rhythm changes",
+  },
+  afAnticoagulation: {
+    title: "Anticoagulate and keep monitoring",
+    points: [
+      "Anticoagulation for at least 4 weeks",
+      "Repeat the 12-lead ECG",
+      "Treat the cause, and get expert advice",
+    ],
     question: "If the rhythm changes",
   },
 };

@@ -46,10 +46,10 @@ export const tachycardiaWideSteps = {
   },
   bundleBranchAf: {
     title: "Have an expert confirm it",
-    body: "If in doubt, treat it as pre-excited AF.",
+    body: "If in doubt, treat it as pre-excited AF. Otherwise slow the rate as in any AF.",
     doNotGive:
       "Adenosine, diltiazem or verapamil. Nor a beta blocker, digoxin or IV amiodarone until pre-excitation is ruled out.",
-    question: "Is pre-excitation ruled out?",
+    question: "Are pre-excitation and VT ruled out?",
   },
   polymorphicShock: {
     title: "Shock now, even with a pulse",

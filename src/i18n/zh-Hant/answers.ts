@@ -107,4 +107,5 @@ export const answers: Translation<typeof source> = {
   angiographyIndicated: { label: "符合任一項" },
   followsCommands: { label: "能遵從指令" },
   noCommands: { label: "無法遵從指令" },
+  antiarrhythmicInfusion: { label: "開始藥物滴注", hint: "Amiodarone 或 Procainamide" },
 };

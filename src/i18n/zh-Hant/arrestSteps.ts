@@ -9,7 +9,6 @@ export const arrestSteps: Translation<typeof source> = {
       "每口氣約 1 秒，見胸部起伏即可，避免過度通氣。",
       "每 2 分鐘換手，疲累時提早。",
       "胸外按壓分率至少 60%，最好超過 80%。",
-      "孕婦子宮達肚臍以上時，用手將子宮推向左側，並以 5 分鐘內娩出為目標。",
     ],
   },
   arrestRhythm: {
@@ -90,4 +89,5 @@ export const arrestSteps: Translation<typeof source> = {
       "ERC 對院內急救未訂終止準則。",
     ],
   },
+  arrestCircumstances: { title: "特殊狀況", body: "下列狀況會改變急救流程。" },
 };

@@ -1,6 +1,6 @@
 import type { bradycardiaDiagnosisSteps as source } from "../en/bradycardiaDiagnosisSteps";
 import type { Translation } from "../translation";
-import { HIGH_DOSE_INSULIN } from "./stepFragments";
+import { HIGH_DOSE_INSULIN_WARNING } from "./stepFragments";
 
 export const bradycardiaDiagnosisSteps: Translation<typeof source> = {
   blockGuide: { title: "判讀傳導阻滯", body: "P 波與 QRS 的關係為何？" },
@@ -56,11 +56,7 @@ export const bradycardiaDiagnosisSteps: Translation<typeof source> = {
   },
   hyperkalemiaShift: {
     title: "先轉移血鉀，再排除",
-    points: [
-      "Regular insulin {{dose.insulinHyperkalemia}} 加葡萄糖 {{dose.glucoseHyperkalemia}} IV",
-      "霧化吸入 Salbutamol {{dose.salbutamolNebulized}}",
-      "頑固性高血鉀進行透析",
-    ],
+    points: ["霧化吸入 Salbutamol {{dose.salbutamolNebulized}}", "頑固性高血鉀進行透析"],
     warning:
       "請追蹤血糖。若起始血糖低於 7 mmol/L（126 mg/dL），加給葡萄糖液 {{dose.glucoseInfusion}}，持續 5 小時。",
     question: "灌流是否改善？",
@@ -68,16 +64,14 @@ export const bradycardiaDiagnosisSteps: Translation<typeof source> = {
   betaBlockerPoisoning: {
     title: "乙型阻斷劑中毒",
     body: "先使用升壓劑，無效時加上高劑量 Insulin。也可給予 Glucagon。",
-    points: [HIGH_DOSE_INSULIN.dose],
-    warning: HIGH_DOSE_INSULIN.warning,
+    warning: HIGH_DOSE_INSULIN_WARNING,
     details: ["可考慮鈣劑。", "頑固性個案可使用 ECMO。"],
     question: "灌流是否改善？",
   },
   calciumBlockerPoisoning: {
     title: "鈣離子通道阻斷劑中毒",
     body: "先使用高劑量 Insulin 與升壓劑。",
-    points: [HIGH_DOSE_INSULIN.dose],
-    warning: HIGH_DOSE_INSULIN.warning,
+    warning: HIGH_DOSE_INSULIN_WARNING,
     details: ["Glucagon 的效益尚不確定。", "頑固性個案可使用 ECMO。"],
     question: "灌流是否改善？",
   },

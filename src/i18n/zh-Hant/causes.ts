@@ -21,7 +21,7 @@ export const causes: Translation<typeof source> = {
     name: "高血鉀／低血鉀",
     clue: "高：洗腎、壓砸傷、T 波高尖。低：利尿劑、嘔吐、U 波",
     treatment: [
-      "高血鉀（ERC）：Calcium chloride {{dose.calciumChlorideVolume}}，沖管後給 Sodium bicarbonate {{regimen.bicarbonateArrest.doses.0}}；另給 Insulin 加葡萄糖。AHA 認為這些在心跳停止時的效益尚未證實。",
+      "高血鉀（ERC）：Calcium chloride {{firstDose.calciumChlorideArrest}} 或 Calcium gluconate {{firstDose.calciumGluconateArrest}}，沖管後給 Sodium bicarbonate {{firstDose.bicarbonateArrest}}；另給 Insulin 加葡萄糖。AHA 認為這些在心跳停止時的效益尚未證實。",
       "心跳停止期間不使用吸入型 Salbutamol。",
       "低血鉀：依所屬單位規範補充鉀與鎂。",
     ],
@@ -50,7 +50,7 @@ export const causes: Translation<typeof source> = {
     treatment: [
       "鴉片類：在不影響 CPR 的前提下給予 Naloxone。",
       "三環抗憂鬱劑：Sodium bicarbonate。",
-      "局部麻醉劑：脂肪乳劑 {{dose.lipidBolus}}，最多 {{dose.lipidMaximum}}。",
+      "局部麻醉劑：20% 脂肪乳劑 {{firstDose.lipidArrest}}，超過 70 kg 者給 {{dose.lipidFixedBolus}}。",
     ],
   },
   pulmonaryEmbolism: {
@@ -58,7 +58,7 @@ export const causes: Translation<typeof source> = {
     clue: "深層靜脈栓塞、突發呼吸困難；右心室擴大",
     treatment: [
       "確診：血栓溶解劑或取栓。疑似：考慮血栓溶解劑。",
-      "AHA 未列劑量；慣用 Alteplase {{dose.alteplaseBolus}} 靜脈推注。",
+      "AHA 未列劑量；慣用 Alteplase {{firstDose.alteplaseArrest}} 靜脈推注。",
       "ERC：給藥後考慮持續 CPR 60–90 分鐘。",
     ],
   },

@@ -15,6 +15,7 @@ export const drugs: Translation<typeof source> = {
     betaBlocker: "乙型阻斷劑",
     electrolyte: "電解質",
     antidote: "解毒劑",
+    fibrinolytic: "血栓溶解劑",
   },
   routes: {
     iv: "IV",

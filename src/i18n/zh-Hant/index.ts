@@ -4,6 +4,7 @@ import { assessmentSteps } from "./assessmentSteps";
 import { bradycardiaDiagnosisSteps } from "./bradycardiaDiagnosisSteps";
 import { bradycardiaTreatmentSteps } from "./bradycardiaTreatmentSteps";
 import { causes } from "./causes";
+import { circumstances } from "./circumstances";
 import { common } from "./common";
 import { cues } from "./cues";
 import { drugs } from "./drugs";
@@ -28,6 +29,7 @@ import { tachycardiaWideSteps } from "./tachycardiaWideSteps";
 export const zhHant = {
   answers,
   causes,
+  circumstances,
   common,
   cues,
   drugs,

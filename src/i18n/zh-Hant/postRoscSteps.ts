@@ -7,7 +7,7 @@ export const postRoscSteps: Translation<typeof source> = {
     points: [
       "建立或確認呼吸道",
       "先給 100% 氧氣，SpO2 可靠後維持 90–98%",
-      "PaCO2 35–45 mmHg；由每分鐘通氣約 10 次開始",
+      "PaCO2 35–45 mmHg（嚴重酸血症除外）；由每分鐘通氣約 10 次開始",
     ],
     details: [
       "PaO2 目標為 60–105 mmHg。",

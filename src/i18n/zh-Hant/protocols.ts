@@ -70,4 +70,5 @@ export const protocols: Translation<typeof source> = {
     intro: "臨床內容改寫自下列文獻。開啟 DOI 需要網路連線。",
     showAll: "顯示所有參考文獻",
   },
+  and: "以及",
 };

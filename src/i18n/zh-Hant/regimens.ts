@@ -1,18 +1,23 @@
 import type { regimens as source } from "../en/regimens";
 import type { Translation } from "../translation";
+import { HIGH_DOSE_INSULIN_WARNING } from "./stepFragments";
+
+const CALCIUM_BLOCKER_CAUTION =
+  "勿用於寬 QRS 心律、預激、低血壓、心衰竭或急性冠心症。二度或三度房室傳導阻滯、病竇症候群且未裝節律器，或數小時內曾給靜脈乙型阻斷劑者亦勿使用。";
 
 export const regimens: Translation<typeof source> = {
   epinephrineArrest: {
     indication: "心跳停止",
     caution: "僅用於沒有脈搏的病人。勿與 Sodium bicarbonate 混合。",
     notes: [
-      "一劑為 {{dose.epinephrineDiluteVolume}} 或 {{dose.epinephrineAmpouleVolume}}。",
+      "{{firstDose.epinephrineArrest}} 為 {{dose.epinephrineDiluteVolume}} 或 {{dose.epinephrineAmpouleVolume}}。",
       "PEA 或 Asystole：儘早給予。VF 或 pVT：第 2 次電擊後（ERC：第 3 次電擊後）。",
     ],
   },
   amiodaroneArrest: {
     indication: "電擊後仍為 VF 或 pVT",
-    caution: "與 Lidocaine 擇一使用。不用於 PEA 或 Asystole。",
+    caution:
+      "與 Lidocaine 擇一使用。不用於 PEA 或 Asystole。尖端扭轉型心室頻脈或 QT 延長時避免使用。",
     notes: ["第 3 次電擊後給首劑，第 5 次電擊後給第二劑。"],
   },
   lidocaineArrest: {
@@ -24,12 +29,15 @@ export const regimens: Translation<typeof source> = {
     indication: "無脈搏的尖端扭轉型心室頻脈",
     repeat: "10–15 分鐘後可再給一次",
     caution: "心跳停止時不常規使用。",
-    notes: ["將一劑稀釋至 {{dose.magnesiumDiluent}}。", "此為慣用劑量，AHA 2025 未列劑量。"],
+    notes: ["此為慣用劑量，AHA 2025 未列劑量。"],
   },
   calciumChlorideArrest: {
     indication: "高血鉀造成的心跳停止",
     caution: "心跳停止時不常規使用。絕不可與 Sodium bicarbonate 共用管路。",
-    notes: ["一劑為 {{dose.calciumChlorideVolume}}。", "此為 ERC 劑量，AHA 認為效益尚未證實。"],
+    notes: [
+      "{{firstDose.calciumChlorideArrest}} 為 {{dose.calciumChlorideVolume}}。請確認濃度：有一種製劑為 2%。",
+      "此為 ERC 劑量，AHA 認為效益尚未證實。",
+    ],
   },
   bicarbonateArrest: {
     indication: "高血鉀造成的心跳停止",
@@ -56,7 +64,7 @@ export const regimens: Translation<typeof source> = {
     notes: [
       "選擇靠近心臟的靜脈，同時記錄心電圖，並備妥去顫器。",
       "可能短暫出現潮紅、胸痛、呼吸困難與房室傳導阻滯，也可能誘發心房顫動。",
-      "部分流程會給第三劑：{{regimen.adenosineStandard.doses.1}}，或 {{dose.adenosineErcThird}}（ERC）。",
+      "部分流程會給第三劑：{{laterDose.adenosineStandard}}，或 {{dose.adenosineErcThird}}（ERC）。",
     ],
   },
   adenosineTransplant: {
@@ -96,6 +104,8 @@ export const regimens: Translation<typeof source> = {
     repeat: "間隔 5–10 分鐘",
     caution: "肝病或年長者須調降滴注速率。",
     notes: ["此為慣用劑量，AHA 2025 未列劑量。"],
+    instruction:
+      "注射速率 {{dose.lidocaineInjectionRate}}，一小時內最多 {{dose.lidocaineHourlyMaximum}}。",
   },
   magnesiumWithPulse: {
     indication: "有脈搏的尖端扭轉型心室頻脈",
@@ -103,12 +113,12 @@ export const regimens: Translation<typeof source> = {
   },
   diltiazemRateControl: {
     indication: "心房顫動、心房撲動或 PSVT",
-    caution: "勿用於寬 QRS 心律、預激、低血壓、心衰竭或急性冠心症。",
+    caution: CALCIUM_BLOCKER_CAUTION,
     notes: ["滴注由 {{dose.diltiazemInfusionStart}} 開始。"],
   },
   verapamilRateControl: {
     indication: "心房顫動、心房撲動或 PSVT",
-    caution: "勿用於寬 QRS 心律、預激、低血壓、心衰竭或急性冠心症。",
+    caution: CALCIUM_BLOCKER_CAUTION,
     notes: ["依體重計算時，首劑為 {{dose.verapamilByWeight}}。", "年長者以 3 分鐘給予。"],
   },
   metoprololRateControl: {
@@ -163,23 +173,31 @@ export const regimens: Translation<typeof source> = {
     indication: "高血鉀合併心電圖變化",
     repeat: "5–10 分鐘後心電圖未改善時",
     caution: "絕不可與 Sodium bicarbonate 共用管路。",
-    notes: ["一劑為 {{dose.calciumGluconateVolume}}。", "對周邊靜脈的刺激比 Calcium chloride 小。"],
+    notes: [
+      "{{firstDose.calciumGluconateHyperkalemia}} 為 {{dose.calciumGluconateVolume}}。",
+      "對周邊靜脈的刺激比 Calcium chloride 小。",
+    ],
   },
   calciumChlorideHyperkalemia: {
     indication: "高血鉀合併心電圖變化",
     repeat: "5–10 分鐘後心電圖未改善時",
     caution: "含鈣量是 Calcium gluconate 的三倍。絕不可與 Sodium bicarbonate 共用管路。",
-    notes: ["一劑為 {{dose.calciumChlorideVolume}}。", "最好經中心靜脈給予。"],
+    notes: [
+      "{{firstDose.calciumChlorideHyperkalemia}} 為 {{dose.calciumChlorideVolume}}。請確認濃度：有一種製劑為 2%。",
+      "最好經中心靜脈給予。",
+    ],
   },
   calciumGluconatePoisoning: {
     indication: "鈣離子通道阻斷劑或乙型阻斷劑中毒",
     caution: "游離鈣最多維持在正常上限的 1.5–2 倍。",
-    notes: ["首劑為 {{dose.calciumGluconatePoisoningVolume}}。"],
+    notes: [
+      "{{firstDose.calciumGluconatePoisoning}} 為 {{dose.calciumGluconatePoisoningVolume}}。",
+    ],
   },
   calciumChloridePoisoning: {
     indication: "鈣離子通道阻斷劑或乙型阻斷劑中毒",
     caution: "游離鈣最多維持在正常上限的 1.5–2 倍。",
-    notes: ["首劑為 {{dose.calciumChloridePoisoningVolume}}。"],
+    notes: ["{{firstDose.calciumChloridePoisoning}} 為 {{dose.calciumChloridePoisoningVolume}}。"],
   },
   bicarbonatePoisoning: {
     indication: "三環抗憂鬱劑或鈉離子通道阻斷劑中毒",
@@ -188,4 +206,40 @@ export const regimens: Translation<typeof source> = {
     notes: ["之後以 {{dose.bicarbonateInfusion}} 滴注。"],
   },
   glucagonPoisoning: { indication: "乙型阻斷劑中毒", caution: "會引起嘔吐。" },
+  calciumGluconateArrest: {
+    indication: "高血鉀造成的心跳停止",
+    caution: "心跳停止時不常規使用。絕不可與 Sodium bicarbonate 共用管路。",
+    notes: ["{{firstDose.calciumGluconateArrest}} 為 {{dose.calciumGluconateVolume}}。"],
+    instruction: "沒有 Calcium chloride 時使用。",
+  },
+  alteplaseArrest: {
+    indication: "肺栓塞造成的心跳停止",
+    caution: "用於確診的肺栓塞；疑似時可考慮使用。",
+    notes: ["此為慣用的推注劑量，AHA 2025 未列劑量。", "ERC：給藥後考慮持續 CPR 60–90 分鐘。"],
+  },
+  lipidArrest: {
+    indication: "局部麻醉劑中毒造成的心跳停止",
+    instruction:
+      "超過 70 kg：{{dose.lipidFixedBolus}}，之後以 15–20 分鐘給予 {{dose.lipidFixedInfusion}}。",
+    caution:
+      "Epinephrine 每劑須低於 {{dose.epinephrineToxicityLimit}}。不給 Lidocaine、乙型阻斷劑或鈣離子通道阻斷劑。",
+    notes: ["此為 ASRA 的劑量。"],
+  },
+  digoxinRateControl: {
+    indication: "心房顫動或心房撲動的速率控制",
+    repeat: "間隔 6 小時",
+    caution: "勿用於預激合併心房顫動。腎衰竭者須謹慎。",
+    notes: ["作用較慢，作為輔助藥物或用於心衰竭。"],
+  },
+  insulinHyperkalemia: {
+    indication: "高血鉀合併心電圖變化",
+    instruction: "Regular insulin，併用葡萄糖 {{dose.glucoseHyperkalemia}} IV。",
+    caution:
+      "須再測血糖。起始血糖低於 7 mmol/L（126 mg/dL）時，加給葡萄糖 {{dose.glucoseInfusion}} 5 小時。",
+  },
+  insulinPoisoning: {
+    indication: "鈣離子通道阻斷劑或乙型阻斷劑中毒",
+    instruction: "Regular insulin，務必併用葡萄糖。",
+    caution: HIGH_DOSE_INSULIN_WARNING,
+  },
 };

@@ -16,12 +16,7 @@ export const REDUCED_ADENOSINE = {
 };
 
 export const NODAL_BLOCKER_EXCLUSIONS =
-  "兩種併用；低血壓或預激時皆不給。心衰竭或急性冠心症不給 Diltiazem、Verapamil。氣喘、房室傳導阻滯或失代償心衰竭不給乙型阻斷劑。";
+  "兩種併用；低血壓、預激、房室傳導阻滯或竇房結病變時皆不給。寬 QRS、心衰竭或急性冠心症不給 Diltiazem、Verapamil。氣喘或失代償心衰竭不給乙型阻斷劑。";
 
-export const DIGOXIN_REPEATS =
-  "Digoxin 每 6 小時可重複，24 小時內最多 {{dose.digoxinDailyMaximum}}。腎衰竭者須謹慎。";
-
-export const HIGH_DOSE_INSULIN = {
-  dose: "Regular insulin {{dose.insulinPoisoningBolus}}，之後 {{dose.insulinPoisoningInfusion}}",
-  warning: "Insulin 務必併用葡萄糖，並監測血糖、血鉀與輸液量。這不是治療高血鉀的劑量。",
-};
+export const HIGH_DOSE_INSULIN_WARNING =
+  "Insulin 務必併用葡萄糖，並監測血糖、血鉀與輸液量。這不是治療高血鉀的劑量。";

@@ -1,6 +1,6 @@
 import type { tachycardiaNarrowSteps as source } from "../en/tachycardiaNarrowSteps";
 import type { Translation } from "../translation";
-import { DIGOXIN_REPEATS, NODAL_BLOCKER_EXCLUSIONS, REDUCED_ADENOSINE } from "./stepFragments";
+import { NODAL_BLOCKER_EXCLUSIONS, REDUCED_ADENOSINE } from "./stepFragments";
 
 export const tachycardiaNarrowSteps: Translation<typeof source> = {
   svtVagal: {
@@ -41,7 +41,7 @@ export const tachycardiaNarrowSteps: Translation<typeof source> = {
   },
   svtConductionDisease: {
     title: "傳導系統病變：先會診專科醫師",
-    doNotGive: "Adenosine；房室傳導阻滯時也不給乙型阻斷劑。",
+    doNotGive: "Adenosine、Diltiazem、Verapamil、乙型阻斷劑或 Digoxin。",
     question: "心律是否恢復？",
   },
   svtExpert: { title: "會診專科醫師", body: "藥物無效或無法使用時，進行同步整流。" },
@@ -54,9 +54,8 @@ export const tachycardiaNarrowSteps: Translation<typeof source> = {
   },
   afHeartFailure: {
     title: "心衰竭：Amiodarone 或 Digoxin",
-    points: ["Digoxin 作用較慢：{{dose.digoxinBolus}} IV"],
     doNotGive: "Diltiazem、Verapamil 或靜脈乙型阻斷劑。",
-    details: [DIGOXIN_REPEATS, "Amiodarone 可能使心律轉回竇性而有中風風險。"],
+    details: ["Digoxin 作用較慢，腎衰竭者須謹慎。", "Amiodarone 可能使心律轉回竇性而有中風風險。"],
     question: "心跳是否已變慢？",
   },
   afAmiodarone: {
@@ -66,17 +65,16 @@ export const tachycardiaNarrowSteps: Translation<typeof source> = {
   },
   afAddOn: {
     title: "會診專科醫師，考慮 Digoxin",
-    points: ["作用較慢的輔助藥物：{{dose.digoxinBolus}} IV"],
     doNotGive:
       "併用靜脈鈣離子通道阻斷劑與乙型阻斷劑；失代償心衰竭時兩者皆不給。距上一劑未滿 6 小時不給 Digoxin。",
-    details: [DIGOXIN_REPEATS],
     question: "心跳是否已變慢？",
+    body: "Digoxin 是作用較慢的輔助藥物，腎衰竭者須謹慎。",
   },
   afStrokeRisk: {
     title: "評估中風風險",
     body: "心房顫動已達 48 小時或發作時間不明時，非緊急的同步整流需要：",
     points: ["之前：抗凝血治療 3 週，或先做影像檢查", "之後：抗凝血治療至少 4 週"],
-    warning: "不穩定的病人應立即電擊。",
+    warning: "不穩定的病人應立即電擊，之後同樣需要 4 週的抗凝血治療。",
     details: ["ERC 以 24 小時為界。"],
   },
   multifocalCare: {

@@ -78,7 +78,17 @@ export const tachycardiaTriageSteps: Translation<typeof source> = {
   },
   tachyMonitor: {
     title: "持續監測",
-    points: ["再做一次 12 導程心電圖", "治療病因", "會診專科醫師"],
+    points: [
+      "再做一次 12 導程心電圖",
+      "治療病因",
+      "會診專科醫師",
+      "心房顫動或心房撲動整流後：抗凝血治療至少 4 週",
+    ],
+    question: "若心律改變",
+  },
+  afAnticoagulation: {
+    title: "抗凝血治療並持續監測",
+    points: ["抗凝血治療至少 4 週", "再做一次 12 導程心電圖", "治療病因並會診專科醫師"],
     question: "若心律改變",
   },
 };

@@ -43,10 +43,10 @@ export const tachycardiaWideSteps: Translation<typeof source> = {
   },
   bundleBranchAf: {
     title: "請專科醫師確認",
-    body: "無法確定時，比照預激合併心房顫動處置。",
+    body: "無法確定時，比照預激合併心房顫動處置；排除後則比照一般心房顫動控制速率。",
     doNotGive:
       "Adenosine、Diltiazem 或 Verapamil。排除預激之前，也不給乙型阻斷劑、Digoxin 或靜脈 Amiodarone。",
-    question: "是否已排除預激？",
+    question: "是否已排除預激與 VT？",
   },
   polymorphicShock: {
     title: "即使有脈搏也立即電擊",

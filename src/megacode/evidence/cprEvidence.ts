@@ -1,4 +1,3 @@
-import { toPauseSeconds } from "../../format/formatDuration";
 import {
   calculateCcfPercent,
   CCF_TARGET_PERCENT,
@@ -7,9 +6,10 @@ import {
 } from "../../session/compressionFraction";
 import { getRateBand } from "../../session/compressionRate";
 import { CYCLE_MS } from "../../session/cprCycle";
-import { SECOND_MS } from "../../session/time";
 import { isRosc, type Timeline } from "../../session/timeline";
 import { isDefibrillation } from "../../session/treatments";
+import { roundPauseToSeconds } from "../../time/formatTime";
+import { SECOND_MS } from "../../time/time";
 import { checkSpacing, type Evidence, formatRange, getArrestEndTimesMs } from "./evidence";
 
 /** Entries this close together are one rhythm check, and a check may be this early or late. */
@@ -37,7 +37,7 @@ export function checkPauses(timeline: Timeline, endMs: number): Evidence | null 
   return {
     isPassed: !pauses.some(isLongPause),
     textKey: "longestSeconds",
-    value: toPauseSeconds(longestMs),
+    value: roundPauseToSeconds(longestMs),
   };
 }
 

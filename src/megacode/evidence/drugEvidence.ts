@@ -1,18 +1,18 @@
-import { REGIMEN_TABLE } from "../../drugs/regimenTable";
-import { formatDuration } from "../../format/formatDuration";
+import { REGIMEN_TABLE } from "../../drugs/regimens";
 import {
   getEventsInNonShockableRhythm,
   getLoggedRhythms,
   isNonShockable,
 } from "../../session/rhythms";
 import { ANTIARRHYTHMIC_SHOCK_COUNTS, EPINEPHRINE_SHOCK_COUNT } from "../../session/sessionPrompt";
-import { MINUTE_MS } from "../../session/time";
 import { getArrestEvents, getArrestOnsetMs, type Timeline } from "../../session/timeline";
 import {
   getAntiarrhythmicDoses,
   getDefibrillations,
   getRegimenDoses,
 } from "../../session/treatments";
+import { formatDuration } from "../../time/formatTime";
+import { MINUTE_MS } from "../../time/time";
 import { checkSpacing, type Evidence, forbidEvents, getArrestEndTimesMs } from "./evidence";
 
 const MAX_FIRST_EPINEPHRINE_DELAY_MS = 5 * MINUTE_MS;

@@ -1,11 +1,20 @@
-import { formatDuration, formatOffset } from "../../format/formatDuration";
-import type { en } from "../../i18n/en";
 import { isRosc, type Timeline } from "../../session/timeline";
+import { formatDuration, formatOffset } from "../../time/formatTime";
 
 /** The timeline's verdict on one rubric item, and the figure behind it. */
 export interface Evidence {
   isPassed: boolean;
-  textKey: keyof typeof en.megacode.evidence;
+  textKey:
+    | "percent"
+    | "rate"
+    | "longestSeconds"
+    | "apart"
+    | "afterArrest"
+    | "afterRhythm"
+    | "shocksBefore"
+    | "loggedAt"
+    | "noCprAfter"
+    | "none";
   value?: string | number;
 }
 

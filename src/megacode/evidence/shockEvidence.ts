@@ -1,4 +1,3 @@
-import { formatDuration, formatOffset, toPauseSeconds } from "../../format/formatDuration";
 import { MAX_PAUSE_MS } from "../../session/compressionFraction";
 import {
   getEventsInNonShockableRhythm,
@@ -7,9 +6,10 @@ import {
   isShockable,
   SHOCK_BEFORE_RHYTHM_MS,
 } from "../../session/rhythms";
-import { MINUTE_MS } from "../../session/time";
 import { getArrestEvents, getArrestOnsetMs, isRosc, type Timeline } from "../../session/timeline";
 import { getDefibrillations, getShocks } from "../../session/treatments";
+import { formatDuration, formatOffset, roundPauseToSeconds } from "../../time/formatTime";
+import { MINUTE_MS } from "../../time/time";
 import { type Evidence, forbidEvents } from "./evidence";
 
 const MAX_FIRST_SHOCK_DELAY_MS = 2 * MINUTE_MS;
@@ -68,6 +68,6 @@ export function checkCprResumed(timeline: Timeline): Evidence | null {
   return {
     isPassed: longestDelayMs <= MAX_PAUSE_MS,
     textKey: "longestSeconds",
-    value: toPauseSeconds(longestDelayMs),
+    value: roundPauseToSeconds(longestDelayMs),
   };
 }

@@ -1,6 +1,6 @@
+import type { NodeId } from "../../clinical/nodeIds";
 import {
   createOption,
-  type NodeId,
   type NodeOption,
   type ProtocolSection,
   type ShockOrder,
@@ -21,7 +21,11 @@ export const CARDIAC_ARREST_SECTIONS: ProtocolSection[] = [
     id: "firstSteps",
     hasPulse: false,
     nodes: {
-      arrestStart: { kind: "action", options: [createOption("next", "arrestRhythm")] },
+      arrestStart: {
+        kind: "action",
+        relatedNodeIds: ["arrestCircumstances"],
+        options: [createOption("next", "arrestRhythm")],
+      },
       arrestRhythm: {
         kind: "question",
         options: [
@@ -69,14 +73,15 @@ export const CARDIAC_ARREST_SECTIONS: ProtocolSection[] = [
       },
       arrestCauses: {
         kind: "action",
-        listsCauses: true,
+        list: "causes",
+        relatedNodeIds: ["arrestCircumstances"],
         isReference: true,
         options: createRhythmCheck("arrestShockFirst", "arrestContinue"),
       },
       arrestContinue: {
         kind: "action",
         regimenIds: ["epinephrineArrest"],
-        relatedNodeIds: ["arrestDuration"],
+        relatedNodeIds: ["arrestCauses", "arrestAirway", "arrestDuration"],
         options: createRhythmCheck("arrestShockFirst", "arrestCauses"),
       },
     },
@@ -87,6 +92,12 @@ export const CARDIAC_ARREST_SECTIONS: ProtocolSection[] = [
     nodes: {
       arrestAirway: {
         kind: "action",
+        isReference: true,
+        options: [createOption("reassess", "arrestRhythm")],
+      },
+      arrestCircumstances: {
+        kind: "action",
+        list: "circumstances",
         isReference: true,
         options: [createOption("reassess", "arrestRhythm")],
       },

@@ -87,7 +87,7 @@ export const NARROW_IRREGULAR: ProtocolSection = {
     afRateControl: { kind: "action", regimenIds: NODAL_BLOCKERS, options: AFTER_RATE_CONTROL },
     afHeartFailure: {
       kind: "action",
-      regimenIds: ["amiodaroneRateControl"],
+      regimenIds: ["amiodaroneRateControl", "digoxinRateControl"],
       options: AFTER_RATE_CONTROL,
     },
     afAmiodarone: {
@@ -97,6 +97,7 @@ export const NARROW_IRREGULAR: ProtocolSection = {
     },
     afAddOn: {
       kind: "action",
+      regimenIds: ["digoxinRateControl"],
       options: [
         createOption("rateControlled", "afStrokeRisk"),
         createOption("stillFast", "tachyStability"),

@@ -1,14 +1,22 @@
-import { CARDIOVERSION_JOULES } from "../cardioversionEnergies";
+import { CARDIOVERSION_JOULES } from "../../clinical/shockEnergies";
 import { createOption, type ProtocolNode, type ProtocolSection } from "../protocolNode";
 
 export const CONVERTED = createOption("converted", "tachyMonitor");
+export const CONVERTED_FROM_AF = createOption("converted", "afAnticoagulation");
+const AFTER_CONVERSION = [
+  createOption("fastAgain", "tachySinus"),
+  createOption("nowSlow", "bradyCompromise"),
+];
 const TURNED_TO_VF = createOption("turnedToVf", "arrestShockFirst");
 
-export function createCardioversionNode(energyJoules: number): ProtocolNode {
+export function createCardioversionNode(
+  energyJoules: number,
+  convertedOption = CONVERTED,
+): ProtocolNode {
   return {
     kind: "action",
     shock: { isSynchronized: true, energy: energyJoules },
-    options: [CONVERTED, createOption("notConverted", "cardioversionRetry"), TURNED_TO_VF],
+    options: [convertedOption, createOption("notConverted", "cardioversionRetry"), TURNED_TO_VF],
   };
 }
 
@@ -88,8 +96,14 @@ export const CARDIOVERSION: ProtocolSection = {
         createOption("polymorphicVt", "polymorphicShock", "polymorphicVt"),
       ],
     },
-    cardiovertAf: createCardioversionNode(CARDIOVERSION_JOULES.atrialFibrillation),
-    cardiovertFlutter: createCardioversionNode(CARDIOVERSION_JOULES.atrialFlutter),
+    cardiovertAf: createCardioversionNode(
+      CARDIOVERSION_JOULES.atrialFibrillation,
+      CONVERTED_FROM_AF,
+    ),
+    cardiovertFlutter: createCardioversionNode(
+      CARDIOVERSION_JOULES.atrialFlutter,
+      CONVERTED_FROM_AF,
+    ),
     cardiovertSvt: {
       ...createCardioversionNode(CARDIOVERSION_JOULES.svt),
       relatedDrugId: "adenosine",
@@ -111,13 +125,7 @@ export const TACHYCARDIA_AFTERCARE: ProtocolSection = {
   id: "aftercare",
   hasPulse: true,
   nodes: {
-    tachyMonitor: {
-      kind: "action",
-      notePreset: "twelveLeadEcg",
-      options: [
-        createOption("fastAgain", "tachySinus"),
-        createOption("nowSlow", "bradyCompromise"),
-      ],
-    },
+    afAnticoagulation: { kind: "action", notePreset: "twelveLeadEcg", options: AFTER_CONVERSION },
+    tachyMonitor: { kind: "action", notePreset: "twelveLeadEcg", options: AFTER_CONVERSION },
   },
 };

@@ -1,6 +1,6 @@
-import { CARDIOVERSION_JOULES } from "../cardioversionEnergies";
+import { CARDIOVERSION_JOULES } from "../../clinical/shockEnergies";
 import { createOption, type ProtocolSection } from "../protocolNode";
-import { CONVERTED, createCardioversionNode } from "./tachycardiaTriage";
+import { CONVERTED, CONVERTED_FROM_AF, createCardioversionNode } from "./tachycardiaTriage";
 
 const AFTER_SUPPRESSION = [
   createOption("noRecurrence", "tachyMonitor"),
@@ -15,7 +15,7 @@ export const WIDE_REGULAR: ProtocolSection = {
       kind: "action",
       options: [
         createOption("tryAdenosine", "vtAdenosineCheck"),
-        createOption("infusion", "vtInfusion"),
+        createOption("antiarrhythmicInfusion", "vtInfusion"),
       ],
     },
     vtAdenosineCheck: {
@@ -51,15 +51,12 @@ export const WIDE_IRREGULAR: ProtocolSection = {
       ],
     },
     preexcitedAf: {
-      ...createCardioversionNode(CARDIOVERSION_JOULES.atrialFibrillation),
+      ...createCardioversionNode(CARDIOVERSION_JOULES.atrialFibrillation, CONVERTED_FROM_AF),
       relatedDrugId: "procainamide",
     },
     bundleBranchAf: {
       kind: "action",
-      options: [
-        createOption("ruledOut", "afStrokeRisk"),
-        createOption("notRuledOut", "preexcitedAf"),
-      ],
+      options: [createOption("ruledOut", "afProfile"), createOption("notRuledOut", "preexcitedAf")],
     },
     polymorphicShock: {
       kind: "action",

@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { SECOND_MS } from "../../session/time";
+import { SECOND_MS } from "../../time/time";
 import type { NotificationScheduler } from "../services";
 
 const SOUNDING_CHANNEL_ID = "reminders";

@@ -1,6 +1,6 @@
 import { type AudioPlayer, createAudioPlayer } from "expo-audio";
 import pTimeout from "p-timeout";
-import { SECOND_MS } from "../../session/time";
+import { SECOND_MS } from "../../time/time";
 
 const STATUS_INTERVAL_MS = 250;
 const OPERATION_TIMEOUT_MS = 1500;

@@ -1,4 +1,4 @@
-import { TICK_INTERVAL_MS } from "../../session/time";
+import { TICK_INTERVAL_MS } from "../../time/time";
 import type { Runtime } from "../runtime";
 import { selectElapsedMs, selectHasOpenSession } from "../selectors/sessionSelectors";
 import { changeForegroundState, tickClock } from "../thunks/clockThunks";

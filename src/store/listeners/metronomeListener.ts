@@ -1,5 +1,5 @@
 import { TRACK_LEAD_IN_MS } from "../../audio/metronomeTrack";
-import { getBreathPhaseMs } from "../../session/ventilation";
+import { getTimeSinceBreathMs } from "../../session/ventilation";
 import type { Runtime } from "../runtime";
 import { selectBreathOriginMs, selectTrack } from "../selectors/audioSelectors";
 import { selectElapsedMs } from "../selectors/sessionSelectors";
@@ -37,7 +37,9 @@ export function startMetronomeListener(runtime: Runtime): void {
     const elapsedMs = selectElapsedMs(state);
     const breathOriginMs = selectBreathOriginMs(state);
     const startPositionMs =
-      breathOriginMs === null ? 0 : TRACK_LEAD_IN_MS + getBreathPhaseMs(breathOriginMs, elapsedMs);
+      breathOriginMs === null
+        ? 0
+        : TRACK_LEAD_IN_MS + getTimeSinceBreathMs(breathOriginMs, elapsedMs);
     progressDeadlineMs = elapsedMs + PROGRESS_TIMEOUT_MS;
     return services.audio.playTrack(track, startPositionMs);
   }

@@ -3,7 +3,7 @@ import {
   RATE_SAMPLE_TAP_COUNT,
   STALE_RATE_MS,
 } from "../../session/compressionRate";
-import { floorToSecond } from "../../session/time";
+import { floorToSecond } from "../../time/time";
 import type { RootState } from "../createStore";
 import { createSelector } from "./createSelector";
 import { selectTimeline } from "./sessionSelectors";

@@ -1,13 +1,12 @@
 import type { RegimenId } from "../../drugs/regimens";
+import { findUndoableEvent, type SessionEvent } from "../../record/sessionEvent";
+import { getIdleAtMs, type SessionRecord } from "../../record/sessionRecord";
 import type { DrugReminder } from "../../session/drugReminders";
 import { getNextDue } from "../../session/nextDue";
 import { getLastRhythm } from "../../session/rhythms";
-import { findUndoableEvent, type SessionEvent } from "../../session/sessionEvent";
 import type { SessionPhase } from "../../session/sessionPhase";
 import { getSessionPrompt } from "../../session/sessionPrompt";
-import { getIdleAtMs, type SessionRecord } from "../../session/sessionRecord";
 import { getSessionSnapshot, isInLongPause } from "../../session/sessionSnapshot";
-import { floorToSecond } from "../../session/time";
 import {
   buildTimeline,
   findPulseOnset,
@@ -17,6 +16,7 @@ import {
 } from "../../session/timeline";
 import { getDoses, getRegimenDoses, getShocks } from "../../session/treatments";
 import { getAdvancedAirwayMs, getAirwayMode } from "../../session/ventilation";
+import { floorToSecond } from "../../time/time";
 import type { RootState } from "../createStore";
 import { createSelector } from "./createSelector";
 

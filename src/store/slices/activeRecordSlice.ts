@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { SessionRecord } from "../../session/sessionRecord";
+import type { SessionRecord } from "../../record/sessionRecord";
 
 /** The record of the open session. Every change to it is persisted. */
 export const activeRecordSlice = createSlice({

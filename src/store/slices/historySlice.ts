@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { createHistoryEntry, type HistoryEntry } from "../../session/historyEntry";
-import type { SessionRecord } from "../../session/sessionRecord";
+import type { SessionRecord } from "../../record/sessionRecord";
+import { createHistoryEntry, type HistoryEntry } from "../../review/historyEntry";
 import { sessionEnded } from "./activeRecordSlice";
 
 interface HistoryState {

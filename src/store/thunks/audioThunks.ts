@@ -1,7 +1,7 @@
 import { TRACK_LEAD_IN_MS } from "../../audio/metronomeTrack";
 import type { TrackProgress } from "../../services/services";
-import { getDriftMs, MINUTE_MS } from "../../session/time";
 import { BREATH_INTERVAL_MS } from "../../session/ventilation";
+import { getDriftMs, MINUTE_MS } from "../../time/time";
 import type { AppThunk } from "../createStore";
 import { selectBreathOriginMs } from "../selectors/audioSelectors";
 import { selectAdvancedAirwayMs, selectElapsedMs } from "../selectors/sessionSelectors";

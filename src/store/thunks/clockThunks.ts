@@ -1,8 +1,4 @@
-import {
-  calculateElapsedMs,
-  type ClockAnchor,
-  hasWallClockChanged,
-} from "../../session/sessionClock";
+import { calculateElapsedMs, type ClockAnchor, hasWallClockChanged } from "../../time/sessionClock";
 import type { AppThunk } from "../createStore";
 import { activeRecordChanged } from "../slices/activeRecordSlice";
 import { deviceStateChanged } from "../slices/deviceSlice";

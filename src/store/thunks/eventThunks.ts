@@ -1,5 +1,4 @@
 import { MAX_EVENT_COUNT } from "../../input/limits";
-import { appendRateTap, calculateRateBpm } from "../../session/compressionRate";
 import {
   type AirwayMode,
   type EventData,
@@ -8,7 +7,8 @@ import {
   type ReminderId,
   type RhythmCode,
   type SessionEvent,
-} from "../../session/sessionEvent";
+} from "../../record/sessionEvent";
+import { appendRateTap, calculateRateBpm } from "../../session/compressionRate";
 import type { AppThunk } from "../createStore";
 import {
   selectAirwayMode,

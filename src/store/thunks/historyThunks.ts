@@ -1,4 +1,4 @@
-import type { SessionRecord } from "../../session/sessionRecord";
+import type { SessionRecord } from "../../record/sessionRecord";
 import { readRecord } from "../../storage/storageReader";
 import type { AppThunk } from "../createStore";
 import {

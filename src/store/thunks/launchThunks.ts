@@ -1,6 +1,6 @@
-import { calculateElapsedMs } from "../../session/sessionClock";
-import { getDurationMs, type SessionRecord } from "../../session/sessionRecord";
+import { getDurationMs, type SessionRecord } from "../../record/sessionRecord";
 import { readSessions, readSettings } from "../../storage/storageReader";
+import { calculateElapsedMs } from "../../time/sessionClock";
 import type { AppThunk } from "../createStore";
 import { sessionOpened } from "../slices/activeRecordSlice";
 import { historyLoaded } from "../slices/historySlice";

@@ -1,6 +1,6 @@
-import type { RubricItemId } from "../../megacode/megacodeRecord";
 import { gradeMegacode } from "../../megacode/scoring";
-import { getDurationMs } from "../../session/sessionRecord";
+import type { RubricItemId } from "../../record/megacodeRecord";
+import { getDurationMs } from "../../record/sessionRecord";
 import type { AppThunk } from "../createStore";
 import { activeRecordChanged } from "../slices/activeRecordSlice";
 import { recordScored } from "../slices/historySlice";

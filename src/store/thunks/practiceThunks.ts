@@ -1,4 +1,4 @@
-import type { SessionEvent } from "../../session/sessionEvent";
+import type { SessionEvent } from "../../record/sessionEvent";
 import { type AppStore, type AppThunk, createStore } from "../createStore";
 import { activeRecordChanged } from "../slices/activeRecordSlice";
 import { settingsChanged } from "../slices/settingsSlice";

@@ -1,10 +1,10 @@
-import type { ScenarioId } from "../../megacode/megacodeRecord";
+import type { ScenarioId } from "../../record/megacodeRecord";
 import {
   getEndedAt,
   getLastEntryMs,
   type Outcome,
   type SessionRecord,
-} from "../../session/sessionRecord";
+} from "../../record/sessionRecord";
 import type { AppThunk } from "../createStore";
 import { selectIsIdle } from "../selectors/sessionSelectors";
 import { activeRecordChanged, sessionEnded, sessionOpened } from "../slices/activeRecordSlice";

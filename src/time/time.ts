@@ -5,7 +5,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const TICK_INTERVAL_MS = 200;
 
 /** Returns the time since the last repetition of something that repeats through `originMs`. */
-export function getPhaseMs(originMs: number, elapsedMs: number, periodMs: number): number {
+export function getPeriodOffsetMs(originMs: number, elapsedMs: number, periodMs: number): number {
   return (((elapsedMs - originMs) % periodMs) + periodMs) % periodMs;
 }
 
@@ -15,8 +15,8 @@ export function getDriftMs(
   secondOriginMs: number,
   periodMs: number,
 ): number {
-  const phaseMs = getPhaseMs(firstOriginMs, secondOriginMs, periodMs);
-  return Math.min(phaseMs, periodMs - phaseMs);
+  const offsetMs = getPeriodOffsetMs(firstOriginMs, secondOriginMs, periodMs);
+  return Math.min(offsetMs, periodMs - offsetMs);
 }
 
 /** Rounds a count-up duration to the second that a clock shows. */

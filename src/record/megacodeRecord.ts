@@ -1,4 +1,4 @@
-import type { AirwayMode } from "../session/sessionEvent";
+import type { AirwayMode } from "./sessionEvent";
 
 /** Stored records refer to the ids in this file, so an id is never renamed or removed. */
 export const SCENARIO_IDS = [

@@ -1,9 +1,9 @@
 import type { TFunction } from "i18next";
-import { getRhythmSpans } from "../review/chartLayout";
+import { describeDrugCount } from "../format/describeSummary";
+import { formatSpokenDuration } from "../format/formatDuration";
 import { summarizeSession } from "../session/sessionSummary";
 import type { Timeline } from "../session/timeline";
-import { describeDrugCount } from "./describeSummary";
-import { formatSpokenDuration } from "./formatDuration";
+import { getRhythmSpans } from "./chartLayout";
 
 /** Returns the text alternative of the review chart. */
 export function describeChart(timeline: Timeline, durationMs: number, t: TFunction): string {

@@ -1,7 +1,7 @@
+import type { AssessmentAnswerId } from "../clinical/answerIds";
+import type { CauseId } from "../clinical/reversibleCauses";
 import type { DrugId } from "../drugs/drugs";
 import { getRegimen, type RegimenId, type TimedRegimenId } from "../drugs/regimens";
-import type { FindingId } from "../protocols/findings";
-import type { CauseId } from "../protocols/reversibleCauses";
 
 /** `organized` means that a pulse is present; an organized rhythm without one is `pea`. */
 export const RHYTHM_CODES = ["vf", "pvt", "pea", "asystole", "organized"] as const;
@@ -34,7 +34,7 @@ export type NotePayload =
   | { kind: "preset"; preset: NotePreset }
   | { kind: "etco2"; etco2MmHg: number }
   | { kind: "cause"; causeId: CauseId }
-  | { kind: "assessment"; findingIds: FindingId[] };
+  | { kind: "assessment"; findingIds: AssessmentAnswerId[] };
 
 export type ReminderId = TimedRegimenId | "rhythmCheck";
 

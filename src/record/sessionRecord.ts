@@ -1,7 +1,7 @@
-import type { MegacodeProgress, MegacodeScore, ScenarioId } from "../megacode/megacodeRecord";
-import type { ClockAnchor } from "./sessionClock";
+import type { ClockAnchor } from "../time/sessionClock";
+import { HOUR_MS } from "../time/time";
+import type { MegacodeProgress, MegacodeScore, ScenarioId } from "./megacodeRecord";
 import { getEntryTMs, type SessionEvent } from "./sessionEvent";
-import { HOUR_MS } from "./time";
 
 /** Cues stop after this long with no event. */
 const IDLE_TIMEOUT_MS = HOUR_MS;

@@ -1,8 +1,8 @@
+import { DRUG_IDS, type DrugId, DRUGS } from "../drugs/drugs";
+import { getRegimenIdsOfDrug, isArrestRegimen } from "../drugs/regimens";
 import { en } from "../i18n/en";
 import { zhHant } from "../i18n/zh-Hant";
 import { normalizeInput } from "../input/parseInput";
-import { DRUG_IDS, type DrugId, DRUGS } from "./drugs";
-import { getRegimenIdsOfDrug, isArrestRegimen } from "./regimens";
 
 /**
  * Returns the drugs whose name, aliases, class or indications, in either language, contain every

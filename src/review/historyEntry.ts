@@ -1,7 +1,7 @@
 import { isPassingScore } from "../megacode/verdict";
-import { calculateCcfPercent } from "./compressionFraction";
-import { getDurationMs, type Session, type SessionRecord } from "./sessionRecord";
-import { buildTimeline } from "./timeline";
+import { getDurationMs, type Session, type SessionRecord } from "../record/sessionRecord";
+import { calculateCcfPercent } from "../session/compressionFraction";
+import { buildTimeline } from "../session/timeline";
 
 /** What a History row shows of an ended session. */
 export interface HistoryEntry extends Pick<

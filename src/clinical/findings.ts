@@ -1,0 +1,7 @@
+/** The special circumstances that change the arrest sequence. */
+export const CIRCUMSTANCE_IDS = [
+  "deepHypothermia",
+  "cardiacSurgery",
+  "localAnestheticToxicity",
+  "pregnancy",
+] as const;
