@@ -7,7 +7,7 @@ export default defineConfig(PREVIEW_CONFIG, {
   testDir: "test/e2e",
   projects: [
     { name: "flows", testIgnore: AUDIT },
-    { name: "audit-en", testMatch: AUDIT, use: { viewport: VIEWPORTS.small } },
+    { name: "audit-en", testMatch: AUDIT, use: { viewport: VIEWPORTS.bars } },
     { name: "audit-zh-dark", testMatch: AUDIT, use: { locale: "zh-TW", colorScheme: "dark" } },
     { name: "audit-tablet", testMatch: AUDIT, use: { viewport: VIEWPORTS.tablet } },
     { name: "audit-en-200%", testMatch: AUDIT, use: { viewport: VIEWPORTS.small, fontScale: 2 } },

@@ -15,6 +15,8 @@ async function launchDevRuntime(): Promise<Runtime> {
       labelSource: createFakeLabelSource(() => true),
     });
   }
+  // A text field draws its own focus ring.
+  document.head.insertAdjacentHTML("beforeend", "<style>input, textarea { outline: none }</style>");
   const options = new URLSearchParams(window.location.search);
   return launchRuntime(await applyPreviewOptions(createBrowserServices(), options));
 }

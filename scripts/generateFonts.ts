@@ -12,7 +12,7 @@ const PRINTABLE_ASCII = String.fromCharCode(
   ...Array.from({ length: 95 }, (_, index) => 32 + index),
 );
 /** Characters that components write outside the string files. */
-const INTERFACE_CHARACTERS = "繁體中文·•×→—–\u00A0";
+const INTERFACE_CHARACTERS = "繁體中文·•×→—–−↑↓…\u00A0\u2003";
 
 /** Cuts Noto Sans TC down to the characters that the app shows. Typed text can use the system font. */
 async function generateFonts(): Promise<void> {

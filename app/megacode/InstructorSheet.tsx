@@ -10,21 +10,24 @@ import { SegmentedChoice } from "../../components/ui/SegmentedChoice";
 import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
 import { SCENARIOS } from "../../src/megacode/scenarios";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
-import { selectRunningGrading } from "../../src/store/selectors/megacodeSelectors";
-import { selectActiveRecord } from "../../src/store/selectors/sessionSelectors";
-import { showStage } from "../../src/store/thunks/megacodeThunks";
+import {
+  selectMegacodeSession,
+  selectRunningGrading,
+  selectStageIndex,
+} from "../../src/store/selectors/megacodeSelectors";
+import { enterStage } from "../../src/store/thunks/megacodeThunks";
 
 /** The stage and the rubric of a running Megacode. The clock keeps running above it. */
 export function InstructorSheet(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const record = useAppSelector(selectActiveRecord);
+  const session = useAppSelector(selectMegacodeSession);
+  const stageIndex = useAppSelector(selectStageIndex);
   const grading = useAppSelector(selectRunningGrading);
   const [showsRubric, setShowsRubric] = useState(false);
-  if (!grading || !record?.session.scenarioId || !record.megacodeProgress) return null;
+  if (!grading || !session) return null;
 
-  const { scenarioId } = record.session;
-  const { stageIndex } = record.megacodeProgress;
+  const { scenarioId } = session;
   const { stageIds } = SCENARIOS[scenarioId];
   const viewOptions = [
     { value: false, label: t("megacode.stage") },
@@ -39,14 +42,14 @@ export function InstructorSheet(): ReactElement | null {
         size="small"
         disabled={stageIndex === 0}
         guardMs={TOGGLE_GUARD_MS}
-        onPress={() => dispatch(showStage(stageIndex - 1))}
+        onPress={() => dispatch(enterStage(stageIndex - 1))}
       />
       <Button
         label={t("megacode.nextStage")}
         size="small"
         disabled={stageIndex >= stageIds.length - 1}
         guardMs={TOGGLE_GUARD_MS}
-        onPress={() => dispatch(showStage(stageIndex + 1))}
+        onPress={() => dispatch(enterStage(stageIndex + 1))}
       />
     </Grid>
   );

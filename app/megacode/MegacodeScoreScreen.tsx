@@ -11,7 +11,7 @@ import { TitleBar } from "../../components/ui/TitleBar";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { gradeMegacode } from "../../src/megacode/scoring";
-import { getDurationMs } from "../../src/record/sessionRecord";
+import { getRecordedMs } from "../../src/record/sessionRecord";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { saveScore } from "../../src/store/thunks/megacodeThunks";
 import type { RouteProps } from "../navigation/routes";
@@ -25,7 +25,7 @@ export function MegacodeScoreScreen({
   const dispatch = useAppDispatch();
   const { sessionId } = route.params;
   const record = useAppSelector((state) => state.history.records[sessionId]);
-  const grading = record && gradeMegacode(record, getDurationMs(record));
+  const grading = record && gradeMegacode(record, getRecordedMs(record));
   if (!grading || !record.session.scenarioId) return null;
 
   function saveAndClose(): void {
@@ -51,7 +51,7 @@ export function MegacodeScoreScreen({
         <Button label={t("megacode.saveScore")} guardMs={LOG_GUARD_MS} onPress={saveAndClose} />
       }
     >
-      <ShockWarning events={record.events} />
+      <ShockWarning entries={record} />
       <RubricList grading={grading} />
       <FailureReasons score={grading.score} />
       <AppText variant="caption" tone="neutral" align="center">

@@ -19,16 +19,24 @@ import { QuickStartScreen } from "../onboarding/QuickStartScreen";
 import { DeteriorationSheet } from "../protocols/DeteriorationSheet";
 import { ProtocolOverviewScreen } from "../protocols/ProtocolOverviewScreen";
 import { ProtocolScreen } from "../protocols/ProtocolScreen";
+import { AirwaySheet } from "../session/AirwaySheet";
+import { AmountSheet } from "../session/AmountSheet";
 import { CausesSheet } from "../session/CausesSheet";
+import { CircumstanceSheet } from "../session/CircumstanceSheet";
 import { CustomDoseSheet } from "../session/CustomDoseSheet";
 import { DrugPickerSheet } from "../session/DrugPickerSheet";
 import { EndSessionSheet } from "../session/EndSessionSheet";
+import { EnergySheet } from "../session/EnergySheet";
+import { Etco2Sheet } from "../session/Etco2Sheet";
 import { LiveSessionScreen } from "../session/LiveSessionScreen";
 import { NoteSheet } from "../session/NoteSheet";
+import { PacingSheet } from "../session/PacingSheet";
+import { ProgressSheet } from "../session/ProgressSheet";
 import { RhythmPickerSheet } from "../session/RhythmPickerSheet";
 import { SessionReviewScreen } from "../session/SessionReviewScreen";
 import { ShockPickerSheet } from "../session/ShockPickerSheet";
-import { TimelineSheet } from "../session/TimelineSheet";
+import { StabilitySheet } from "../session/StabilitySheet";
+import { VitalsSheet } from "../session/VitalsSheet";
 import { DisclaimerScreen } from "../settings/DisclaimerScreen";
 import { ReferencesScreen } from "../settings/ReferencesScreen";
 import type { StackRoutes } from "./routes";
@@ -74,11 +82,7 @@ export function RootNavigator(): ReactElement {
   );
 
   return (
-    <NavigationContainer
-      theme={containerTheme}
-      initialState={initialState}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={containerTheme} initialState={initialState}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {onboardingStep === "disclaimer" && (
           <Stack.Screen name="FirstLaunch" component={FirstLaunchScreen} />
@@ -110,7 +114,15 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="CustomDose" component={CustomDoseSheet} />
               <Stack.Screen name="Causes" component={CausesSheet} />
               <Stack.Screen name="Note" component={NoteSheet} />
-              <Stack.Screen name="Timeline" component={TimelineSheet} />
+              <Stack.Screen name="Stability" component={StabilitySheet} />
+              <Stack.Screen name="Energy" component={EnergySheet} />
+              <Stack.Screen name="Amount" component={AmountSheet} />
+              <Stack.Screen name="Airway" component={AirwaySheet} />
+              <Stack.Screen name="Circumstance" component={CircumstanceSheet} />
+              <Stack.Screen name="Vitals" component={VitalsSheet} />
+              <Stack.Screen name="Etco2" component={Etco2Sheet} />
+              <Stack.Screen name="Pacing" component={PacingSheet} />
+              <Stack.Screen name="Progress" component={ProgressSheet} />
               <Stack.Screen name="EndSession" component={EndSessionSheet} />
               <Stack.Screen name="Deterioration" component={DeteriorationSheet} />
               <Stack.Screen name="Instructor" component={InstructorSheet} />

@@ -1,10 +1,13 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { EntryParams } from "../../components/entry/useSheetEntry";
+import type { CircumstanceId } from "../../src/clinical/findings";
 import type { DrugId } from "../../src/drugs/drugs";
 import type { RegimenId } from "../../src/drugs/regimens";
-import type { ProtocolPosition } from "../../src/protocols/protocolPosition";
 import type { ProtocolId } from "../../src/protocols/protocols";
+import type { DoseData } from "../../src/record/eventData";
 import type { ScenarioId } from "../../src/record/megacodeRecord";
+import type { ProtocolPosition } from "../../src/record/sessionRecord";
 import type { EndTime } from "../../src/store/thunks/sessionThunks";
 
 export type TabRoutes = Record<"Home" | "Protocols" | "Drugs" | "History" | "Settings", undefined>;
@@ -15,7 +18,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   LiveSession: undefined;
   SessionReview: { sessionId: string };
-  Protocol: ProtocolPosition;
+  /** With no `position`, it shows the one in the open session's record. */
+  Protocol: { position?: ProtocolPosition };
   ProtocolOverview: ProtocolPosition;
   DrugDetail: { drugId: DrugId; regimenId?: RegimenId };
   MegacodeSetup: undefined;
@@ -23,13 +27,21 @@ export type StackRoutes = {
   QuickStart: undefined;
   References: { protocolId?: ProtocolId };
   Disclaimer: undefined;
-  RhythmPicker: undefined;
-  ShockPicker: { isSynchronized?: boolean };
-  DrugPicker: undefined;
-  CustomDose: undefined;
-  Causes: undefined;
-  Note: undefined;
-  Timeline: undefined;
+  RhythmPicker: EntryParams;
+  Stability: undefined;
+  ShockPicker: EntryParams & { isSynchronized?: boolean };
+  Energy: EntryParams & { isSynchronized: boolean };
+  DrugPicker: EntryParams;
+  CustomDose: EntryParams;
+  Amount: EntryParams & { dose: DoseData };
+  Airway: EntryParams;
+  Causes: { listId: "causes" | "circumstances" | "history" };
+  Circumstance: { circumstanceId: CircumstanceId };
+  Note: EntryParams;
+  Vitals: EntryParams;
+  Etco2: EntryParams;
+  Pacing: EntryParams;
+  Progress: { viewId: "summary" | "timeline" };
   EndSession: { endTime: EndTime };
   Deterioration: ProtocolPosition;
   Instructor: undefined;

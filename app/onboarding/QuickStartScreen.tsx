@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
+import { useLiveLayout } from "../../components/live/useLiveLayout";
 import {
   QUICK_START_PAGE_IDS,
   QuickStartIllustration,
 } from "../../components/onboarding/QuickStartIllustration";
-import { useLiveLayout } from "../../components/session/useLiveLayout";
 import { AppText } from "../../components/ui/AppText";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
@@ -15,7 +15,7 @@ import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
 import { ProgressBar } from "../../components/ui/ProgressBar";
 import { Column, Row } from "../../components/ui/Stack";
 import { useAnnouncement } from "../../components/ui/useAnnouncement";
-import type { ToneId } from "../../src/audio/tones";
+import type { SoundId } from "../../src/audio/tones";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { runBestEffort } from "../../src/services/runBestEffort";
 import { useServices } from "../../src/services/ServicesContext";
@@ -107,10 +107,10 @@ export function QuickStartScreen(): ReactElement {
             </AppText>
 
             {pageId === "metronome" && (
-              <SoundCheck toneId="clickSample" label={t("onboarding.quickStart.soundCheck")} />
+              <SoundCheck soundId="clickSample" label={t("onboarding.quickStart.soundCheck")} />
             )}
             {pageId === "airway" && (
-              <SoundCheck toneId="breathSample" label={t("onboarding.quickStart.breathCheck")} />
+              <SoundCheck soundId="breathSample" label={t("onboarding.quickStart.breathCheck")} />
             )}
           </Column>
         </EntranceView>
@@ -119,7 +119,7 @@ export function QuickStartScreen(): ReactElement {
   );
 }
 
-function SoundCheck({ toneId, label }: { toneId: ToneId; label: string }): ReactElement {
+function SoundCheck({ soundId, label }: { soundId: SoundId; label: string }): ReactElement {
   const services = useServices();
   const styles = useStyles();
   return (
@@ -129,7 +129,7 @@ function SoundCheck({ toneId, label }: { toneId: ToneId; label: string }): React
       variant="tinted"
       size="small"
       style={styles.soundCheck}
-      onPress={() => runBestEffort(services, () => services.audio.playTone(toneId))}
+      onPress={() => runBestEffort(services, () => services.audio.playTone(soundId))}
     />
   );
 }

@@ -1,16 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { OptionCard } from "../../components/protocols/OptionCard";
+import { useAnswerStep } from "../../components/protocols/useProtocolNavigation";
 import { BottomSheet } from "../../components/ui/BottomSheet";
-import { advancePosition } from "../../src/protocols/protocolPosition";
 import { getNode, PROTOCOLS } from "../../src/protocols/protocols";
 import type { RouteProps } from "../navigation/routes";
 
-export function DeteriorationSheet({
-  navigation,
-  route,
-}: RouteProps<"Deterioration">): ReactElement {
+export function DeteriorationSheet({ route }: RouteProps<"Deterioration">): ReactElement {
   const { t } = useTranslation();
+  const answerStep = useAnswerStep();
   const position = route.params;
   return (
     <BottomSheet title={t("protocols.gettingWorse")} subtitle={t("protocols.whatChanged")}>
@@ -18,9 +16,8 @@ export function DeteriorationSheet({
         <OptionCard
           key={option.answerId}
           option={option}
-          onPress={() =>
-            navigation.popTo("Protocol", advancePosition(position, option.nextId, option.answerId))
-          }
+          position={position}
+          onPress={() => answerStep(position, option)}
         />
       ))}
     </BottomSheet>

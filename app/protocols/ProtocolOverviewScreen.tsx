@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
 import { OverviewStep } from "../../components/protocols/OverviewStep";
+import { useShowPosition } from "../../components/protocols/useProtocolNavigation";
 import { Card } from "../../components/ui/Card";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { TitleBar } from "../../components/ui/TitleBar";
@@ -10,19 +11,14 @@ import { advancePosition } from "../../src/protocols/protocolPosition";
 import { getNode, NODES, PROTOCOLS } from "../../src/protocols/protocols";
 import type { RouteProps } from "../navigation/routes";
 
-export function ProtocolOverviewScreen({
-  navigation,
-  route,
-}: RouteProps<"ProtocolOverview">): ReactElement {
+export function ProtocolOverviewScreen({ route }: RouteProps<"ProtocolOverview">): ReactElement {
   const { t } = useTranslation();
+  const showPosition = useShowPosition();
   const position = route.params;
   const { protocolId } = getNode(position.nodeId);
 
   function openStep(nodeId: NodeId): void {
-    navigation.popTo(
-      "Protocol",
-      nodeId === position.nodeId ? position : advancePosition(position, nodeId, null),
-    );
+    showPosition(nodeId === position.nodeId ? position : advancePosition(position, nodeId, null));
   }
 
   return (

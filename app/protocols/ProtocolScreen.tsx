@@ -1,45 +1,52 @@
-import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useCallback, useEffect } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
 import { PathChips } from "../../components/protocols/PathChips";
+import { PhaseNotice } from "../../components/protocols/PhaseNotice";
 import { StepView } from "../../components/protocols/StepView";
+import { useShowPosition } from "../../components/protocols/useProtocolNavigation";
 import { Button } from "../../components/ui/Button";
 import { IconButton } from "../../components/ui/IconButton";
 import { Row } from "../../components/ui/Stack";
 import { TitleBar } from "../../components/ui/TitleBar";
 import { useAndroidBack } from "../../components/ui/useAndroidBack";
 import { useAnnouncement } from "../../components/ui/useAnnouncement";
+import { describeStep } from "../../src/format/describeStep";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { rewindPosition } from "../../src/protocols/protocolPosition";
+import { resolvePosition } from "../../src/protocols/currentStep";
+import { getStartPosition, rewindPosition } from "../../src/protocols/protocolPosition";
 import { getNode, PROTOCOLS } from "../../src/protocols/protocols";
-import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
-import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
-import { protocolStepViewed } from "../../src/store/slices/liveSlice";
+import type { ProtocolPosition } from "../../src/record/sessionRecord";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectProtocolPatient } from "../../src/store/selectors/protocolSelectors";
 import type { RouteProps } from "../navigation/routes";
 
-/** Shows one step. The route's params are the position, so every move is a `setParams`. */
-export function ProtocolScreen({ navigation, route }: RouteProps<"Protocol">): ReactElement {
+/** Shows the position in the route, or else the one in the open session's record. */
+export function ProtocolScreen({ route }: RouteProps<"Protocol">): ReactElement | null {
+  const patient = useAppSelector(selectProtocolPatient);
+  const recordedPosition = useAppSelector((state) => state.activeRecord?.protocol?.position);
+  const position = route.params.position ?? recordedPosition ?? getStartPosition("assessment");
+  return <ProtocolStep position={patient ? resolvePosition(patient, position) : position} />;
+}
+
+function ProtocolStep({ position }: { position: ProtocolPosition }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const hasOpenSession = useAppSelector(selectHasOpenSession);
-  const position = route.params;
+  const showPosition = useShowPosition();
+  const patient = useAppSelector(selectProtocolPatient);
   const { nodeId, path } = position;
   const { protocolId } = getNode(nodeId);
 
-  const returnOneStep = useCallback(() => {
-    if (position.path.length === 0) navigation.goBack();
-    else navigation.setParams(rewindPosition(position, -1));
-  }, [navigation, position]);
+  function returnOneStep(): void {
+    if (path.length === 0) navigation.goBack();
+    else showPosition(rewindPosition(position, -1));
+  }
+
   useAndroidBack(isFocused ? returnOneStep : null);
-
-  useEffect(() => {
-    if (hasOpenSession) dispatch(protocolStepViewed(position));
-  }, [dispatch, hasOpenSession, position]);
-
-  useAnnouncement(t(`steps.${nodeId}.title`));
+  useAnnouncement(isFocused ? describeStep(nodeId, patient, t).title : null);
 
   const header = (
     <TitleBar
@@ -80,13 +87,14 @@ export function ProtocolScreen({ navigation, route }: RouteProps<"Protocol">): R
 
   return (
     <ScreenLayout header={header} footer={footer} scrollResetKey={`${path.length}:${nodeId}`}>
+      <PhaseNotice position={position} />
       {path.length > 0 && (
         <PathChips
           path={path}
-          onSelect={(pathIndex) => navigation.setParams(rewindPosition(position, pathIndex))}
+          onSelect={(pathIndex) => showPosition(rewindPosition(position, pathIndex))}
         />
       )}
-      <StepView position={position} onMove={navigation.setParams} />
+      <StepView position={position} onMove={showPosition} />
     </ScreenLayout>
   );
 }

@@ -1,55 +1,47 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { CauseRow } from "../../components/entry/CauseRow";
+import { FindingItem } from "../../components/entry/FindingItem";
 import { BottomSheet } from "../../components/ui/BottomSheet";
-import { CheckItem } from "../../components/ui/CheckItem";
 import { ListCard } from "../../components/ui/ListCard";
-import { MenuItem } from "../../components/ui/MenuItem";
-import { CAUSE_IDS, type CauseId } from "../../src/clinical/reversibleCauses";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import type { Timeline, TimelineEvent } from "../../src/session/timeline";
-import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
-import { selectTimeline } from "../../src/store/selectors/sessionSelectors";
-import { logNote, setEventVoided } from "../../src/store/thunks/eventThunks";
+import { SegmentedChoice } from "../../components/ui/SegmentedChoice";
+import { CIRCUMSTANCE_IDS, HISTORY_FINDING_IDS } from "../../src/clinical/findings";
+import { CAUSE_IDS } from "../../src/clinical/reversibleCauses";
 import type { RouteProps } from "../navigation/routes";
 
-/** Each tick logs a note; removing the tick voids that note. */
-export function CausesSheet({ navigation }: RouteProps<"Causes">): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const timeline = useAppSelector(selectTimeline);
+const LIST_IDS = ["causes", "circumstances", "history"] as const;
 
-  function toggleCause(causeId: CauseId): void {
-    const note = findCauseNote(timeline, causeId);
-    if (note) dispatch(setEventVoided(note.id, true));
-    else dispatch(logNote({ kind: "cause", causeId }));
-  }
+/** The reversible causes, the special circumstances, and the history that rules drugs out. */
+export function CausesSheet({ route }: RouteProps<"Causes">): ReactElement {
+  const { t } = useTranslation();
+  const [listId, setListId] = useState(route.params.listId);
+  const options = LIST_IDS.map((value) => ({
+    value,
+    label: t(`sheets.causes.lists.${value}.tab`),
+  }));
 
   return (
-    <BottomSheet title={t("sheets.causes.title")} subtitle={t("sheets.causes.subtitle")}>
-      <ListCard>
-        {CAUSE_IDS.map((causeId) => (
-          <CheckItem
-            key={causeId}
-            title={t(`causes.${causeId}.name`)}
-            subtitle={t(`causes.${causeId}.clue`)}
-            isChecked={findCauseNote(timeline, causeId) !== undefined}
-            guardMs={LOG_GUARD_MS}
-            onPress={() => toggleCause(causeId)}
-          />
-        ))}
-        <MenuItem
-          icon="git-network-outline"
-          title={t("sheets.causes.treatments")}
-          onPress={() => navigation.replace("Protocol", { nodeId: "arrestCauses", path: [] })}
+    <BottomSheet
+      isFullHeight
+      scrollResetKey={listId}
+      title={t(`sheets.causes.lists.${listId}.title`)}
+      subtitle={t(`sheets.causes.lists.${listId}.subtitle`)}
+      toolbar={
+        <SegmentedChoice
+          testID="cause-list"
+          options={options}
+          value={listId}
+          onChange={setListId}
         />
+      }
+    >
+      <ListCard>
+        {listId === "causes" && CAUSE_IDS.map((id) => <CauseRow key={id} causeId={id} />)}
+        {listId === "circumstances" &&
+          CIRCUMSTANCE_IDS.map((id) => <FindingItem key={id} findingId={id} />)}
+        {listId === "history" &&
+          HISTORY_FINDING_IDS.map((id) => <FindingItem key={id} findingId={id} />)}
       </ListCard>
     </BottomSheet>
-  );
-}
-
-function findCauseNote(timeline: Timeline, causeId: CauseId): TimelineEvent | undefined {
-  return timeline.findLast(
-    (event) =>
-      event.type === "note" && event.payload.kind === "cause" && event.payload.causeId === causeId,
   );
 }

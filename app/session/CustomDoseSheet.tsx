@@ -1,106 +1,79 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useLogTreatment } from "../../components/session/useLogTreatment";
-import { BottomSheet, useCloseSheet } from "../../components/ui/BottomSheet";
-import { Button } from "../../components/ui/Button";
-import { ItemLayout } from "../../components/ui/ItemLayout";
+import { BottomSheet } from "../../components/ui/BottomSheet";
+import { EntryField } from "../../components/ui/EntryField";
 import { ListCard } from "../../components/ui/ListCard";
 import { MenuItem } from "../../components/ui/MenuItem";
-import { TextField } from "../../components/ui/TextField";
 import { useDiscardConfirmation } from "../../components/ui/useDiscardConfirmation";
-import { getDrugName, getRegimenIdsOfDrug, type RegimenId } from "../../src/drugs/regimens";
+import { getDrugName, type RegimenId } from "../../src/drugs/regimens";
+import { describeRoute } from "../../src/format/describeDose";
+import { joinTextParts } from "../../src/format/joinTextParts";
 import { MAX_DRUG_TEXT_LENGTH } from "../../src/input/limits";
 import { parseRequiredText } from "../../src/input/parseInput";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { createDoseData, createUnlistedDoseData } from "../../src/record/sessionEvent";
-import { searchDrugs } from "../../src/search/searchDrugs";
+import type { DoseData } from "../../src/record/eventData";
+import { createDoseData, createUnlistedDoseData } from "../../src/record/eventFactories";
+import { findDrugByName, searchDrugs } from "../../src/search/searchDrugs";
+import { rankRegimensOfDrug } from "../../src/session/fittingRegimens";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectPatient } from "../../src/store/selectors/sessionSelectors";
+import type { RouteProps } from "../navigation/routes";
 
-const MAX_SUGGESTION_COUNT = 5;
-
-/** Logs a non-standard dose of a listed regimen, or any dose of an unlisted drug. */
-export function CustomDoseSheet(): ReactElement {
+/** Chooses the drug for a typed amount: any listed regimen, or a drug outside the table. */
+export function CustomDoseSheet({ navigation, route }: RouteProps<"CustomDose">): ReactElement {
   const { t } = useTranslation();
-  const closeSheet = useCloseSheet();
-  const logTreatment = useLogTreatment();
-  const [drugText, setDrugText] = useState("");
-  const [doseText, setDoseText] = useState("");
-  const [regimenId, setRegimenId] = useState<RegimenId | null>(null);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const markDraftSaved = useDiscardConfirmation((drugText + doseText).trim() !== "");
+  const patient = useAppSelector(selectPatient);
+  const [nameText, setNameText] = useState("");
+  const markDraftSaved = useDiscardConfirmation(nameText.trim() !== "");
+  const matchingIds = searchDrugs(nameText).flatMap((drugId) =>
+    rankRegimensOfDrug(patient, drugId),
+  );
 
-  const drug = parseRequiredText(drugText, MAX_DRUG_TEXT_LENGTH);
-  const dose = parseRequiredText(doseText, MAX_DRUG_TEXT_LENGTH);
-  const suggestedIds = drug.error
-    ? []
-    : searchDrugs(drug.value).flatMap(getRegimenIdsOfDrug).slice(0, MAX_SUGGESTION_COUNT);
-
-  function submitDose(): void {
-    setIsSubmitted(true);
-    if (drug.error || dose.error) return;
-    const data = regimenId
-      ? createDoseData(regimenId, dose.value)
-      : createUnlistedDoseData(drug.value, dose.value);
+  function askForAmount(dose: DoseData): void {
     markDraftSaved();
-    closeSheet(() => logTreatment(data));
+    navigation.replace("Amount", { ...route.params, dose });
+  }
+
+  function chooseRegimen(regimenId: RegimenId): void {
+    askForAmount(createDoseData(regimenId, null, patient.accessRoute));
+  }
+
+  function submitName(name: string): void {
+    const drugId = findDrugByName(name);
+    const [regimenId] = drugId ? rankRegimensOfDrug(patient, drugId) : [];
+    if (regimenId) chooseRegimen(regimenId);
+    else askForAmount(createUnlistedDoseData(name));
   }
 
   return (
     <BottomSheet
+      isFullHeight
       title={t("sheets.drug.other")}
       subtitle={t("sheets.customDose.subtitle")}
-      footer={
-        <Button
-          label={t("session.prompts.logDose")}
-          tone="drug"
-          guardMs={LOG_GUARD_MS}
-          onPress={submitDose}
-        />
-      }
     >
-      {regimenId ? (
+      <EntryField
+        label={t("sheets.customDose.drugField")}
+        submitLabel={t("common.next")}
+        autoCorrect={false}
+        text={nameText}
+        onChangeText={setNameText}
+        parseText={(text) => parseRequiredText(text, MAX_DRUG_TEXT_LENGTH)}
+        onSubmit={submitName}
+      />
+      {matchingIds.length > 0 && (
         <ListCard>
-          <ItemLayout
-            title={getDrugName(regimenId)}
-            subtitle={t(`regimens.${regimenId}.indication`)}
-            accessory={
-              <Button
-                label={t("sheets.customDose.changeDrug")}
-                variant="tinted"
-                size="small"
-                onPress={() => setRegimenId(null)}
-              />
-            }
-          />
-        </ListCard>
-      ) : (
-        <TextField
-          label={t("sheets.customDose.drugField")}
-          value={drugText}
-          onChangeText={setDrugText}
-          autoCorrect={false}
-          error={isSubmitted ? drug.error : null}
-        />
-      )}
-      {!regimenId && suggestedIds.length > 0 && (
-        <ListCard>
-          {suggestedIds.map((suggestedId) => (
+          {matchingIds.map((regimenId) => (
             <MenuItem
-              key={suggestedId}
-              title={getDrugName(suggestedId)}
-              subtitle={t(`regimens.${suggestedId}.indication`)}
-              onPress={() => setRegimenId(suggestedId)}
+              key={regimenId}
+              title={getDrugName(regimenId)}
+              subtitle={joinTextParts([
+                t(`regimens.${regimenId}.indication`),
+                describeRoute(regimenId, t),
+              ])}
+              onPress={() => chooseRegimen(regimenId)}
             />
           ))}
         </ListCard>
       )}
-      <TextField
-        label={t("sheets.customDose.doseField")}
-        value={doseText}
-        onChangeText={setDoseText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        error={isSubmitted ? dose.error : null}
-      />
     </BottomSheet>
   );
 }

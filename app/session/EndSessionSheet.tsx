@@ -8,7 +8,7 @@ import { MenuItem } from "../../components/ui/MenuItem";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { getLastEntryMs, type Outcome, OUTCOMES } from "../../src/record/sessionRecord";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
-import { selectEvents, selectHasArrested } from "../../src/store/selectors/sessionSelectors";
+import { selectPatient } from "../../src/store/selectors/sessionSelectors";
 import { endSession } from "../../src/store/thunks/sessionThunks";
 import { formatOffset } from "../../src/time/formatTime";
 import type { RouteProps } from "../navigation/routes";
@@ -18,13 +18,15 @@ export function EndSessionSheet({ navigation, route }: RouteProps<"EndSession">)
   const dispatch = useAppDispatch();
   const closeSheet = useCloseSheet();
   const session = useAppSelector((state) => state.activeRecord?.session);
-  const events = useAppSelector(selectEvents);
-  const outcomes = useAppSelector(selectHasArrested) ? OUTCOMES : [...OUTCOMES, null];
+  const lastEntryMs = useAppSelector(({ activeRecord }) =>
+    activeRecord ? getLastEntryMs(activeRecord) : 0,
+  );
+  const outcomes = useAppSelector(selectPatient).episodeCount > 0 ? OUTCOMES : [...OUTCOMES, null];
   const { endTime } = route.params;
   const subtitle =
     endTime === "now"
       ? t("sheets.end.subtitle")
-      : t("sheets.end.lastEventSubtitle", { offset: formatOffset(getLastEntryMs(events)) });
+      : t("sheets.end.lastEventSubtitle", { offset: formatOffset(lastEntryMs) });
 
   function endWithOutcome(outcome: Outcome | null): void {
     if (!session) return;

@@ -1,33 +1,28 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ActionTiles } from "../../components/session/ActionTiles";
-import { AirwayModeChoice } from "../../components/session/AirwayModeChoice";
-import { BreathTile } from "../../components/session/BreathTile";
-import { CcfTile } from "../../components/session/CcfTile";
-import { CprButton } from "../../components/session/CprButton";
-import { EpinephrineTile } from "../../components/session/EpinephrineTile";
-import { LastEventBar } from "../../components/session/LastEventBar";
-import { PromptArea } from "../../components/session/PromptArea";
-import { RateTile } from "../../components/session/RateTile";
-import { RhythmTile } from "../../components/session/RhythmTile";
-import { SessionHeader } from "../../components/session/SessionHeader";
-import { ShockTile } from "../../components/session/ShockTile";
-import { TimerCard } from "../../components/session/TimerCard";
-import { useLiveLayout } from "../../components/session/useLiveLayout";
+import { ActionRow } from "../../components/live/ActionRow";
+import { ActionTiles } from "../../components/live/ActionTiles";
+import { CprButton } from "../../components/live/CprButton";
+import { DrugRow } from "../../components/live/DrugRow";
+import { EventTiles } from "../../components/live/EventTiles";
+import { LastEventBar } from "../../components/live/LastEventBar";
+import { MeasurementRow } from "../../components/live/MeasurementRow";
+import { SessionHeader } from "../../components/live/SessionHeader";
+import { TimerCard } from "../../components/live/TimerCard";
+import { useLiveLayout } from "../../components/live/useLiveLayout";
 import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
-import { Grid } from "../../components/ui/Grid";
 import { PageBackground } from "../../components/ui/PageBackground";
 import { SPACING } from "../../src/ui/tokens";
 
 /** Heights in points. A row shares any spare height in proportion to its `growth`. */
 const ROWS = [
   { Content: SessionHeader, compactHeight: 44, regularHeight: 44, growth: 0 },
-  { Content: TimerCard, compactHeight: 94, regularHeight: 144, growth: 3 },
-  { Content: ReadoutTiles, compactHeight: 62, regularHeight: 84, growth: 2 },
-  { Content: AirwayModeChoice, compactHeight: 44, regularHeight: 44, growth: 0 },
-  { Content: PromptArea, compactHeight: 64, regularHeight: 70, growth: 0.5 },
-  { Content: EventTiles, compactHeight: 64, regularHeight: 110, growth: 3 },
+  { Content: TimerCard, compactHeight: 88, regularHeight: 142, growth: 3 },
+  { Content: MeasurementRow, compactHeight: 52, regularHeight: 62, growth: 1.5 },
+  { Content: ActionRow, compactHeight: 58, regularHeight: 68, growth: 1 },
+  { Content: DrugRow, compactHeight: 56, regularHeight: 66, growth: 1 },
+  { Content: EventTiles, compactHeight: 74, regularHeight: 112, growth: 2.5 },
   { Content: ActionTiles, compactHeight: 56, regularHeight: 60, growth: 0.5 },
   { Content: CprButton, compactHeight: 56, regularHeight: 64, growth: 1 },
   { Content: LastEventBar, compactHeight: 44, regularHeight: 44, growth: 0 },
@@ -74,11 +69,11 @@ function ScrollingRows(): ReactElement {
         <TimerCard />
       </View>
       <ScrollView contentContainerStyle={styles.scrollingContent}>
-        <PromptArea />
+        <ActionRow />
+        <DrugRow />
         <EventTiles />
         <ActionTiles />
-        <ReadoutTiles />
-        <AirwayModeChoice />
+        <MeasurementRow />
         <LastEventBar />
       </ScrollView>
       <View style={styles.pinned}>
@@ -90,29 +85,8 @@ function ScrollingRows(): ReactElement {
   );
 }
 
-function ReadoutTiles(): ReactElement {
-  return (
-    <Grid columnCount={3} style={styles.grid}>
-      <CcfTile />
-      <RateTile />
-      <BreathTile />
-    </Grid>
-  );
-}
-
-function EventTiles(): ReactElement {
-  return (
-    <Grid columnCount={3} largeTextColumnCount={2} style={styles.grid}>
-      <RhythmTile />
-      <ShockTile />
-      <EpinephrineTile />
-    </Grid>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1, paddingHorizontal: SPACING.md },
   pinned: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   scrollingContent: { gap: SPACING.sm },
-  grid: { flexGrow: 1 },
 });

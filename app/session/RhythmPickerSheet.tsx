@@ -1,88 +1,78 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EcgStrip } from "../../components/protocols/EcgStrip";
-import { RHYTHM_TONES } from "../../components/session/eventStyles";
-import { useLiveLayout } from "../../components/session/useLiveLayout";
-import { AppText } from "../../components/ui/AppText";
+import { ArrestRhythmOptions } from "../../components/entry/ArrestRhythmOptions";
+import { PulseRhythmOptions } from "../../components/entry/PulseRhythmOptions";
+import { useSheetEntry } from "../../components/entry/useSheetEntry";
+import { useShowPosition } from "../../components/protocols/useProtocolNavigation";
 import { BottomSheet, useCloseSheet } from "../../components/ui/BottomSheet";
-import { useSurfaceStyles } from "../../components/ui/Card";
-import { Grid } from "../../components/ui/Grid";
-import { SectionLabel } from "../../components/ui/SectionLabel";
-import { Row } from "../../components/ui/Stack";
-import { Touchable } from "../../components/ui/Touchable";
-import type { StripId } from "../../src/ecg/strips";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import type { RhythmCode } from "../../src/record/sessionEvent";
-import { useAppDispatch } from "../../src/store/hooks";
-import { logRhythm } from "../../src/store/thunks/eventThunks";
-import { createStylesHook } from "../../src/ui/appearance";
-import { SPACING } from "../../src/ui/tokens";
+import { SegmentedChoice } from "../../components/ui/SegmentedChoice";
+import type { RhythmCode } from "../../src/clinical/rhythms";
+import { getNode } from "../../src/protocols/protocols";
+import { findTreatmentNodeId } from "../../src/protocols/pulseCare";
+import { getRhythmFacts } from "../../src/session/rhythmFacts";
+import { getPatientState } from "../../src/session/timeline";
+import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
+import { selectTimeline } from "../../src/store/selectors/sessionSelectors";
+import { logEvents, logRhythm } from "../../src/store/thunks/eventThunks";
+import type { RouteProps } from "../navigation/routes";
 
-const STRIP_IDS: Record<RhythmCode, StripId> = {
-  vf: "vf",
-  pvt: "monomorphicVt",
-  pea: "pea",
-  asystole: "asystole",
-  organized: "sinus",
-};
-
-export function RhythmPickerSheet(): ReactElement {
+export function RhythmPickerSheet({ navigation, route }: RouteProps<"RhythmPicker">): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const closeSheet = useCloseSheet();
+  const { submitChoice, editedEvent } = useSheetEntry(route.params);
+  const showPosition = useShowPosition();
+  const timeline = useAppSelector(selectTimeline);
+  const { target } = route.params;
+  const time = target?.kind === "past" ? target.time : editedEvent;
+  const patient = getPatientState(
+    time ? timeline.filter((event) => event.tMs < time.tMs) : timeline,
+  );
+  const [hasPulse, setHasPulse] = useState(patient.phase === "pulse");
+  const options = [
+    { value: false, label: t("protocols.sections.noPulse") },
+    { value: true, label: t("drugs.contexts.pulse") },
+  ];
+
+  function chooseRhythm(rhythm: RhythmCode): void {
+    const facts = getRhythmFacts(patient, rhythm);
+    if (editedEvent) void submitChoice(facts[0]);
+    else if (time) closeSheet(() => dispatch(logEvents(facts, time)));
+    else if (navigation.isFocused()) logCurrentRhythm(rhythm);
+  }
+
+  /** A rhythm with a pulse leads on to its stability, or straight to its shock. */
+  function logCurrentRhythm(rhythm: RhythmCode): void {
+    dispatch(logRhythm(rhythm));
+    const nodeId = findTreatmentNodeId(rhythm, null);
+    if (!nodeId) {
+      navigation.replace("Stability");
+      return;
+    }
+    navigation.goBack();
+    if (getNode(nodeId).shock) showPosition({ nodeId, path: [] });
+  }
+
   return (
-    <BottomSheet title={t("session.rhythm")} subtitle={t("sheets.rhythm.subtitle")}>
-      <SectionLabel>{t("sheets.rhythm.shockable")}</SectionLabel>
-      <Grid columnCount={2}>
-        <RhythmOption rhythm="vf" />
-        <RhythmOption rhythm="pvt" />
-      </Grid>
-      <SectionLabel>{t("sheets.rhythm.nonShockable")}</SectionLabel>
-      <Grid columnCount={2}>
-        <RhythmOption rhythm="pea" />
-        <RhythmOption rhythm="asystole" />
-      </Grid>
-      <SectionLabel>{t("events.rhythms.organized")}</SectionLabel>
-      <RhythmOption rhythm="organized" />
+    <BottomSheet
+      isFullHeight
+      scrollResetKey={String(hasPulse)}
+      title={t("session.rhythm")}
+      subtitle={t("sheets.rhythm.subtitle")}
+      toolbar={
+        <SegmentedChoice
+          testID="rhythm-list"
+          options={options}
+          value={hasPulse}
+          onChange={setHasPulse}
+        />
+      }
+    >
+      {hasPulse ? (
+        <PulseRhythmOptions onPress={chooseRhythm} />
+      ) : (
+        <ArrestRhythmOptions onPress={chooseRhythm} />
+      )}
     </BottomSheet>
   );
 }
-
-function RhythmOption({ rhythm }: { rhythm: RhythmCode }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const surfaces = useSurfaceStyles();
-  const dispatch = useAppDispatch();
-  const closeSheet = useCloseSheet();
-  const { isCompact } = useLiveLayout();
-  const hasPulse = rhythm === "organized";
-  return (
-    <Touchable
-      guardMs={LOG_GUARD_MS}
-      style={[surfaces.tile, styles.option, hasPulse && styles.pulseOption]}
-      onPress={() => closeSheet(() => dispatch(logRhythm(rhythm)))}
-    >
-      <Row align="baseline">
-        <AppText variant="heading" tone={hasPulse ? "success" : undefined}>
-          {hasPulse ? t("sheets.rhythm.organized") : t(`events.rhythms.${rhythm}`)}
-        </AppText>
-        {rhythm === "pea" && (
-          <AppText variant="footnote" tone="neutral">
-            {t("sheets.rhythm.noPulse")}
-          </AppText>
-        )}
-      </Row>
-      <EcgStrip
-        stripId={STRIP_IDS[rhythm]}
-        tone={RHYTHM_TONES[rhythm]}
-        height={isCompact ? 34 : 46}
-      />
-    </Touchable>
-  );
-}
-
-const useStyles = createStylesHook(({ theme }) => ({
-  option: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
-  pulseOption: {
-    backgroundColor: theme.tones.success.tint,
-    borderColor: `${theme.tones.success.graphic}44`,
-  },
-}));

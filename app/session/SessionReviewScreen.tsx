@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, StyleSheet } from "react-native";
 import { ScreenLayout, useContentPadding } from "../../components/layout/ScreenLayout";
@@ -16,10 +16,11 @@ import { SectionLabel } from "../../components/ui/SectionLabel";
 import { Column } from "../../components/ui/Stack";
 import { TitleBar } from "../../components/ui/TitleBar";
 import { useScrollAboveKeyboard } from "../../components/ui/useScrollAboveKeyboard";
-import { formatSessionDate, formatStartTime } from "../../src/format/formatSessionTime";
+import { formatClockMinute, formatSessionDate } from "../../src/format/formatSessionTime";
 import { joinTextParts } from "../../src/format/joinTextParts";
-import { type SessionEvent, sortEvents } from "../../src/record/sessionEvent";
-import { getDurationMs, type SessionRecord } from "../../src/record/sessionRecord";
+import { getRecordedMs, type SessionRecord } from "../../src/record/sessionRecord";
+import { type EventRow, getEventRows } from "../../src/session/eventRows";
+import { buildTimeline } from "../../src/session/timeline";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { loadRecord } from "../../src/store/thunks/historyThunks";
 import { useTheme } from "../../src/ui/appearance";
@@ -50,7 +51,7 @@ export function SessionReviewScreen({
     <TitleBar
       overline={
         record &&
-        joinTextParts([formatSessionDate(record.session, t), formatStartTime(record.session)])
+        joinTextParts([formatSessionDate(record.session, t), formatClockMinute(record.session)])
       }
       title={t("review.title")}
       trailing={
@@ -91,21 +92,25 @@ function ReviewList({ record }: { record: SessionRecord }): ReactElement {
   const contentPadding = useContentPadding(true);
   const list = useRef<FlatList>(null);
   const handleNotesLayout = useScrollAboveKeyboard(list);
-  const { session, events } = record;
+  const { session, events, corrections } = record;
+  // The record changes on each keystroke in the notes, and its entries do not.
+  const rows = useMemo(() => getEventRows({ events, corrections }), [events, corrections]);
+  const timeline = useMemo(() => buildTimeline({ events, corrections }), [events, corrections]);
   return (
-    <FlatList<SessionEvent>
+    <FlatList<EventRow>
       ref={list}
-      data={sortEvents(events)}
+      data={rows}
+      keyExtractor={(row) => row.event.id}
       contentContainerStyle={contentPadding}
       keyboardShouldPersistTaps="handled"
       removeClippedSubviews={false}
       windowSize={7}
       ListHeaderComponent={
         <Column gap="md" style={styles.listHeader}>
-          {session.scenarioId && <ReviewScore record={record} scenarioId={session.scenarioId} />}
+          {session.kind === "megacode" && <ReviewScore entries={record} session={session} />}
           <ReviewSummary
-            events={events}
-            durationMs={getDurationMs(record)}
+            timeline={timeline}
+            durationMs={getRecordedMs(record)}
             outcome={session.outcome}
           />
           <Column onLayout={handleNotesLayout}>
@@ -117,10 +122,10 @@ function ReviewList({ record }: { record: SessionRecord }): ReactElement {
       ListEmptyComponent={
         <Banner tone="neutral" icon="list-outline" message={t("review.noEvents")} />
       }
-      renderItem={({ item: event, index }) => (
+      renderItem={({ item: row, index }) => (
         <ListCell index={index} cellCount={events.length}>
           <Column accessible>
-            <TimelineRow event={event} session={session} />
+            <TimelineRow row={row} session={session} />
           </Column>
         </ListCell>
       )}

@@ -1,78 +1,76 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useLogTreatment } from "../../components/session/useLogTreatment";
-import { BottomSheet, useCloseSheet } from "../../components/ui/BottomSheet";
+import { StyleSheet } from "react-native";
+import { ShockKindChoice } from "../../components/entry/ShockKindChoice";
+import { useSheetEntry } from "../../components/entry/useSheetEntry";
+import { BottomSheet } from "../../components/ui/BottomSheet";
 import { Button } from "../../components/ui/Button";
-import { EntryField } from "../../components/ui/EntryField";
 import { Grid } from "../../components/ui/Grid";
-import { SegmentedChoice } from "../../components/ui/SegmentedChoice";
+import { ENERGY_PRESETS_JOULES } from "../../src/clinical/shockEnergies";
 import { formatEnergy } from "../../src/format/describeEvent";
-import { ENERGY_FIELD } from "../../src/input/limits";
-import { parseWholeNumber } from "../../src/input/parseInput";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { ENERGY_PRESETS_JOULES } from "../../src/session/treatments";
+import { createShockData } from "../../src/record/eventFactories";
+import { sortEvents } from "../../src/record/sessionEvent";
 import { useAppSelector } from "../../src/store/hooks";
-import { selectPhase } from "../../src/store/selectors/sessionSelectors";
+import { selectPatient } from "../../src/store/selectors/sessionSelectors";
 import type { RouteProps } from "../navigation/routes";
 
-export function ShockPickerSheet({ route }: RouteProps<"ShockPicker">): ReactElement {
+export function ShockPickerSheet({ navigation, route }: RouteProps<"ShockPicker">): ReactElement {
   const { t } = useTranslation();
-  const closeSheet = useCloseSheet();
-  const logTreatment = useLogTreatment();
-  const hasPulse = useAppSelector(selectPhase) === "pulse";
-  const [isSynchronized, setIsSynchronized] = useState(route.params.isSynchronized ?? hasPulse);
-  const [energyText, setEnergyText] = useState("");
-  const kindOptions = [
-    { value: false, label: t("sheets.shock.defibrillation") },
-    { value: true, label: t("sheets.shock.synchronized") },
-  ];
-
-  function logShock(energyJoules: number | null): void {
-    closeSheet(() => logTreatment({ type: "shock", payload: { energyJoules, isSynchronized } }));
-  }
+  const { submitChoice, openedAtMs } = useSheetEntry(route.params);
+  const { phase, defibrillations, cardioversions } = useAppSelector(selectPatient);
+  const [isSynchronized, setIsSynchronized] = useState(
+    route.params.isSynchronized ?? phase === "pulse",
+  );
+  const lastJoules = sortEvents([...defibrillations, ...cardioversions]).findLast(
+    ({ payload }) => payload.isSynchronized === isSynchronized,
+  )?.payload.energyJoules;
 
   return (
     <BottomSheet
       title={t("session.shock")}
       subtitle={t("sheets.shock.subtitle")}
-      toolbar={
-        <SegmentedChoice
-          testID="shock-kind"
-          options={kindOptions}
-          value={isSynchronized}
-          onChange={setIsSynchronized}
-        />
-      }
+      toolbar={<ShockKindChoice isSynchronized={isSynchronized} onChange={setIsSynchronized} />}
     >
       <Grid columnCount={3} largeTextColumnCount={2}>
         {ENERGY_PRESETS_JOULES.map((energyJoules) => (
           <Button
             key={energyJoules}
             label={formatEnergy(energyJoules)}
+            caption={energyJoules === lastJoules ? t("sheets.shock.lastUsed") : undefined}
             tone="warning"
-            variant="tinted"
+            variant={energyJoules === lastJoules ? "solid" : "tinted"}
             size="large"
             guardMs={LOG_GUARD_MS}
-            onPress={() => logShock(energyJoules)}
+            style={styles.choice}
+            onPress={() => submitChoice(createShockData(energyJoules, isSynchronized))}
           />
         ))}
+      </Grid>
+      <Grid columnCount={2}>
         <Button
           label={t("sheets.shock.unknownEnergy")}
           tone="neutral"
           variant="outlined"
+          size="medium"
           guardMs={LOG_GUARD_MS}
-          onPress={() => logShock(null)}
+          style={styles.choice}
+          onPress={() => submitChoice(createShockData(null, isSynchronized))}
+        />
+        <Button
+          label={t("sheets.shock.otherEnergy")}
+          tone="neutral"
+          variant="outlined"
+          size="medium"
+          guardMs={LOG_GUARD_MS}
+          style={styles.choice}
+          onPress={() =>
+            navigation.replace("Energy", { ...route.params, openedAtMs, isSynchronized })
+          }
         />
       </Grid>
-      <EntryField
-        label={t("sheets.shock.otherEnergy")}
-        submitLabel={t("common.log")}
-        inputMode="numeric"
-        text={energyText}
-        onChangeText={setEnergyText}
-        parseText={(text) => parseWholeNumber(text, ENERGY_FIELD)}
-        onSubmit={logShock}
-      />
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1, minHeight: 64 } });

@@ -1,9 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
 import { EcgStrip } from "../../components/protocols/EcgStrip";
+import { useOpenProtocol } from "../../components/protocols/useProtocolNavigation";
 import { AppText } from "../../components/ui/AppText";
 import { Banner } from "../../components/ui/Banner";
 import { useSurfaceStyles } from "../../components/ui/Card";
@@ -12,8 +12,6 @@ import { ItemLayout } from "../../components/ui/ItemLayout";
 import { LargeTitle } from "../../components/ui/LargeTitle";
 import { Touchable } from "../../components/ui/Touchable";
 import { joinTextParts } from "../../src/format/joinTextParts";
-import { getStartPosition } from "../../src/protocols/protocolPosition";
-import type { ProtocolId } from "../../src/protocols/protocols";
 import { useTheme } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
 
@@ -28,11 +26,7 @@ export function ProtocolsScreen(): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const surfaces = useSurfaceStyles();
-  const navigation = useNavigation();
-
-  function openProtocol(protocolId: ProtocolId): void {
-    navigation.navigate("Protocol", getStartPosition(protocolId));
-  }
+  const openProtocol = useOpenProtocol();
 
   return (
     <ScreenLayout header={<LargeTitle>{t("common.tabs.protocols")}</LargeTitle>}>

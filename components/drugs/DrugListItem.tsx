@@ -4,12 +4,15 @@ import { useTranslation } from "react-i18next";
 import { type DrugClass, type DrugId, DRUGS } from "../../src/drugs/drugs";
 import { getRegimenIdsOfDrug, hasReachedMaxDoses } from "../../src/drugs/regimens";
 import { joinTextParts } from "../../src/format/joinTextParts";
-import { getRegimenDoses } from "../../src/session/treatments";
+import { findConflict } from "../../src/session/conflicts";
+import { getRegimenDoses } from "../../src/session/patient/patientState";
 import { useAppSelector } from "../../src/store/hooks";
-import { selectDoses } from "../../src/store/selectors/sessionSelectors";
+import { selectPatient } from "../../src/store/selectors/sessionSelectors";
 import { Badge } from "../ui/Badge";
 import type { IconName } from "../ui/Icon";
 import { MenuItem } from "../ui/MenuItem";
+import { Column } from "../ui/Stack";
+import { ConflictNotice } from "./ConflictNotice";
 
 const CLASS_ICONS: Record<DrugClass, IconName> = {
   vasopressor: "needle",
@@ -25,16 +28,17 @@ const CLASS_ICONS: Record<DrugClass, IconName> = {
 export function DrugListItem({ drugId }: { drugId: DrugId }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const doses = useAppSelector(selectDoses);
+  const patient = useAppSelector(selectPatient);
   const { name, drugClass } = DRUGS[drugId];
   const regimenIds = getRegimenIdsOfDrug(drugId);
   const [mainIndication, ...otherIndications] = regimenIds.map((regimenId) =>
     t(`regimens.${regimenId}.indication`),
   );
-  const doseCount = doses.filter((dose) => dose.payload.drugId === drugId).length;
+  const doseCount = patient.doses.filter((dose) => dose.payload.drugId === drugId).length;
   const isMaxed = regimenIds.some((regimenId) =>
-    hasReachedMaxDoses(regimenId, getRegimenDoses(doses, regimenId).length),
+    hasReachedMaxDoses(regimenId, getRegimenDoses(patient, regimenId).length),
   );
+  const conflictingId = regimenIds.find((regimenId) => findConflict(patient, regimenId));
   const badgeLabel = joinTextParts([
     t("drugs.given", { doseCount }),
     isMaxed && t("drugs.maxDosesReached"),
@@ -49,7 +53,14 @@ export function DrugListItem({ drugId }: { drugId: DrugId }): ReactElement {
         mainIndication,
         otherIndications.length > 0 && t("drugs.moreUses", { useCount: otherIndications.length }),
       ])}
-      footnote={doseCount > 0 && <Badge label={badgeLabel} tone={isMaxed ? "danger" : "drug"} />}
+      footnote={
+        (doseCount > 0 || conflictingId) && (
+          <Column grows gap="xs" align="flex-start">
+            {conflictingId && <ConflictNotice regimenId={conflictingId} />}
+            {doseCount > 0 && <Badge label={badgeLabel} tone={isMaxed ? "danger" : "drug"} />}
+          </Column>
+        )
+      }
       onPress={() => navigation.navigate("DrugDetail", { drugId })}
     />
   );

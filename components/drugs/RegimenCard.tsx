@@ -19,6 +19,7 @@ import { Card } from "../ui/Card";
 import { FactRow } from "../ui/FactRow";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Column, Row } from "../ui/Stack";
+import { ConflictNotice } from "./ConflictNotice";
 import { DoseHistory } from "./DoseHistory";
 
 export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactElement {
@@ -32,12 +33,13 @@ export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactEleme
         {isArrestRegimen(regimenId) ? (
           <Badge label={t("drugs.contexts.arrest")} tone="danger" icon="flash" />
         ) : (
-          <Badge label={t("drugs.contexts.pulse")} tone="primary" icon="pulse" />
+          <Badge label={t("drugs.contexts.pulse")} tone="success" icon="heart" />
         )}
       </Row>
       <AppText variant="heading" role="heading">
         {indication}
       </AppText>
+      <ConflictNotice regimenId={regimenId} />
       <Row wraps align="stretch">
         <DoseTile label={t(secondDose ? "drugs.firstDose" : "drugs.dose")} order={firstDose} />
         {secondDose !== undefined && <DoseTile label={t("drugs.secondDose")} order={secondDose} />}

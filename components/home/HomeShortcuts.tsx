@@ -16,7 +16,9 @@ export function HomeShortcuts(): ReactElement {
       <Shortcut
         icon="body-outline"
         title={t("protocols.names.assessment")}
-        onPress={() => navigation.navigate("Protocol", getStartPosition("assessment"))}
+        onPress={() =>
+          navigation.navigate("Protocol", { position: getStartPosition("assessment") })
+        }
       />
       <Shortcut
         icon="git-network-outline"

@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailedItems } from "../../src/format/describeScore";
 import { joinTextParts } from "../../src/format/joinTextParts";
-import { DIMENSION_IDS, type ScenarioId } from "../../src/record/megacodeRecord";
-import type { SessionRecord } from "../../src/record/sessionRecord";
+import { DIMENSION_IDS } from "../../src/record/megacodeRecord";
+import type { Entries } from "../../src/record/sessionEvent";
+import type { MegacodeSession } from "../../src/record/sessionRecord";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { BulletList } from "../ui/BulletList";
@@ -16,15 +17,13 @@ import { FailureReasons, ScoreSummary } from "./ScoreSummary";
 import { ShockWarning } from "./ShockWarning";
 
 interface Props {
-  record: SessionRecord;
-  scenarioId: ScenarioId;
+  entries: Entries;
+  session: MegacodeSession;
 }
 
 /** A Megacode's locked score, or the offer to score it. */
-export function ReviewScore({
-  record: { session, events, score },
-  scenarioId,
-}: Props): ReactElement {
+export function ReviewScore({ entries, session }: Props): ReactElement {
+  const { score, scenarioId } = session;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const failedItems = score ? describeFailedItems(score, t) : [];
@@ -63,7 +62,7 @@ export function ReviewScore({
           />
         </>
       )}
-      <ShockWarning events={events} />
+      <ShockWarning entries={entries} />
       {failedItems.length > 0 && (
         <Column gap="sm">
           <AppText variant="overline" tone="neutral">

@@ -4,7 +4,7 @@ import { describeItemBasis } from "../../src/format/describeScore";
 import type { Grading } from "../../src/megacode/scoring";
 import { DIMENSION_IDS } from "../../src/record/megacodeRecord";
 import { useAppDispatch } from "../../src/store/hooks";
-import { markRubricItem } from "../../src/store/thunks/megacodeThunks";
+import { rubricItemMarked } from "../../src/store/slices/activeRecordSlice";
 import { CheckItem } from "../ui/CheckItem";
 import { Disclosure } from "../ui/Disclosure";
 import { ListCard } from "../ui/ListCard";
@@ -31,7 +31,15 @@ export function RubricList({ grading: { items, score } }: { grading: Grading }):
                 title={t(`megacode.items.${item.id}`)}
                 subtitle={describeItemBasis(item, t)}
                 isChecked={item.isPassed}
-                onPress={() => dispatch(markRubricItem(score.sessionId, item.id, !item.isPassed))}
+                onPress={() =>
+                  dispatch(
+                    rubricItemMarked({
+                      sessionId: score.sessionId,
+                      itemId: item.id,
+                      isPassed: !item.isPassed,
+                    }),
+                  )
+                }
               />
             ))}
         </Disclosure>

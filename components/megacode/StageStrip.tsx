@@ -5,7 +5,10 @@ import { StyleSheet } from "react-native";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { SCENARIOS } from "../../src/megacode/scenarios";
 import { useAppSelector } from "../../src/store/hooks";
-import { selectRunningGrading } from "../../src/store/selectors/megacodeSelectors";
+import {
+  selectRunningGrading,
+  selectStageIndex,
+} from "../../src/store/selectors/megacodeSelectors";
 import { useTheme } from "../../src/ui/appearance";
 import { RADII, SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
@@ -24,9 +27,7 @@ export function StageStrip({ faultText }: Props): ReactElement | null {
   const { solid, onSolid } = useTheme().tones[faultText ? "danger" : "neutral"];
   const navigation = useNavigation();
   const scenarioId = useAppSelector((state) => state.activeRecord?.session.scenarioId);
-  const stageIndex = useAppSelector(
-    (state) => state.activeRecord?.megacodeProgress?.stageIndex ?? 0,
-  );
+  const stageIndex = useAppSelector(selectStageIndex);
   const total = useAppSelector((state) => selectRunningGrading(state)?.score.total);
   if (!scenarioId) return null;
 

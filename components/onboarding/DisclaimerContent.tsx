@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useLiveLayout } from "../session/useLiveLayout";
+import { useLiveLayout } from "../live/useLiveLayout";
 import { AppLogo } from "../ui/AppLogo";
 import { AppText } from "../ui/AppText";
 import { ItemLayout } from "../ui/ItemLayout";

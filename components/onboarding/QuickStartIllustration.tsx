@@ -7,19 +7,18 @@ import { useAppSelector } from "../../src/store/hooks";
 import { selectReminder } from "../../src/store/selectors/sessionSelectors";
 import { SECOND_MS } from "../../src/time/time";
 import { StartButton } from "../home/StartButton";
+import { AirwayModeChoice } from "../live/AirwayModeChoice";
+import { BeatPulse } from "../live/BeatPulse";
+import { BreathCountdown } from "../live/BreathCountdown";
+import { CprButton } from "../live/CprButton";
+import { DueDosePrompt } from "../live/DueDosePrompt";
+import { EpinephrineTile } from "../live/EpinephrineTile";
+import { RateTile } from "../live/RateTile";
+import { RhythmChoices } from "../live/RhythmChoices";
+import { TimerCard } from "../live/TimerCard";
+import { useLiveLayout } from "../live/useLiveLayout";
 import { OptionCard } from "../protocols/OptionCard";
 import { SessionChart } from "../review/SessionChart";
-import { AirwayModeChoice } from "../session/AirwayModeChoice";
-import { BreathTile } from "../session/BreathTile";
-import { CcfTile } from "../session/CcfTile";
-import { CprButton } from "../session/CprButton";
-import { EpinephrineTile } from "../session/EpinephrineTile";
-import { PhaseBadge } from "../session/PhaseBadge";
-import { RateTile } from "../session/RateTile";
-import { ReminderPrompt } from "../session/ReminderPrompt";
-import { RhythmChoices } from "../session/RhythmChoices";
-import { TimerCard } from "../session/TimerCard";
-import { useLiveLayout } from "../session/useLiveLayout";
 import { Card } from "../ui/Card";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Column } from "../ui/Stack";
@@ -80,7 +79,7 @@ export function QuickStartIllustration({
       return (
         <PracticeSession elapsedSeconds={41}>
           <Column align="center">
-            <PhaseBadge />
+            <BeatPulse />
           </Column>
           <EnlargedTile>
             <RateTile />
@@ -90,9 +89,9 @@ export function QuickStartIllustration({
     case "ccf":
       return (
         <PracticeSession elapsedSeconds={60}>
-          <EnlargedTile>
-            <CcfTile />
-          </EnlargedTile>
+          <View style={{ height: TIMER_HEIGHT * contentScale }}>
+            <TimerCard />
+          </View>
           <View>
             <CprButton />
           </View>
@@ -102,7 +101,9 @@ export function QuickStartIllustration({
       return (
         <PracticeSession elapsedSeconds={222}>
           <EnlargedTile>
-            <BreathTile />
+            <Column grows align="center" justify="center">
+              <BreathCountdown />
+            </Column>
           </EnlargedTile>
           <AirwayModeChoice />
         </PracticeSession>
@@ -120,13 +121,21 @@ export function QuickStartIllustration({
       );
     case "protocols":
       return getNode("tachyQrsWidth").options.map((option) => (
-        <OptionCard key={option.answerId} option={option} onPress={onAdvance} />
+        <OptionCard
+          key={option.answerId}
+          position={{ nodeId: "tachyQrsWidth", path: [] }}
+          option={option}
+          onPress={onAdvance}
+        />
       ));
     case "debrief":
       return (
         <Card>
           <SessionChart
-            timeline={buildTimeline(getPracticeEvents(PRACTICE_DURATION_SECONDS))}
+            timeline={buildTimeline({
+              events: getPracticeEvents(PRACTICE_DURATION_SECONDS),
+              corrections: [],
+            })}
             durationMs={PRACTICE_DURATION_SECONDS * SECOND_MS}
           />
         </Card>
@@ -146,10 +155,10 @@ function DueEpinephrinePrompt(): ReactElement | null {
   const isDue = useAppSelector(
     (state) => selectReminder(state, "epinephrineArrest")?.state === "due",
   );
-  return isDue ? <ReminderPrompt regimenId="epinephrineArrest" otherDueCount={0} /> : null;
+  return isDue ? <DueDosePrompt regimenId="epinephrineArrest" /> : null;
 }
 
 const styles = StyleSheet.create({
-  tile: { alignSelf: "center", minHeight: 112, width: 168 },
+  tile: { alignSelf: "center", minHeight: 112, width: 200 },
   prompt: { minHeight: 72 },
 });

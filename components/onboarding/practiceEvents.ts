@@ -1,11 +1,12 @@
-import { getNextDoseText, type RegimenId } from "../../src/drugs/regimens";
-import { createDoseData, type EventData, type SessionEvent } from "../../src/record/sessionEvent";
+import type { RegimenId } from "../../src/drugs/regimens";
+import type { EventData } from "../../src/record/eventData";
+import { CPR_START, CPR_STOP } from "../../src/record/eventFactories";
+import type { SessionEvent } from "../../src/record/sessionEvent";
+import { createNextDoseData } from "../../src/session/doseIndications";
+import { INITIAL_PATIENT_STATE } from "../../src/session/patient/patientState";
 import { SECOND_MS } from "../../src/time/time";
 
 type ScriptEntry = [seconds: number, data: EventData];
-
-const CPR_START: EventData = { type: "cpr_start", payload: {} };
-const CPR_STOP: EventData = { type: "cpr_stop", payload: {} };
 
 function createShockSequence(seconds: number): ScriptEntry[] {
   return [
@@ -17,13 +18,14 @@ function createShockSequence(seconds: number): ScriptEntry[] {
 }
 
 function createFirstDose(seconds: number, regimenId: RegimenId): ScriptEntry {
-  return [seconds, createDoseData(regimenId, getNextDoseText(regimenId, 0))];
+  return [seconds, createNextDoseData(INITIAL_PATIENT_STATE, regimenId)];
 }
 
 /** The VF arrest that the Quick Start pages show moments of. */
 const SCRIPT: ScriptEntry[] = [
   [0, CPR_START],
   ...createShockSequence(30),
+  [41, { type: "rate_sample", payload: { rateBpm: 112 } }],
   ...createShockSequence(165),
   createFirstDose(190, "epinephrineArrest"),
   [220, { type: "airway", payload: { mode: "advanced" } }],
@@ -40,5 +42,7 @@ export function getPracticeEvents(elapsedSeconds: number): SessionEvent[] {
     id: String(index),
     sessionId: "practice",
     tMs: seconds * SECOND_MS,
+    timing: "live",
+    enteredAtMs: seconds * SECOND_MS,
   }));
 }

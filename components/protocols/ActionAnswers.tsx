@@ -1,29 +1,31 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { describeAnswer } from "../../src/format/describeStep";
 import type { StepText } from "../../src/i18n/translation";
 import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
-import {
-  advancePosition,
-  isLinkedReference,
-  type ProtocolPosition,
-  rewindPosition,
-} from "../../src/protocols/protocolPosition";
+import { isLinkedReference, rewindPosition } from "../../src/protocols/protocolPosition";
 import { getNode } from "../../src/protocols/protocols";
+import type { ProtocolPosition } from "../../src/record/sessionRecord";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectProtocolPatient } from "../../src/store/selectors/protocolSelectors";
 import { SPACING } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Grid } from "../ui/Grid";
-import { isEmergencyAnswer } from "./answerStyles";
+import { getAnswerTone } from "./answerStyles";
+import { useAnswerStep } from "./useProtocolNavigation";
 
 interface Props {
   position: ProtocolPosition;
   onMove: (position: ProtocolPosition) => void;
 }
 
-/** The buttons that follow an action: its reassessment, or simply the way on. */
+/** The buttons that follow an action: its reassessment answers, or Next. */
 export function ActionAnswers({ position, onMove }: Props): ReactElement {
   const { t } = useTranslation();
+  const answerStep = useAnswerStep();
+  const patient = useAppSelector(selectProtocolPatient);
   const { question }: StepText = t(`steps.${position.nodeId}`, { returnObjects: true });
 
   if (isLinkedReference(position)) {
@@ -44,17 +46,21 @@ export function ActionAnswers({ position, onMove }: Props): ReactElement {
         </AppText>
       )}
       <Grid columnCount={2}>
-        {getNode(position.nodeId).options.map(({ answerId, nextId }) => (
-          <Button
-            key={answerId}
-            label={t(`answers.${answerId}.label`)}
-            tone={isEmergencyAnswer(answerId) ? "danger" : "primary"}
-            size="medium"
-            guardMs={TOGGLE_GUARD_MS}
-            style={styles.answer}
-            onPress={() => onMove(advancePosition(position, nextId, answerId))}
-          />
-        ))}
+        {getNode(position.nodeId).options.map((option) => {
+          const { label, effect } = describeAnswer(patient, position, option, t);
+          return (
+            <Button
+              key={option.answerId}
+              label={label}
+              caption={effect}
+              tone={getAnswerTone(option.answerId) ?? "primary"}
+              size="medium"
+              guardMs={TOGGLE_GUARD_MS}
+              style={styles.answer}
+              onPress={() => answerStep(position, option)}
+            />
+          );
+        })}
       </Grid>
     </>
   );

@@ -1,18 +1,20 @@
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { RegimenId } from "../../src/drugs/regimens";
+import type { ProtocolPosition } from "../../src/record/sessionRecord";
 import { AppText } from "../ui/AppText";
 import { Column } from "../ui/Stack";
 import { DoseCard } from "./DoseCard";
 
 interface Props {
+  position: ProtocolPosition;
   regimenIds: RegimenId[];
   /** Marks the group as given together with the group above it. */
   isAdditional?: boolean;
 }
 
 /** The regimens of which a step orders one. */
-export function DoseAlternatives({ regimenIds, isAdditional }: Props): ReactElement {
+export function DoseAlternatives({ position, regimenIds, isAdditional }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -24,7 +26,7 @@ export function DoseAlternatives({ regimenIds, isAdditional }: Props): ReactElem
               {t(index > 0 ? "protocols.or" : "protocols.and")}
             </AppText>
           )}
-          <DoseCard regimenId={regimenId} />
+          <DoseCard position={position} regimenId={regimenId} />
         </Fragment>
       ))}
     </Column>

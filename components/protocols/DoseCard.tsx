@@ -9,53 +9,74 @@ import {
   type RegimenId,
 } from "../../src/drugs/regimens";
 import { describeSchedule } from "../../src/format/describeDose";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
+import type { ProtocolPosition } from "../../src/record/sessionRecord";
+import { findConflict } from "../../src/session/conflicts";
+import { isDoseEarly } from "../../src/session/drugReminders";
+import { getRegimenDoses } from "../../src/session/patient/patientState";
 import { useAppSelector } from "../../src/store/hooks";
-import { selectDoseCount, selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
+import { selectProtocolPatient } from "../../src/store/selectors/protocolSelectors";
+import { selectReminder } from "../../src/store/selectors/sessionSelectors";
 import { DoseHistory } from "../drugs/DoseHistory";
-import { useLogNextDose } from "../session/useLogTreatment";
+import { useLogNextDose } from "../entry/useLogNextDose";
 import { AppText } from "../ui/AppText";
-import { Button } from "../ui/Button";
+import { Banner } from "../ui/Banner";
+import { StepLogButton } from "./StepLogButton";
 import { TreatmentCard } from "./TreatmentCard";
 
-/** Shows a regimen's next dose, links to the drug, and logs the dose to an open session. */
-export function DoseCard({ regimenId }: { regimenId: RegimenId }): ReactElement {
+interface Props {
+  position: ProtocolPosition;
+  regimenId: RegimenId;
+}
+
+/** Shows a regimen's next dose, links to the drug, and logs the dose. A conflict replaces all that. */
+export function DoseCard({ position, regimenId }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const logNextDose = useLogNextDose();
-  const hasOpenSession = useAppSelector(selectHasOpenSession);
-  const doseCount = useAppSelector((state) => selectDoseCount(state, regimenId));
+  const patient = useAppSelector(selectProtocolPatient);
+  const isEarly = useAppSelector(
+    (state) =>
+      patient !== null && isDoseEarly(patient, regimenId, selectReminder(state, regimenId)),
+  );
+  const doseCount = patient ? getRegimenDoses(patient, regimenId).length : 0;
+  const conflictId = patient && findConflict(patient, regimenId);
   const name = getDrugName(regimenId);
   const doseText = getNextDoseText(regimenId, doseCount);
 
-  const logButton = (
-    <Button
-      label={t("session.prompts.logDose")}
-      aria-label={`${t("session.prompts.logDose")}, ${name} ${doseText}`}
-      tone="drug"
-      variant={hasReachedMaxDoses(regimenId, doseCount) ? "outlined" : "solid"}
-      size="medium"
-      guardMs={LOG_GUARD_MS}
-      onPress={() => logNextDose(regimenId)}
-    />
-  );
+  if (conflictId)
+    return (
+      <Banner tone="danger" icon="ban" title={name} message={t(`holdReasons.${conflictId}`)} />
+    );
+
   return (
     <TreatmentCard
       tone="drug"
       name={name}
       amount={doseText}
-      logButton={hasOpenSession && logButton}
+      logButton={
+        <StepLogButton
+          position={position}
+          label={t("prompts.logDose")}
+          aria-label={`${t("prompts.logDose")}, ${name} ${doseText}`}
+          tone="drug"
+          variant={isEarly ? "outlined" : "solid"}
+          onLog={() => logNextDose(regimenId)}
+        />
+      }
       onOpen={() =>
         navigation.navigate("DrugDetail", { drugId: getRegimen(regimenId).drugId, regimenId })
       }
     >
+      {isEarly && !hasReachedMaxDoses(regimenId, doseCount) && (
+        <AppText variant="label">{t("protocols.notDueYet")}</AppText>
+      )}
       <AppText variant="footnote" weight="semibold">
         {t(`regimens.${regimenId}.indication`)}
       </AppText>
       <AppText variant="footnote" tone="neutral">
         {describeSchedule(regimenId, t)}
       </AppText>
-      <DoseHistory regimenId={regimenId} />
+      {patient && <DoseHistory regimenId={regimenId} />}
     </TreatmentCard>
   );
 }

@@ -1,8 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { describeAnswer } from "../../src/format/describeStep";
 import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
 import type { NodeOption } from "../../src/protocols/protocolNode";
+import type { ProtocolPosition } from "../../src/record/sessionRecord";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectProtocolPatient } from "../../src/store/selectors/protocolSelectors";
 import { useTheme } from "../../src/ui/appearance";
 import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
@@ -10,23 +14,23 @@ import { useSurfaceStyles } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
-import { isEmergencyAnswer } from "./answerStyles";
+import { getAnswerTone } from "./answerStyles";
 import { EcgStrip } from "./EcgStrip";
 
 interface Props {
+  position: ProtocolPosition;
   option: NodeOption;
   onPress: () => void;
 }
 
 /** One answer to a question, with the rhythm that it describes. */
-export function OptionCard({ option: { answerId, stripId }, onPress }: Props): ReactElement {
+export function OptionCard({ position, option, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const surfaces = useSurfaceStyles();
-  const answer: { label: string; hint?: string } = t(`answers.${answerId}`, {
-    returnObjects: true,
-  });
-  const tone = isEmergencyAnswer(answerId) ? "danger" : undefined;
+  const answer = describeAnswer(useAppSelector(selectProtocolPatient), position, option, t);
+  const { answerId, stripId } = option;
+  const tone = getAnswerTone(answerId);
   return (
     <Touchable guardMs={TOGGLE_GUARD_MS} style={[surfaces.card, styles.card]} onPress={onPress}>
       <Row>
@@ -37,6 +41,11 @@ export function OptionCard({ option: { answerId, stripId }, onPress }: Props): R
           {answer.hint !== undefined && (
             <AppText variant="footnote" tone="neutral">
               {answer.hint}
+            </AppText>
+          )}
+          {answer.effect !== undefined && (
+            <AppText variant="footnote" weight="bold" tone="danger">
+              {answer.effect}
             </AppText>
           )}
         </Column>

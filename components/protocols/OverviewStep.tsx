@@ -11,7 +11,7 @@ import type { IconName } from "../ui/Icon";
 import { IconBadge } from "../ui/IconBadge";
 import { Column } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
-import { isEmergencyAnswer } from "./answerStyles";
+import { getAnswerTone } from "./answerStyles";
 
 interface Props {
   node: LocatedNode;
@@ -34,11 +34,7 @@ export function OverviewStep({ node, isCurrent, onPress }: Props): ReactElement 
         {isCurrent && <Badge label={t("protocols.currentStep")} tone="success" icon="location" />}
         {node.options.map(({ answerId, nextId }) => (
           <AppText key={answerId} variant="footnote" tone="neutral">
-            <AppText
-              variant="footnote"
-              weight="bold"
-              tone={isEmergencyAnswer(answerId) ? "danger" : "primary"}
-            >
+            <AppText variant="footnote" weight="bold" tone={getAnswerTone(answerId) ?? "primary"}>
               {t(`answers.${answerId}.label`)}
             </AppText>
             {` → ${t(`steps.${nextId}.title`)}`}

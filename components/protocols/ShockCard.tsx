@@ -1,62 +1,87 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { formatEnergy } from "../../src/format/describeEvent";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
+import { describeEvent, formatEnergy } from "../../src/format/describeEvent";
+import { isReadingOnly } from "../../src/protocols/currentStep";
 import type { ShockOrder } from "../../src/protocols/protocolNode";
-import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
-import { selectHasOpenSession, selectLastShock } from "../../src/store/selectors/sessionSelectors";
-import { logEvent } from "../../src/store/thunks/eventThunks";
-import { formatOffset } from "../../src/time/formatTime";
+import { createShockData } from "../../src/record/eventFactories";
+import type { ProtocolPosition } from "../../src/record/sessionRecord";
+import { findOwedShock } from "../../src/session/shocks";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectProtocolPatient } from "../../src/store/selectors/protocolSelectors";
+import { useLogEntry } from "../entry/useLogEntry";
 import { AppText } from "../ui/AppText";
-import { Button } from "../ui/Button";
+import { Banner } from "../ui/Banner";
+import { StepLogButton } from "./StepLogButton";
 import { TreatmentCard } from "./TreatmentCard";
 
-/** A shock with a fixed energy logs in one tap; any other opens the energy picker. */
-export function ShockCard({
-  order: { energy, isSynchronized },
-}: {
+interface Props {
+  position: ProtocolPosition;
   order: ShockOrder;
-}): ReactElement {
+}
+
+/**
+ * A shock with a known energy logs in one tap; any other opens the energy picker. During an
+ * arrest it orders a shock only while the Live Session does, and at the same energy.
+ */
+export function ShockCard({ position, order }: Props): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const hasOpenSession = useAppSelector(selectHasOpenSession);
-  const lastShock = useAppSelector(selectLastShock);
+  const logEntry = useLogEntry();
+  const patient = useAppSelector(selectProtocolPatient);
+  const { isSynchronized } = order;
+  const followsArrest = patient?.phase === "arrest" && !isReadingOnly(patient, position);
+  const owedShock = followsArrest ? findOwedShock(patient) : null;
+  const shocks = (followsArrest ? patient.defibrillations : patient?.cardioversions) ?? [];
+  const lastShock = shocks.at(-1);
+  const history =
+    lastShock &&
+    t("protocols.shockCount", { shockCount: shocks.length, shock: describeEvent(lastShock, t) });
+
+  if (followsArrest && !owedShock)
+    return (
+      <Banner tone="neutral" icon="flash-off" title={t("protocols.noShockDue")} message={history} />
+    );
+  if (owedShock?.isAdvisedAgainst) {
+    return (
+      <Banner
+        tone="warning"
+        icon="snow"
+        title={t("circumstances.deepHypothermia.name")}
+        message={t("prompts.shock.oneShockAdvice")}
+      />
+    );
+  }
+
+  const energy = owedShock?.energyJoules ?? order.energy;
   const isFixed = typeof energy === "number";
+  const kindName = t(isSynchronized ? "events.cardioversion" : "protocols.unsynchronizedShock");
 
   function logShock(): void {
-    if (isFixed)
-      dispatch(logEvent({ type: "shock", payload: { energyJoules: energy, isSynchronized } }));
+    if (isFixed) void logEntry(createShockData(energy, isSynchronized));
     else navigation.navigate("ShockPicker", { isSynchronized });
   }
 
   return (
     <TreatmentCard
       tone="warning"
-      name={t(isSynchronized ? "events.cardioversion" : "protocols.unsynchronizedShock")}
+      name={owedShock ? t("session.shockNumber", { shockNumber: owedShock.shockNumber }) : kindName}
       amount={isFixed ? formatEnergy(energy) : t(`protocols.energies.${energy}`)}
       logButton={
-        hasOpenSession && (
-          <Button
-            label={t("session.prompts.logShock")}
-            tone="warning"
-            size="medium"
-            guardMs={LOG_GUARD_MS}
-            onPress={logShock}
-          />
-        )
+        <StepLogButton
+          position={position}
+          label={t("prompts.logShock")}
+          tone="warning"
+          onLog={logShock}
+        />
       }
     >
       <AppText variant="footnote" tone="neutral">
         {t(`protocols.energyHints.${isFixed ? "fixed" : energy}`)}
       </AppText>
-      {lastShock?.isSynchronized === isSynchronized && (
+      {history !== undefined && (
         <AppText variant="footnote" weight="bold" tone="warning">
-          {t("protocols.shockCount", {
-            shockCount: lastShock.sameKindCount,
-            offset: formatOffset(lastShock.tMs),
-          })}
+          {history}
         </AppText>
       )}
     </TreatmentCard>

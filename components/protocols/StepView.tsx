@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { advancePosition, type ProtocolPosition } from "../../src/protocols/protocolPosition";
 import { getNode } from "../../src/protocols/protocols";
+import type { ProtocolPosition } from "../../src/record/sessionRecord";
 import { SPACING } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -10,7 +10,8 @@ import { EntranceView } from "../ui/EntranceView";
 import { ActionAnswers } from "./ActionAnswers";
 import { OptionCard } from "./OptionCard";
 import { StepContent } from "./StepContent";
-import { StepExtras } from "./StepExtras";
+import { StepLinks } from "./StepLinks";
+import { useAnswerStep } from "./useProtocolNavigation";
 
 interface Props {
   position: ProtocolPosition;
@@ -19,6 +20,7 @@ interface Props {
 
 export function StepView({ position, onMove }: Props): ReactElement {
   const { t } = useTranslation();
+  const answerStep = useAnswerStep();
   const node = getNode(position.nodeId);
   const hasStrips = node.stripId !== undefined || node.options.some((option) => option.stripId);
 
@@ -32,8 +34,9 @@ export function StepView({ position, onMove }: Props): ReactElement {
           {node.options.map((option) => (
             <OptionCard
               key={option.answerId}
+              position={position}
               option={option}
-              onPress={() => onMove(advancePosition(position, option.nextId, option.answerId))}
+              onPress={() => answerStep(position, option)}
             />
           ))}
         </>
@@ -51,10 +54,7 @@ export function StepView({ position, onMove }: Props): ReactElement {
         </AppText>
       )}
       <View style={styles.extras}>
-        <StepExtras
-          node={node}
-          onOpenStep={(nodeId) => onMove(advancePosition(position, nodeId, null))}
-        />
+        <StepLinks position={position} onMove={onMove} />
       </View>
     </EntranceView>
   );

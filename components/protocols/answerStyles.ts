@@ -1,4 +1,5 @@
 import type { AnswerId } from "../../src/clinical/answerIds";
+import type { Tone } from "../../src/ui/themes";
 
 const EMERGENCY_ANSWER_IDS: AnswerId[] = [
   "pulseLost",
@@ -12,7 +13,8 @@ const EMERGENCY_ANSWER_IDS: AnswerId[] = [
   "compromised",
 ];
 
-/** An emergency answer is drawn in red. */
-export function isEmergencyAnswer(answerId: AnswerId): boolean {
-  return EMERGENCY_ANSWER_IDS.includes(answerId);
+/** An emergency answer is red, and ROSC is green. */
+export function getAnswerTone(answerId: AnswerId): Tone | undefined {
+  if (answerId === "rosc") return "success";
+  return EMERGENCY_ANSWER_IDS.includes(answerId) ? "danger" : undefined;
 }

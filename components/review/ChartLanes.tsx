@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { isArrestRhythm } from "../../src/clinical/rhythms";
+import type { EventTime } from "../../src/record/sessionEvent";
 import { clusterEvents, type RhythmSpan } from "../../src/review/chartLayout";
 import { type CprInterval, isLongPause } from "../../src/session/compressionFraction";
-import type { Timeline } from "../../src/session/timeline";
 import { useTheme } from "../../src/ui/appearance";
 import { RADII } from "../../src/ui/tokens";
-import { RHYTHM_TONES } from "../session/eventStyles";
+import { getRhythmTone } from "../session/eventStyles";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 
@@ -25,14 +26,14 @@ export function CprLane({
 }: LaneProps & { intervals: CprInterval[] }): ReactElement[] {
   const { primary, danger } = useTheme().tones;
   return intervals
-    .filter((interval) => interval.isCprOn || isLongPause(interval))
-    .map(({ isCprOn, startMs, durationMs }, index) => (
+    .filter((interval) => interval.kind === "compressions" || isLongPause(interval))
+    .map(({ kind, startMs, durationMs }, index) => (
       <View
         key={index}
         style={[
-          isCprOn ? styles.bar : styles.longPause,
+          kind === "pause" ? styles.longPause : styles.bar,
           {
-            backgroundColor: isCprOn ? primary.graphic : danger.graphic,
+            backgroundColor: kind === "pause" ? danger.graphic : primary.graphic,
             left: startMs * pointsPerMs,
             // Trimming a point keeps even the shortest pause visible.
             width: Math.max(durationMs * pointsPerMs - 1, MIN_BAR_WIDTH),
@@ -49,9 +50,9 @@ export function RhythmLane({
   const { t } = useTranslation();
   const theme = useTheme();
   return spans.map(({ rhythm, startMs, durationMs }, index) => {
-    const tone = RHYTHM_TONES[rhythm];
+    const tone = isArrestRhythm(rhythm) ? getRhythmTone(rhythm) : "success";
     const { tint, graphic } = theme.tones[tone];
-    const label = t(`events.shortRhythms.${rhythm}`);
+    const label = t(`rhythms.${rhythm}.short`);
     const width = Math.max(durationMs * pointsPerMs - 1, MIN_BAR_WIDTH);
     const fitsLabel = width >= estimateLabelWidth(label);
     return (
@@ -89,7 +90,7 @@ export function MarkerLane({
   events,
   tone,
   pointsPerMs,
-}: LaneProps & { events: Timeline; tone: "warning" | "drug" }): ReactElement[] {
+}: LaneProps & { events: EventTime[]; tone: "warning" | "drug" }): ReactElement[] {
   const { solid, onSolid } = useTheme().tones[tone];
   return clusterEvents(events, (MARKER_SIZE + 1) / pointsPerMs).map(({ tMs, eventCount }) => (
     <View

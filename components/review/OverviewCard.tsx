@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { describeDrugCount } from "../../src/format/describeSummary";
+import { describeDrugsGiven } from "../../src/format/describeSummary";
 import { formatSpokenDuration } from "../../src/format/formatDuration";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import type { Outcome } from "../../src/record/sessionRecord";
 import type { SessionSummary } from "../../src/session/sessionSummary";
-import { findPulseOnset, isRosc, type Timeline } from "../../src/session/timeline";
-import { getDoses } from "../../src/session/treatments";
+import { getPatientState, type Timeline } from "../../src/session/timeline";
 import { formatOffset } from "../../src/time/formatTime";
 import { OUTCOME_STYLES } from "../session/eventStyles";
 import { AppText } from "../ui/AppText";
@@ -26,18 +25,20 @@ interface Props {
 /** The duration, the outcome and the chart. */
 export function OverviewCard({ timeline, summary, outcome }: Props): ReactElement {
   const { t } = useTranslation();
-  const { durationMs, cycleCount, defibrillationCount, cardioversionCount, drugCounts } = summary;
+  const { durationMs, cycleCount, defibrillationCount, cardioversionCount } = summary;
+  const drugTexts = describeDrugsGiven(summary, t);
   const outcomeKey = outcome ?? "none";
-  const pulseOnset = findPulseOnset(timeline);
+  const { phase, doses } = getPatientState(timeline);
+  const roscMs = summary.roscTimesMs.at(-1);
   const outcomeLabel =
-    outcome === "rosc" && pulseOnset && isRosc(pulseOnset)
-      ? t("review.roscAt", { offset: formatOffset(pulseOnset.tMs) })
+    outcome === "rosc" && phase === "pulse" && roscMs !== undefined
+      ? t("review.roscAt", { offset: formatOffset(roscMs) })
       : t(`review.outcomes.${outcomeKey}`);
   const counts = joinTextParts([
     cycleCount !== null && t("review.cycleCount", { count: cycleCount }),
     t("review.shockCount", { count: defibrillationCount }),
     cardioversionCount > 0 && t("review.cardioversionCount", { count: cardioversionCount }),
-    t("review.doseCount", { count: getDoses(timeline).length }),
+    t("review.doseCount", { count: doses.length }),
   ]);
 
   return (
@@ -59,10 +60,10 @@ export function OverviewCard({ timeline, summary, outcome }: Props): ReactElemen
         </AppText>
       </Column>
       {timeline.length > 0 && <SessionChart timeline={timeline} durationMs={durationMs} />}
-      {drugCounts.length > 0 && (
+      {drugTexts.length > 0 && (
         <Row wraps gap="xs">
-          {drugCounts.map((drugCount) => (
-            <Badge key={drugCount.drugId} label={describeDrugCount(drugCount, t)} tone="drug" />
+          {drugTexts.map((text) => (
+            <Badge key={text} label={text} tone="drug" />
           ))}
         </Row>
       )}

@@ -2,10 +2,9 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { describeSummary, type FigureId } from "../../src/format/describeSummary";
-import type { SessionEvent } from "../../src/record/sessionEvent";
 import type { Outcome } from "../../src/record/sessionRecord";
 import { summarizeSession } from "../../src/session/sessionSummary";
-import { buildTimeline } from "../../src/session/timeline";
+import type { Timeline } from "../../src/session/timeline";
 import type { Tone } from "../../src/ui/themes";
 import { SPACING } from "../../src/ui/tokens";
 import { getCcfPresentation } from "../session/ccfPresentation";
@@ -20,19 +19,18 @@ import { OverviewCard } from "./OverviewCard";
 const LISTED_FIGURE_IDS: FigureId[] = ["firstRhythm", "rosc", "longestPause", "longPauses"];
 
 interface Props {
-  events: SessionEvent[];
+  timeline: Timeline;
   durationMs: number;
   outcome: Outcome | null;
 }
 
 /** Memoized, because its screen renders on each keystroke in the notes. */
 export const ReviewSummary = memo(function ReviewSummary({
-  events,
+  timeline,
   durationMs,
   outcome,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const timeline = buildTimeline(events);
   const summary = summarizeSession(timeline, durationMs);
   const figures = describeSummary(summary, outcome, t);
   const longPauseCount = summary.longPauseCount ?? 0;

@@ -5,8 +5,7 @@ import { DRUGS } from "../../src/drugs/drugs";
 import { getAxisTicksMs, getRhythmSpans } from "../../src/review/chartLayout";
 import { describeChart } from "../../src/review/describeChart";
 import { getCprIntervals, isLongPause } from "../../src/session/compressionFraction";
-import type { Timeline } from "../../src/session/timeline";
-import { getDoses, getShocks } from "../../src/session/treatments";
+import { getPatientState, type Timeline } from "../../src/session/timeline";
 import { formatDuration } from "../../src/time/formatTime";
 import { SECOND_MS } from "../../src/time/time";
 import { createStylesHook } from "../../src/ui/appearance";
@@ -31,7 +30,8 @@ export function SessionChart({ timeline, durationMs }: Props): ReactElement {
   const axisMs = Math.max(durationMs, SECOND_MS);
   const pointsPerMs = plotWidth / axisMs;
   const cprIntervals = getCprIntervals(timeline, durationMs);
-  const doses = getDoses(timeline);
+  const { doses } = getPatientState(timeline);
+  const shocks = timeline.filter((event) => event.type === "shock");
 
   const lanes = [
     {
@@ -46,7 +46,7 @@ export function SessionChart({ timeline, durationMs }: Props): ReactElement {
     },
     {
       label: t("review.figures.shocks"),
-      content: <MarkerLane events={getShocks(timeline)} tone="warning" pointsPerMs={pointsPerMs} />,
+      content: <MarkerLane events={shocks} tone="warning" pointsPerMs={pointsPerMs} />,
     },
     ...[...new Set(doses.map((dose) => dose.payload.drugId))].map((drugId) => ({
       label: drugId ? DRUGS[drugId].abbreviation : t("review.otherDrug"),

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatApproximateDuration } from "../../src/format/formatDuration";
-import { formatStartTime } from "../../src/format/formatSessionTime";
+import { formatClockMinute } from "../../src/format/formatSessionTime";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import type { Session } from "../../src/record/sessionRecord";
 import type { HistoryEntry } from "../../src/review/historyEntry";
@@ -28,7 +28,7 @@ export function EndedSessionItem({ entry, title }: Props): ReactElement {
       {...KIND_STYLES[entry.kind]}
       title={title ?? entry.studentLabel ?? t(`review.kinds.${entry.kind}`)}
       subtitle={joinTextParts([
-        formatStartTime(entry),
+        formatClockMinute(entry),
         formatApproximateDuration(entry.durationMs, t),
         entry.ccfPercent === null ? t("history.noCpr") : `CCF\u00A0${entry.ccfPercent}%`,
       ])}
@@ -43,7 +43,7 @@ export function OpenSessionItem({ session }: { session: Session }): ReactElement
     <ItemLayout
       {...KIND_STYLES[session.kind]}
       title={session.studentLabel ?? t(`review.kinds.${session.kind}`)}
-      subtitle={t("session.startedAt", { time: formatStartTime(session) })}
+      subtitle={t("session.startedAt", { time: formatClockMinute(session) })}
       accessory={<Badge label={t("history.open")} tone="danger" icon="radio-button-on" />}
     />
   );
@@ -55,7 +55,7 @@ function getResultBadge({ kind, outcome, result }: HistoryEntry, t: TFunction): 
     return { label: t(`review.outcomes.${outcomeKey}`), tone: OUTCOME_STYLES[outcomeKey].tone };
   }
   if (!result) return { label: t("megacode.notScored"), tone: "neutral" };
-  return result.isPass
+  return result.isPassed
     ? { label: `${t("megacode.pass")} ${result.total}`, tone: "success" }
     : { label: `${t("megacode.notPassed")} ${result.total}`, tone: "warning" };
 }

@@ -4,7 +4,7 @@ import { MAX_SESSION_NOTES_LENGTH } from "../../src/input/limits";
 import { getLengthError } from "../../src/input/parseInput";
 import type { Session } from "../../src/record/sessionRecord";
 import { useAppDispatch } from "../../src/store/hooks";
-import { saveSessionNotes } from "../../src/store/thunks/historyThunks";
+import { notesEdited } from "../../src/store/slices/historySlice";
 import { TextField } from "../ui/TextField";
 import { useDiscardConfirmation } from "../ui/useDiscardConfirmation";
 
@@ -19,7 +19,7 @@ export function SessionNotes({ session }: { session: Session }): ReactElement {
   function handleChange(changedText: string): void {
     setText(changedText);
     if (!getLengthError(changedText, MAX_SESSION_NOTES_LENGTH))
-      dispatch(saveSessionNotes(session.id, changedText));
+      dispatch(notesEdited({ sessionId: session.id, notes: changedText }));
   }
 
   return (

@@ -4,9 +4,9 @@ import { describeEvent } from "../../src/format/describeEvent";
 import { formatApproximateDuration } from "../../src/format/formatDuration";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { getEntryTMs, type SessionEvent } from "../../src/record/sessionEvent";
+import type { CorrectedEvent } from "../../src/record/sessionEvent";
 import { useAppDispatch } from "../../src/store/hooks";
-import { moveEvent, setEventVoided } from "../../src/store/thunks/eventThunks";
+import { correctEvent } from "../../src/store/thunks/eventThunks";
 import { formatOffset } from "../../src/time/formatTime";
 import { MINUTE_MS, SECOND_MS } from "../../src/time/time";
 import { AppText } from "../ui/AppText";
@@ -18,11 +18,17 @@ import { useAnnouncement } from "../ui/useAnnouncement";
 
 const MOVE_STEPS_MS = [10 * SECOND_MS, MINUTE_MS];
 
-export function CorrectionPanel({ event }: { event: SessionEvent }): ReactElement {
+export function CorrectionPanel({ event }: { event: CorrectedEvent }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const description = joinTextParts([formatOffset(event.tMs), describeEvent(event, t)]);
   useAnnouncement(description);
+
+  function moveEvent(tMs: number): void {
+    dispatch(
+      correctEvent(event.id, { kind: "move", time: { tMs: Math.max(tMs, 0), timing: "live" } }),
+    );
+  }
   return (
     <FontScaleLimit maxScale={1.15}>
       <Column gap="sm">
@@ -39,7 +45,7 @@ export function CorrectionPanel({ event }: { event: SessionEvent }): ReactElemen
               variant="tinted"
               size="small"
               disabled={event.tMs === 0}
-              onPress={() => dispatch(moveEvent(event.id, event.tMs - stepMs))}
+              onPress={() => moveEvent(event.tMs - stepMs)}
             />
           ))}
           <Button
@@ -47,8 +53,8 @@ export function CorrectionPanel({ event }: { event: SessionEvent }): ReactElemen
             tone="neutral"
             variant="outlined"
             size="small"
-            disabled={event.originalTMs === undefined}
-            onPress={() => dispatch(moveEvent(event.id, getEntryTMs(event)))}
+            disabled={event.original.tMs === event.tMs}
+            onPress={() => moveEvent(event.original.tMs)}
           />
           <Button
             label={t(event.isVoided ? "sheets.timeline.restore" : "events.enteredInError")}
@@ -56,7 +62,9 @@ export function CorrectionPanel({ event }: { event: SessionEvent }): ReactElemen
             variant="tinted"
             size="small"
             guardMs={LOG_GUARD_MS}
-            onPress={() => dispatch(setEventVoided(event.id, !event.isVoided))}
+            onPress={() =>
+              dispatch(correctEvent(event.id, { kind: event.isVoided ? "restore" : "void" }))
+            }
           />
         </Grid>
       </Column>

@@ -1,16 +1,24 @@
 import { useTranslation } from "react-i18next";
-import type { RegimenId } from "../../src/drugs/regimens";
-import { getRegimenDoses } from "../../src/session/treatments";
-import { useAppSelector } from "../../src/store/hooks";
-import { selectDoses, selectElapsedMs } from "../../src/store/selectors/sessionSelectors";
+import { attachUnits } from "../../src/format/attachUnits";
+import type { EventTime } from "../../src/record/sessionEvent";
 import { formatDuration } from "../../src/time/formatTime";
+import { useAgeMs } from "./useAgeMs";
+
+interface Props {
+  dose: EventTime;
+  /** Named if it was not the usual dose. */
+  amount?: string | null;
+}
 
 /** Inline text that counts by itself, so the buttons beside it do not render on each second. */
-export function LastDoseAge({ regimenId }: { regimenId: RegimenId }): string | null {
+export function LastDoseAge({ dose, amount }: Props): string {
   const { t } = useTranslation();
-  const duration = useAppSelector((state) => {
-    const lastDose = getRegimenDoses(selectDoses(state), regimenId).at(-1);
-    return lastDose && formatDuration(selectElapsedMs(state) - lastDose.tMs);
-  });
-  return duration ? t("session.prompts.lastDose", { duration }) : null;
+  const ageMs = useAgeMs(dose.tMs);
+  const age =
+    dose.timing === "untimed"
+      ? t("summary.timeUnknown")
+      : t("session.age", { duration: formatDuration(ageMs) });
+  return amount
+    ? attachUnits(t("prompts.lastDoseWithAmount", { amount, age }))
+    : t("prompts.lastDose", { age });
 }

@@ -1,102 +1,152 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
-import { describeNextDue } from "../../src/format/describeNextDue";
+import { getDrugName } from "../../src/drugs/regimens";
+import { describeBarStatus } from "../../src/format/describeBarStatus";
+import { describeEvent } from "../../src/format/describeEvent";
 import { formatSpokenDuration } from "../../src/format/formatDuration";
 import { LOG_GUARD_MS } from "../../src/input/pressGuard";
-import { getDueReminders } from "../../src/session/sessionSnapshot";
-import { useAppSelector } from "../../src/store/hooks";
+import type { BarStatus } from "../../src/session/barStatus";
+import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import {
+  selectBarStatus,
   selectDisplayedElapsedMs,
+  selectDueRegimenIds,
   selectHasOpenSession,
   selectIsIdle,
-  selectNextDue,
-  selectSnapshot,
+  selectRecentEvent,
 } from "../../src/store/selectors/sessionSelectors";
 import { selectOnboardingStep } from "../../src/store/selectors/settingsSelectors";
+import { dismissReminder } from "../../src/store/thunks/eventThunks";
+import { undoLastTap } from "../../src/store/thunks/undoThunks";
 import { formatOffset } from "../../src/time/formatTime";
 import { useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
-import { RADII, SPACING } from "../../src/ui/tokens";
+import { RADII, SPACING, TARGET_SIZES } from "../../src/ui/tokens";
+import { DismissButton } from "../live/DismissButton";
+import { IdlePrompt } from "../live/IdlePrompt";
+import { LogDoseButton } from "../live/LogDoseButton";
+import { PromptButton } from "../live/PromptButton";
 import { AppText } from "../ui/AppText";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Icon } from "../ui/Icon";
-import { Column } from "../ui/Stack";
+import { Column, Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
-import { IdlePrompt } from "./IdlePrompt";
-import { ReminderPrompt } from "./ReminderPrompt";
 
-const BAR_TONES = {
-  longPause: "danger",
+const ALERT_TONES: Partial<Record<BarStatus["kind"], Tone>> = {
+  shock: "warning",
   rhythmCheck: "warning",
-  upcomingRhythmCheck: "neutral",
-  upcomingDose: "neutral",
-  none: "neutral",
-} satisfies Record<string, Tone>;
+  longPause: "danger",
+};
 
-/** Keeps an open session in view on other screens: its time, what is due, and a way back. */
+/** Keeps an open session in view on other screens. Its height is fixed, so it moves no control. */
 export function SessionBar(): ReactElement | null {
   const isSessionReachable = useAppSelector(
     (state) => selectHasOpenSession(state) && selectOnboardingStep(state) === "complete",
   );
   const isIdle = useAppSelector(selectIsIdle);
-  const [dueRegimenId, ...otherDueIds] = useAppSelector(
-    (state) => getDueReminders(selectSnapshot(state)).map((reminder) => reminder.regimenId),
-    shallowEqual,
-  );
   if (!isSessionReachable) return null;
+
   return (
-    <FontScaleLimit maxScale={1.15}>
-      <Column gap="sm">
-        <SessionLink />
-        {isIdle && <IdlePrompt />}
-        {!isIdle && dueRegimenId && (
-          <ReminderPrompt regimenId={dueRegimenId} otherDueCount={otherDueIds.length} />
-        )}
-      </Column>
+    <FontScaleLimit maxScale={1}>
+      <View style={styles.frame}>{isIdle ? <IdlePrompt /> : <StatusBarContent />}</View>
     </FontScaleLimit>
   );
 }
 
-function SessionLink(): ReactElement {
+/** The time, what is due, and what was just logged. The text leads back to the Live Session. */
+function StatusBarContent(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const elapsedMs = useAppSelector(selectDisplayedElapsedMs);
-  const nextDue = useAppSelector(selectNextDue, shallowEqual);
-  const { solid, onSolid } = useTheme().tones[BAR_TONES[nextDue.kind]];
-  const description = describeNextDue(nextDue, t);
+  const status = useAppSelector(selectBarStatus, shallowEqual);
+  const [dueRegimenId] = useAppSelector(selectDueRegimenIds, shallowEqual);
+  const recentEvent = useAppSelector(selectRecentEvent);
+  const alertTone = ALERT_TONES[status.kind];
+  const { solid, onSolid } = useTheme().tones[alertTone ?? (dueRegimenId ? "drug" : "neutral")];
+
+  const dueText = dueRegimenId && t("session.drugDue", { drug: getDrugName(dueRegimenId) });
+  const alerts = [alertTone && describeBarStatus(status, t), dueText].filter(Boolean);
+  const loggedText = recentEvent && t("session.logged", { entry: describeEvent(recentEvent, t) });
+  const detail = loggedText ?? (alerts.length === 0 ? describeBarStatus(status, t) : undefined);
+
   return (
-    <Touchable
-      aria-label={`${t("session.barLink")}, ${formatSpokenDuration(elapsedMs, t)}, ${description}`}
-      guardMs={LOG_GUARD_MS}
-      style={[styles.bar, { backgroundColor: solid }]}
-      onPress={() => navigation.navigate("LiveSession", undefined, { pop: true })}
-    >
-      <AppText variant="heading" weight="heavy" color={onSolid} isTabular>
-        {formatOffset(elapsedMs)}
-      </AppText>
-      <Column grows>
-        <AppText variant="footnote" color={onSolid} isTabular>
-          {description}
+    <View style={[styles.bar, { backgroundColor: solid }]}>
+      <Touchable
+        aria-label={[t("session.barLink"), formatSpokenDuration(elapsedMs, t), ...alerts, detail]
+          .filter(Boolean)
+          .join(", ")}
+        guardMs={LOG_GUARD_MS}
+        style={styles.link}
+        onPress={() => navigation.navigate("LiveSession", undefined, { pop: true })}
+      >
+        <AppText variant="heading" weight="heavy" color={onSolid} isTabular style={styles.time}>
+          {formatOffset(elapsedMs)}
         </AppText>
-      </Column>
-      <AppText variant="detail" weight="bold" color={onSolid}>
-        {t("session.barLink")}
-      </AppText>
-      <Icon name="chevron-up" color={onSolid} size={16} />
-    </Touchable>
+        <Column grows>
+          {alerts.map((alert) => (
+            <AppText key={alert} variant="footnote" weight="bold" color={onSolid}>
+              {alert}
+            </AppText>
+          ))}
+          {detail !== undefined && (
+            <AppText
+              variant="footnote"
+              color={onSolid}
+              numberOfLines={MAX_LINE_COUNT - alerts.length}
+            >
+              {detail}
+            </AppText>
+          )}
+        </Column>
+        {!recentEvent && !dueRegimenId && (
+          <Row gap="xs">
+            <AppText variant="detail" weight="bold" color={onSolid}>
+              {t("session.barLink")}
+            </AppText>
+            <Icon name="chevron-up" color={onSolid} size={16} />
+          </Row>
+        )}
+      </Touchable>
+      <View style={styles.buttons}>
+        {recentEvent && (
+          <PromptButton
+            label={t("session.undo")}
+            tone="neutral"
+            variant="white"
+            onPress={() => dispatch(undoLastTap())}
+          />
+        )}
+        {!recentEvent && dueText && (
+          <>
+            <LogDoseButton regimenId={dueRegimenId} />
+            <DismissButton
+              subject={dueText}
+              color={onSolid}
+              onPress={() => dispatch(dismissReminder(dueRegimenId))}
+            />
+          </>
+        )}
+      </View>
+    </View>
   );
 }
 
+const MAX_LINE_COUNT = 3;
+
 const styles = StyleSheet.create({
-  bar: {
+  frame: { height: TARGET_SIZES.gloved },
+  bar: { borderRadius: RADII.tile + 2, flex: 1, flexDirection: "row" },
+  link: {
     alignItems: "center",
-    borderRadius: RADII.tile,
+    flex: 1,
     flexDirection: "row",
     gap: SPACING.sm,
-    minHeight: 48,
-    paddingHorizontal: 14,
+    paddingLeft: SPACING.md,
   },
+  time: { flexShrink: 0 },
+  buttons: { flexDirection: "row", gap: SPACING.xs, padding: SPACING.xs },
 });

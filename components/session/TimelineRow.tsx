@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { describeEvent, describeEventAnnotations } from "../../src/format/describeEvent";
+import { describeAnnotations } from "../../src/format/describeAnnotations";
+import { describeEvent } from "../../src/format/describeEvent";
 import { getLocalTimestamp, type SessionStart } from "../../src/format/formatSessionTime";
-import type { SessionEvent } from "../../src/record/sessionEvent";
-import { formatOffset } from "../../src/time/formatTime";
+import type { EventRow } from "../../src/session/eventRows";
+import { formatRowOffset } from "../../src/time/formatTime";
 import { useAppearance } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
@@ -13,26 +14,27 @@ import { Column, Row } from "../ui/Stack";
 import { getEventStyle } from "./eventStyles";
 
 interface Props {
-  event: SessionEvent;
+  row: EventRow;
   session: SessionStart;
 }
 
 /** One event with its offset, clock time and corrections. */
-export function TimelineRow({ event, session }: Props): ReactElement {
+export function TimelineRow({ row, session }: Props): ReactElement {
+  const { event, offsetMs } = row;
   const { t } = useTranslation();
   const { isLargeText } = useAppearance();
   const { icon, tone } = getEventStyle(event);
-  const annotations = describeEventAnnotations(event, t);
+  const annotations = describeAnnotations(row, t);
   const voidedTone = event.isVoided ? "neutral" : undefined;
 
   const offset = (
     <AppText variant="detail" weight="heavy" tone={voidedTone} isTabular>
-      {formatOffset(event.tMs)}
+      {formatRowOffset(offsetMs)}
     </AppText>
   );
   const clockTime = (
     <AppText variant="footnote" tone="neutral" isTabular>
-      {getLocalTimestamp(session, event.tMs).time}
+      {offsetMs !== null && getLocalTimestamp(session, event.tMs).time}
     </AppText>
   );
   const description = (

@@ -1,4 +1,5 @@
-import type { EventData, RhythmCode } from "../../src/record/sessionEvent";
+import { getRhythm, type RhythmCategory, type RhythmCode } from "../../src/clinical/rhythms";
+import type { EventData } from "../../src/record/eventData";
 import type { Outcome } from "../../src/record/sessionRecord";
 import type { Tone } from "../../src/ui/themes";
 import type { IconName } from "../ui/Icon";
@@ -8,13 +9,17 @@ interface IconStyle {
   tone: Tone;
 }
 
-export const RHYTHM_TONES: Record<RhythmCode, Tone> = {
-  vf: "danger",
-  pvt: "danger",
-  pea: "primary",
-  asystole: "primary",
+const RHYTHM_TONES: Record<RhythmCategory, Tone> = {
+  shockable: "danger",
+  nonShockable: "primary",
+  fast: "primary",
+  slow: "primary",
   organized: "success",
 };
+
+export function getRhythmTone(code: RhythmCode): Tone {
+  return RHYTHM_TONES[getRhythm(code).category];
+}
 
 export const OUTCOME_STYLES: Record<Outcome | "none", IconStyle> = {
   rosc: { icon: "heart", tone: "success" },
@@ -26,10 +31,24 @@ export const OUTCOME_STYLES: Record<Outcome | "none", IconStyle> = {
 const EVENT_STYLES: Record<Exclude<EventData["type"], "rhythm">, IconStyle> = {
   cpr_start: { icon: "play", tone: "primary" },
   cpr_stop: { icon: "pause", tone: "neutral" },
+  arrest: { icon: "heart-dislike", tone: "danger" },
   rosc: OUTCOME_STYLES.rosc,
+  efforts_stopped: OUTCOME_STYLES.terminated,
   shock: { icon: "flash", tone: "warning" },
   drug: { icon: "needle", tone: "drug" },
   airway: { icon: "lungs", tone: "primary" },
+  infusion: { icon: "water", tone: "drug" },
+  airway_details: { icon: "lungs", tone: "primary" },
+  access: { icon: "git-commit-outline", tone: "primary" },
+  pacing: { icon: "hardware-chip-outline", tone: "warning" },
+  procedure: { icon: "checkmark", tone: "primary" },
+  etco2: { icon: "analytics-outline", tone: "neutral" },
+  vitals: { icon: "speedometer-outline", tone: "neutral" },
+  observation: { icon: "eye-outline", tone: "neutral" },
+  finding: { icon: "clipboard-outline", tone: "warning" },
+  cause: { icon: "list-outline", tone: "neutral" },
+  assessment: { icon: "body-outline", tone: "primary" },
+  stage: { icon: "school-outline", tone: "neutral" },
   rate_sample: { icon: "speedometer-outline", tone: "neutral" },
   note: { icon: "create-outline", tone: "neutral" },
   reminder_dismissed: { icon: "notifications-off-outline", tone: "neutral" },
@@ -37,6 +56,6 @@ const EVENT_STYLES: Record<Exclude<EventData["type"], "rhythm">, IconStyle> = {
 
 export function getEventStyle(event: EventData): IconStyle {
   return event.type === "rhythm"
-    ? { icon: "pulse", tone: RHYTHM_TONES[event.payload.rhythm] }
+    ? { icon: "pulse", tone: getRhythmTone(event.payload.rhythm) }
     : EVENT_STYLES[event.type];
 }

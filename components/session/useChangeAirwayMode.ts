@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { AirwayMode } from "../../src/record/sessionEvent";
+import type { AirwayMode } from "../../src/record/eventData";
 import { useAppDispatch } from "../../src/store/hooks";
 import { setAirwayMode } from "../../src/store/thunks/eventThunks";
 import { useConfirmation } from "../ui/ConfirmationProvider";
@@ -15,9 +15,9 @@ export function useChangeAirwayMode(): (mode: AirwayMode) => Promise<void> {
       const answer = await requestConfirmation({
         icon: "lungs",
         tone: "primary",
-        title: t("session.confirmations.revertAirway.title"),
-        message: t("session.confirmations.revertAirway.message"),
-        confirmLabel: t("session.confirmations.revertAirway.confirm"),
+        title: t("confirmations.revertAirway.title"),
+        message: t("confirmations.revertAirway.message"),
+        confirmLabel: t("confirmations.revertAirway.confirm"),
       });
       if (answer === "cancel") return;
     }

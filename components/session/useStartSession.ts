@@ -17,9 +17,9 @@ export function useStartSession(): (options?: SessionOptions) => Promise<void> {
       const answer = await requestConfirmation({
         icon: "stop-circle-outline",
         tone: "danger",
-        title: t("session.confirmations.replaceSession.title"),
-        message: t("session.confirmations.replaceSession.message"),
-        confirmLabel: t("session.confirmations.replaceSession.confirm"),
+        title: t("confirmations.replaceSession.title"),
+        message: t("confirmations.replaceSession.message"),
+        confirmLabel: t("confirmations.replaceSession.confirm"),
       });
       if (answer === "cancel") return;
     }

@@ -11,20 +11,23 @@ export interface BadgeProps {
   label: string;
   tone: Tone;
   icon?: IconName;
-  /** Solid and larger, for a state that needs attention. */
+  /** Larger, to be read at arm's length. */
   isProminent?: boolean;
 }
 
 export function Badge({ label, tone, icon, isProminent }: BadgeProps): ReactElement {
-  const colors = useTheme().tones[tone];
-  const color = isProminent ? colors.onSolid : colors.text;
+  const { text: color, tint } = useTheme().tones[tone];
   return (
     <Row
       gap="xs"
-      style={[styles.badge, { backgroundColor: isProminent ? colors.solid : colors.tint }]}
+      style={[styles.badge, isProminent && styles.prominent, { backgroundColor: tint }]}
     >
       {icon && <Icon name={icon} color={color} size={isProminent ? 16 : 13} />}
-      <AppText variant={isProminent ? "label" : "caption"} weight="bold" color={color}>
+      <AppText
+        variant={isProminent ? "heading" : "caption"}
+        weight={isProminent ? "heavy" : "bold"}
+        color={color}
+      >
         {label}
       </AppText>
     </Row>
@@ -38,4 +41,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
   },
+  prominent: { paddingVertical: 1 },
 });

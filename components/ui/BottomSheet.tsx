@@ -33,6 +33,10 @@ interface Props {
   hasOwnScrolling?: boolean;
   /** Keeps the sheet at its full height, so its controls stay put when its content changes. */
   isFullHeight?: boolean;
+  /** Lets the sheet cover the timer on a small screen, for content that must not scroll. */
+  mayCoverTimer?: boolean;
+  /** The content scrolls back to its top when this changes. */
+  scrollResetKey?: string | number;
   children: ReactNode;
 }
 
@@ -44,6 +48,8 @@ export function BottomSheet({
   footer,
   hasOwnScrolling,
   isFullHeight,
+  mayCoverTimer,
+  scrollResetKey,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +58,7 @@ export function BottomSheet({
   const { height } = useWindowDimensions();
   const closeSheet = useCloseSheet();
   const bounds = {
-    maxHeight: (height - insets.top) * MAX_HEIGHT_RATIO,
+    maxHeight: (height - insets.top) * (mayCoverTimer ? 1 : MAX_HEIGHT_RATIO),
     flexGrow: isFullHeight ? 1 : 0,
     paddingBottom: insets.bottom,
   };
@@ -100,6 +106,7 @@ export function BottomSheet({
           children
         ) : (
           <ScrollView
+            key={scrollResetKey}
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
             contentContainerStyle={styles.content}

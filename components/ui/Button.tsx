@@ -1,16 +1,18 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useTheme } from "../../src/ui/appearance";
-import type { Theme, Tone } from "../../src/ui/themes";
+import { LIGHT_THEME, type Theme, type Tone } from "../../src/ui/themes";
 import { RADII, SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-type Variant = "solid" | "tinted" | "outlined" | "plain";
+type Variant = "solid" | "tinted" | "outlined" | "plain" | "white";
 
-interface Props extends TouchableProps {
+export interface ButtonProps extends TouchableProps {
   label: string;
+  /** A smaller second line, which says what the button does. */
+  caption?: string;
   icon?: IconName;
   tone?: Tone;
   variant?: Variant;
@@ -20,28 +22,37 @@ interface Props extends TouchableProps {
 
 export function Button({
   label,
+  caption,
   icon,
   tone = "primary",
   variant = "solid",
   size = "regular",
   isBusy,
   style,
+  "aria-label": name = label,
   ...props
-}: Props): ReactElement {
+}: ButtonProps): ReactElement {
   const { color, ...fill } = getColors(useTheme(), tone, variant);
   const { textVariant, ...shape } = SIZES[size];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={caption ? `${name}, ${caption}` : name}
       aria-busy={isBusy}
       style={[styles.button, shape, fill, style]}
       {...props}
     >
       {isBusy && <ActivityIndicator color={color} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} color={color} size={size === "small" ? 17 : 20} />}
-      <AppText variant={textVariant} color={color} align="center">
-        {label}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant={textVariant} color={color} align="center" isTabular={size === "large"}>
+          {label}
+        </AppText>
+        {caption !== undefined && (
+          <AppText variant="caption" color={color} align="center">
+            {caption}
+          </AppText>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -70,6 +81,13 @@ function getColors(
         backgroundColor: theme.surface,
         borderColor: theme.border,
       };
+    // For use on a solid background, which is the same in both themes.
+    case "white":
+      return {
+        color: LIGHT_THEME.tones[tone].text,
+        backgroundColor: LIGHT_THEME.surface,
+        borderColor: LIGHT_THEME.surface,
+      };
     case "plain":
       return { color: text, backgroundColor: "transparent", borderColor: "transparent" };
   }
@@ -86,4 +104,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
+  text: { flexShrink: 1 },
 });

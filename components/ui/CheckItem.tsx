@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 interface Props extends Pick<TouchableProps, "onPress" | "guardMs"> {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   isChecked: boolean;
 }
 
@@ -25,9 +25,11 @@ export function CheckItem({ title, subtitle, isChecked, ...props }: Props): Reac
         <AppText variant="label" weight="semibold">
           {title}
         </AppText>
-        <AppText variant="footnote" tone="neutral">
-          {subtitle}
-        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="footnote" tone="neutral">
+            {subtitle}
+          </AppText>
+        )}
       </Column>
     </Touchable>
   );

@@ -22,6 +22,8 @@ export interface Confirmation {
   confirmLabel: string;
   /** A second way to proceed, shown between the confirm and cancel buttons. */
   alternativeLabel?: string;
+  /** Outlines the ways to proceed, and makes Cancel the solid button. */
+  isRisky?: boolean;
 }
 
 export type ConfirmationAnswer = "confirm" | "alternative" | "cancel";
@@ -34,7 +36,7 @@ interface Props {
 export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { icon, tone, title, message, confirmLabel, alternativeLabel } = confirmation;
+  const { icon, tone, title, message, confirmLabel, alternativeLabel, isRisky } = confirmation;
 
   useAnnouncement(`${title} ${message}`);
   useAndroidBack(() => onAnswer("cancel"));
@@ -61,6 +63,7 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
           <Column gap="sm">
             <Button
               label={confirmLabel}
+              variant={isRisky ? "outlined" : "solid"}
               tone={tone}
               guardMs={LOG_GUARD_MS}
               onPress={() => onAnswer("confirm")}
@@ -68,15 +71,15 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
             {alternativeLabel !== undefined && (
               <Button
                 label={alternativeLabel}
-                variant="tinted"
+                variant={isRisky ? "outlined" : "tinted"}
                 guardMs={LOG_GUARD_MS}
                 onPress={() => onAnswer("alternative")}
               />
             )}
             <Button
               label={t("common.cancel")}
-              tone="neutral"
-              variant="outlined"
+              tone={isRisky ? "primary" : "neutral"}
+              variant={isRisky ? "solid" : "outlined"}
               guardMs={LOG_GUARD_MS}
               onPress={() => onAnswer("cancel")}
             />

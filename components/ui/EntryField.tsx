@@ -5,7 +5,7 @@ import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { Button } from "./Button";
 import { TextField } from "./TextField";
 
-interface Props<Value> extends Pick<TextInputProps, "inputMode"> {
+interface Props<Value> extends Pick<TextInputProps, "autoCorrect"> {
   label: string;
   submitLabel: string;
   text: string;

@@ -8,6 +8,16 @@ const UNIT_SIZE_RATIO = 0.5;
 const LINE_HEIGHT_RATIO = 1.15;
 const MAX_SCALE = 2;
 
+const CHINESE_CHARACTER = /[\u3000-\u9FFF]/;
+const DIGIT_WIDTH_EM = 0.66;
+const CHARACTER_WIDTHS_EM: [RegExp, number][] = [
+  [/[ :.ilI]/, 0.32],
+  [/[/rt]/, 0.44],
+  [/[mMW%—]/, 1.04],
+  [CHINESE_CHARACTER, 1],
+  [/[ADGHNOQUV]/, 0.78],
+];
+
 interface Props {
   value: string;
   unit?: string;
@@ -25,7 +35,7 @@ export function NumericReadout({
   tone,
   align = "left",
 }: Props): ReactElement {
-  const { theme, fontScale } = useAppearance();
+  const { theme, fontFamilies, fontScale } = useAppearance();
   const [width, setWidth] = useState(0);
   const scaledSize = fontSize * Math.min(fontScale, MAX_SCALE);
   // Independent of `value`, so a longer figure moves nothing around it.
@@ -43,18 +53,16 @@ export function NumericReadout({
         numberOfLines={1}
         style={{
           color: tone ? theme.tones[tone].text : theme.text,
-          fontFamily: FONT_FAMILIES.en.heavy,
+          fontFamily: (CHINESE_CHARACTER.test(value) ? fontFamilies : FONT_FAMILIES.en).heavy,
           fontSize: fittedSize,
           fontVariant: ["tabular-nums"],
-          letterSpacing: fittedSize * -0.03,
+
           lineHeight,
           textAlign: align,
         }}
       >
         {value}
-        {unit !== "" && (
-          <Text style={{ fontSize: fittedSize * UNIT_SIZE_RATIO, letterSpacing: 0 }}>{unit}</Text>
-        )}
+        {unit !== "" && <Text style={{ fontSize: fittedSize * UNIT_SIZE_RATIO }}>{unit}</Text>}
       </Text>
     </View>
   );
@@ -62,7 +70,9 @@ export function NumericReadout({
 
 /** Returns an upper bound on the width of `text` in Inter ExtraBold with tabular digits. */
 function estimateWidthEm(text: string): number {
-  const narrowCount = text.match(/[ :./il]/g)?.length ?? 0;
-  const wideCount = text.match(/[m%—]/g)?.length ?? 0;
-  return narrowCount * 0.34 + wideCount + (text.length - narrowCount - wideCount) * 0.65;
+  return [...text].reduce((totalEm, character) => {
+    const [, widthEm = DIGIT_WIDTH_EM] =
+      CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character)) ?? [];
+    return totalEm + widthEm;
+  }, 0);
 }

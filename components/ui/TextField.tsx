@@ -1,13 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps } from "react-native";
 import type { InputError } from "../../src/input/parseInput";
 import { createStylesHook, useAppearance } from "../../src/ui/appearance";
 import { RADII, SPACING, TARGET_SIZES, TEXT_VARIANTS } from "../../src/ui/tokens";
 import { AppText } from "./AppText";
+import { FieldError } from "./FieldError";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Stack";
-import { useAnnouncement } from "./useAnnouncement";
 
 interface Props extends TextInputProps {
   label: string;
@@ -19,12 +18,9 @@ interface Props extends TextInputProps {
 }
 
 export function TextField({ label, icon, error, action, ...props }: Props): ReactElement {
-  const { t } = useTranslation();
   const { theme, isLargeText } = useAppearance();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const errorMessage = error ? t(`common.inputErrors.${error.code}`, error) : null;
-  useAnnouncement(errorMessage);
 
   return (
     <Column gap="sm">
@@ -48,18 +44,7 @@ export function TextField({ label, icon, error, action, ...props }: Props): Reac
         </Row>
         {!isLargeText && action}
       </Row>
-      {error && (
-        <AppText
-          variant="footnote"
-          weight="semibold"
-          tone="danger"
-          role="alert"
-
-          style={styles.inset}
-        >
-          {errorMessage}
-        </AppText>
-      )}
+      <FieldError error={error} />
       {isLargeText && action}
     </Column>
   );
@@ -89,8 +74,6 @@ const useStyles = createStylesHook(({ theme, fontFamilies, fontScale }) => ({
     fontSize: TEXT_VARIANTS.body.fontSize * Math.min(fontScale, TEXT_VARIANTS.body.maxScale),
     minHeight: TARGET_SIZES.gloved - 2,
     minWidth: 0,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   multiline: {
     maxHeight: 220,

@@ -5,7 +5,7 @@ import { useConfirmation } from "./ConfirmationProvider";
 
 /**
  * Asks before the current screen closes while `hasDraft` is true.
- * Returns a function that lifts the question, for a screen that saves its draft and then closes.
+ * Returns a function that disables the confirmation, for a screen that saves its draft and then closes.
  */
 export function useDiscardConfirmation(hasDraft: boolean): () => void {
   const { t } = useTranslation();

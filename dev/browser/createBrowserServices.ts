@@ -45,8 +45,8 @@ function requireUserActivation(audio: AudioOutput): AudioOutput {
     async playTrack(track, startPositionMs) {
       if (navigator.userActivation.hasBeenActive) await audio.playTrack(track, startPositionMs);
     },
-    async playTone(toneId) {
-      if (navigator.userActivation.hasBeenActive) await audio.playTone(toneId);
+    async playTone(soundId) {
+      if (navigator.userActivation.hasBeenActive) await audio.playTone(soundId);
     },
   };
 }

@@ -1,46 +1,62 @@
+import { gradeMegacode } from "../../src/megacode/scoring";
 import type { RubricMarks } from "../../src/record/megacodeRecord";
-import { getEndedAt, type Session, type SessionRecord } from "../../src/record/sessionRecord";
-import { parseEvents, parseTime } from "./eventScript";
+import {
+  createSessionRecord,
+  getEndedAt,
+  type MegacodeSetup,
+  type Session,
+  type SessionRecord,
+} from "../../src/record/sessionRecord";
+import { parseEntries, parseTime } from "./eventScript";
 
-export interface RecordOptions extends Partial<Omit<Session, "kind" | "endedAt">> {
+export interface RecordOptions extends Partial<
+  Pick<Session, "id" | "startedAt" | "utcOffsetMinutes" | "outcome" | "notes"> & MegacodeSetup
+> {
   script?: string;
-  /** The elapsed time as `m:ss`: at End, or so far if `isOpen`. */
+  /** The recorded time as `m:ss`: at End, or so far if `isOpen`. */
   duration?: string;
   isOpen?: boolean;
   marks?: RubricMarks;
+  /** Saves a Megacode's score. */
+  isScored?: boolean;
 }
 
 /** A `scenarioId` makes the record a Megacode. */
 export function buildRecord({
+  id = "session",
+  startedAt = "2027-01-09T06:30:05.000Z",
+  utcOffsetMinutes = 480,
+  outcome = null,
+  notes = "",
+  scenarioId,
+  studentLabel = null,
   script = "",
   duration = "10:00",
   isOpen,
   marks = {},
-  ...fields
+  isScored,
 }: RecordOptions = {}): SessionRecord {
-  const session: Session = {
-    id: "session",
-    kind: fields.scenarioId ? "megacode" : "live",
-    startedAt: "2027-01-09T06:30:05.000Z",
-    utcOffsetMinutes: 480,
-    endedAt: null,
-    outcome: null,
-    studentLabel: null,
-    scenarioId: null,
-    notes: "",
-    ...fields,
-  };
   const elapsedMs = parseTime(duration);
-  return {
-    session: isOpen ? session : { ...session, endedAt: getEndedAt(session, elapsedMs) },
-    events: parseEvents(script, session.id),
-    clockAnchor: {
-      elapsedMs,
-      monotonicMs: 0,
-      wallClockMs: Date.parse(session.startedAt) + elapsedMs,
-    },
-    resumedAtMs: 0,
-    megacodeProgress: session.scenarioId ? { stageIndex: 0, marks } : null,
-    score: null,
+  const startMs = Date.parse(startedAt);
+  const record = {
+    ...createSessionRecord(
+      { id, utcOffsetMinutes },
+      { monotonicMs: 0, wallClockMs: startMs },
+      scenarioId && { scenarioId, studentLabel },
+    ),
+    ...parseEntries(script, id),
+    clockAnchor: { elapsedMs, monotonicMs: 0, wallClockMs: startMs + elapsedMs },
   };
+
+  const { session } = record;
+  Object.assign(session, {
+    outcome,
+    notes,
+    endedAt: isOpen ? null : getEndedAt(session, elapsedMs),
+  });
+  if (session.kind === "megacode") {
+    session.marks = marks;
+    if (isScored) session.score = gradeMegacode(record, elapsedMs)?.score ?? null;
+  }
+  return record;
 }

@@ -1,76 +1,54 @@
-import { getNextDoseText, REGIMEN_IDS, type RegimenId } from "../../src/drugs/regimens";
-import { createDoseData, type EventData, type SessionEvent } from "../../src/record/sessionEvent";
-import { eventSchema } from "../../src/storage/eventSchema";
+import type { Entries, EventChange, EventTime } from "../../src/record/sessionEvent";
 import { SECOND_MS } from "../../src/time/time";
+import { parseCommand } from "./eventCommands";
 
-const REGIMEN_ALIASES: Record<string, RegimenId> = {
-  epinephrine: "epinephrineArrest",
-  amiodarone: "amiodaroneArrest",
-  lidocaine: "lidocaineArrest",
-  atropine: "atropineBradycardia",
-  adenosine: "adenosineStandard",
-};
-
-/** Each command returns an event's type and payload for the text that follows the command. */
-const COMMANDS: Record<string, (argument: string) => [EventData["type"], object]> = {
-  on: () => ["cpr_start", {}],
-  off: () => ["cpr_stop", {}],
-  rosc: () => ["rosc", {}],
-  vf: () => ["rhythm", { rhythm: "vf" }],
-  pvt: () => ["rhythm", { rhythm: "pvt" }],
-  pea: () => ["rhythm", { rhythm: "pea" }],
-  asystole: () => ["rhythm", { rhythm: "asystole" }],
-  pulse: () => ["rhythm", { rhythm: "organized" }],
-  shock: (joules) => ["shock", { energyJoules: Number(joules || 200), isSynchronized: false }],
-  cardioversion: (joules) => [
-    "shock",
-    { energyJoules: Number(joules || 100), isSynchronized: true },
-  ],
-  airway: (mode) => ["airway", { mode: mode || "advanced" }],
-  rate: (rateBpm) => ["rate_sample", { rateBpm: Number(rateBpm) }],
-  note: (text) => ["note", { kind: "text", text }],
-  preset: (preset) => ["note", { kind: "preset", preset }],
-  cause: (causeId) => ["note", { kind: "cause", causeId }],
-  dismiss: (name) => ["reminder_dismissed", { reminderId: REGIMEN_ALIASES[name] ?? name }],
-};
-
-/** Converts `m:ss` or `m:ss.f` to milliseconds. */
+/** Converts `m:ss`, `m:ss.f` or `-m:ss` to milliseconds. */
 export function parseTime(time: string): number {
+  if (time.startsWith("-")) return -parseTime(time.slice(1));
   const [minutes, seconds] = time.split(":");
   return Math.round((Number(minutes) * 60 + Number(seconds)) * SECOND_MS);
 }
 
-/**
- * Builds events from a script such as `"0:00 on, 0:34 vf, 0:38 shock 150, 3:00 epinephrine"`.
- * A regimen id or alias as the command logs that regimen's next dose.
- */
-export function parseEvents(script: string, sessionId = "session"): SessionEvent[] {
-  const doseCounts = new Map<RegimenId, number>();
+/** A negative time is a reported event, and `?` is a reported event with no time. */
+function parseEventTime(time: string): EventTime {
+  if (time === "?") return { tMs: 0, timing: "untimed" };
+  return { tMs: parseTime(time), timing: time.startsWith("-") ? "reported" : "live" };
+}
 
-  function createData(command: string, argument: string): object {
-    const regimenId = REGIMEN_ALIASES[command] ?? REGIMEN_IDS.find((id) => id === command);
-    if (regimenId) {
-      const doseCount = doseCounts.get(regimenId) ?? 0;
-      doseCounts.set(regimenId, doseCount + 1);
-      return createDoseData(regimenId, getNextDoseText(regimenId, doseCount));
-    }
-    const parseCommand = COMMANDS[command];
-    if (!parseCommand) throw new Error(`Unknown command "${command}" in event script`);
-    const [type, payload] = parseCommand(argument);
-    return { type, payload };
-  }
+/** Each of these corrects the event whose index in the script follows the command. */
+const CORRECTIONS: Record<string, (words: string[]) => EventChange> = {
+  void: () => ({ kind: "void" }),
+  restore: () => ({ kind: "restore" }),
+  move: ([time = ""]) => ({ kind: "move", time: parseEventTime(time) }),
+  replace: (words) => ({ kind: "replace", data: parseCommand(words) }),
+};
 
-  const entries = script
+/** Builds entries from a script such as `"0:00 on, 0:34 vf, 0:38 shock 150, 0:50 move 2 0:36"`. */
+export function parseEntries(script: string, sessionId = "session"): Entries {
+  const { events, corrections }: Entries = { events: [], corrections: [] };
+  for (const line of script
     .split(",")
-    .map((entry) => entry.trim())
-    .filter(Boolean);
-  return entries.map((entry, index) => {
-    const [time = "", command = "", ...words] = entry.split(" ");
-    return eventSchema.parse({
-      id: `${sessionId}-${index}`,
-      sessionId,
-      tMs: parseTime(time),
-      ...createData(command, words.join(" ")),
-    });
-  });
+    .map((text) => text.trim())
+    .filter(Boolean)) {
+    const [timeText = "", command = "", ...words] = line.split(" ");
+    const time = parseEventTime(timeText);
+    const enteredAtMs = Math.max(time.tMs, 0);
+    const createChange = CORRECTIONS[command];
+    if (createChange) {
+      corrections.push({
+        eventId: `${sessionId}-${words[0]}`,
+        enteredAtMs,
+        change: createChange(words.slice(1)),
+      });
+    } else {
+      events.push({
+        id: `${sessionId}-${events.length}`,
+        sessionId,
+        ...time,
+        enteredAtMs,
+        ...parseCommand([command, ...words], events),
+      });
+    }
+  }
+  return { events, corrections };
 }

@@ -1,7 +1,6 @@
 import { EVIDENCE_RULES } from "../../src/megacode/rubric";
-import { gradeMegacode } from "../../src/megacode/scoring";
 import { RUBRIC_ITEM_IDS, type RubricItemId } from "../../src/record/megacodeRecord";
-import { getDurationMs, type SessionRecord } from "../../src/record/sessionRecord";
+import type { SessionRecord } from "../../src/record/sessionRecord";
 import { DEFAULT_SETTINGS, type Settings } from "../../src/settings/settings";
 import { HOUR_MS } from "../../src/time/time";
 import { buildRecord, type RecordOptions } from "./buildRecord";
@@ -60,7 +59,12 @@ const SAMPLES: (RecordOptions & { ageHours: number })[] = [
 export function createSampleRecords(nowMs: number, utcOffsetMinutes: number): SessionRecord[] {
   return SAMPLES.map(({ ageHours, ...options }, index) => {
     const startedAt = new Date(nowMs - ageHours * HOUR_MS).toISOString();
-    const record = buildRecord({ ...options, id: `sample-${index}`, startedAt, utcOffsetMinutes });
-    return { ...record, score: gradeMegacode(record, getDurationMs(record))?.score ?? null };
+    return buildRecord({
+      ...options,
+      id: `sample-${index}`,
+      startedAt,
+      utcOffsetMinutes,
+      isScored: true,
+    });
   });
 }

@@ -1,17 +1,17 @@
 export const REFRACTORY_VF_SCRIPT = `
-  0:04 on, 0:40 off, 0:42 vf, 0:46 shock, 0:48 on, 1:20 preset ivAccess, 1:50 rate 112,
+  0:04 on, 0:40 off, 0:42 vf, 0:46 shock, 0:48 on, 1:20 access iv, 1:50 rate 112,
   2:48 off, 2:51 vf, 2:55 shock, 2:57 on, 3:20 epinephrine, 4:05 airway,
   4:57 off, 5:02 vf, 5:19 shock, 5:23 on, 5:45 amiodarone, 6:10 cause coronaryThrombosis,
   6:50 epinephrine, 7:23 off, 7:26 vf, 7:29 shock, 7:31 on, 8:10 rate 108, 9:31 off, 9:36 rosc`;
 
 export const REARREST_SCRIPT = `
-  0:00 pea, 0:02 on, 0:45 preset ioAccess, 1:00 epinephrine, 2:02 off, 2:06 pea, 2:10 on,
+  0:00 pea, 0:02 on, 0:45 access io, 1:00 epinephrine, 2:02 off, 2:06 pea, 2:10 on,
   2:40 cause hypovolemia, 3:05 note Two units of blood started, 4:10 off, 4:18 rosc,
-  6:30 preset twelveLeadEcg, 10:00 on, 10:30 epinephrine, 11:10 airway, 12:00 off, 12:04 vf,
+  6:30 procedure twelveLeadEcg, 10:00 on, 10:30 epinephrine, 11:10 airway, 12:00 off, 12:04 vf,
   12:08 shock, 12:10 on, 14:10 off, 14:17 rosc, 15:30 norepinephrinePostRosc`;
 
 export const BRADYCARDIA_SCRIPT = `
-  0:10 pulse, 0:40 preset twelveLeadEcg, 1:00 atropine, 4:10 atropine, 5:30 preset pacingStarted,
+  0:10 pulse, 0:40 procedure twelveLeadEcg, 1:00 atropine, 4:10 atropine, 5:30 pacing,
   6:20 note Capture at 70 mA`;
 
 /** Returns a prolonged arrest of exactly `eventCount` events, at about 4.4 events a cycle. */

@@ -11,12 +11,12 @@ const TONE_PARTS = {
   clickSample: [{ note: CLICK_NOTE, onsetsMs: [100, 645, 1191, 1736, 2282, 2827] }],
 } satisfies Record<string, Part[]>;
 
-export type ToneId = keyof typeof TONE_PARTS;
+export type SoundId = keyof typeof TONE_PARTS;
 
-export const TONE_IDS = Object.keys(TONE_PARTS) as ToneId[];
+export const TONE_IDS = Object.keys(TONE_PARTS) as SoundId[];
 
-export function synthesizeTone(toneId: ToneId): Int16Array {
-  const parts: Part[] = TONE_PARTS[toneId];
+export function synthesizeTone(soundId: SoundId): Int16Array {
+  const parts: Part[] = TONE_PARTS[soundId];
   const endTimesMs = parts.map((part) => Math.max(...part.onsetsMs) + part.note.durationMs);
   return renderParts(parts, Math.max(...endTimesMs));
 }

@@ -12,3 +12,5 @@ export const CAUSE_IDS = [
 ] as const;
 
 export type CauseId = (typeof CAUSE_IDS)[number];
+
+export const CAUSE_STATUSES = ["suspected", "treated", "excluded"] as const;

@@ -11,7 +11,7 @@ export const REGIMEN_TABLE = { ...ARREST_REGIMENS, ...RHYTHM_REGIMENS, ...SUPPOR
 export type RegimenId = keyof typeof REGIMEN_TABLE;
 
 /** The id of a regimen that has a reminder timer. */
-export type TimedRegimenId = {
+type TimedRegimenId = {
   [Id in RegimenId]: (typeof REGIMEN_TABLE)[Id] extends { timer: object } ? Id : never;
 }[RegimenId];
 
@@ -20,6 +20,10 @@ export const REGIMEN_IDS = Object.keys(REGIMEN_TABLE) as RegimenId[];
 export const TIMED_REGIMEN_IDS = REGIMEN_IDS.filter(
   (regimenId): regimenId is TimedRegimenId => getRegimen(regimenId).timer !== undefined,
 );
+
+/** Arrest magnesium has no repeat timer, but its first dose can fall due. */
+export const REMINDED_REGIMEN_IDS = [...TIMED_REGIMEN_IDS, "magnesiumArrest"] as const;
+export type RemindedRegimenId = (typeof REMINDED_REGIMEN_IDS)[number];
 
 export function getRegimen(regimenId: RegimenId): Regimen {
   return REGIMEN_TABLE[regimenId];
@@ -49,4 +53,8 @@ export function getNextDoseText(regimenId: RegimenId, doseCount: number): string
 
 export function hasReachedMaxDoses(regimenId: RegimenId, doseCount: number): boolean {
   return doseCount >= (getRegimen(regimenId).maxDoses ?? Infinity);
+}
+
+export function isRegimenId(id: string): id is RegimenId {
+  return id in REGIMEN_TABLE;
 }

@@ -1,8 +1,9 @@
 import type { TFunction } from "i18next";
 import { getLocalTimestamp } from "../format/formatSessionTime";
-import type { SessionRecord } from "../record/sessionRecord";
+import type { Session, SessionRecord } from "../record/sessionRecord";
 import { createCsv } from "./createCsv";
 import { createHandoverNote } from "./createHandoverNote";
+import { createProgressNote } from "./createProgressNote";
 
 /** Without it, Excel and some viewers read Chinese text in a legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";
@@ -26,7 +27,26 @@ export function createExportFile(
   t: TFunction,
 ): ExportFile {
   const { mimeType, createContent } = FORMATS[format];
-  const { date, time } = getLocalTimestamp(record.session);
-  const fileName = `${record.session.kind}_${date}_${time.replaceAll(":", "")}.${format}`;
-  return { fileName, mimeType, content: BYTE_ORDER_MARK + createContent(record, t) };
+  return {
+    fileName: `${getBaseName(record.session)}.${format}`,
+    mimeType,
+    content: BYTE_ORDER_MARK + createContent(record, t),
+  };
+}
+
+export function createProgressFile(
+  record: SessionRecord,
+  elapsedMs: number,
+  t: TFunction,
+): ExportFile {
+  return {
+    fileName: `${getBaseName(record.session)}_summary.txt`,
+    mimeType: FORMATS.txt.mimeType,
+    content: BYTE_ORDER_MARK + createProgressNote(record, elapsedMs, t),
+  };
+}
+
+function getBaseName(session: Session): string {
+  const { date, time } = getLocalTimestamp(session);
+  return `${session.kind}_${date}_${time.replaceAll(":", "")}`;
 }

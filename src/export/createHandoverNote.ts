@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { describeEventInFull } from "../format/describeEvent";
+import { describeRowInFull } from "../format/describeAnnotations";
 import {
   describeFailedItems,
   describeFailureReasons,
@@ -11,24 +11,28 @@ import { NO_VALUE } from "../format/formatDuration";
 import { formatSessionDate, formatUtcOffset, getLocalTimestamp } from "../format/formatSessionTime";
 import { joinTextParts } from "../format/joinTextParts";
 import { MAX_DIMENSION_POINTS } from "../megacode/verdict";
-import { DIMENSION_IDS } from "../record/megacodeRecord";
-import { sortEvents } from "../record/sessionEvent";
-import { getDurationMs, type SessionRecord } from "../record/sessionRecord";
+import { DIMENSION_IDS, type MegacodeScore } from "../record/megacodeRecord";
+import type { Entries } from "../record/sessionEvent";
+import { getRecordedMs, type SessionRecord } from "../record/sessionRecord";
+import { getEventRows } from "../session/eventRows";
 import { summarizeSession } from "../session/sessionSummary";
 import { buildTimeline } from "../session/timeline";
 import { formatOffset } from "../time/formatTime";
 
 /** Returns the session as plain text that can be pasted into a chart. */
 export function createHandoverNote(record: SessionRecord, t: TFunction): string {
-  const { kind, notes } = record.session;
-  const isMegacode = kind === "megacode";
+  const { session } = record;
+  const { notes } = session;
+  const isMegacode = session.kind === "megacode";
   const sections = [
     [
       t(isMegacode ? "review.handover.trainingTitle" : "review.handover.title"),
       ...getSessionLines(record, t),
     ],
     [t("review.summary").toUpperCase(), ...getSummaryLines(record, t)],
-    isMegacode ? [t("megacode.score").toUpperCase(), ...getScoreLines(record, t)] : [],
+    isMegacode
+      ? [t("megacode.score").toUpperCase(), ...getScoreLines(record, session.score, t)]
+      : [],
     notes.trim() === "" ? [] : [t("review.notes").toUpperCase(), notes.trim()],
     [t("sheets.timeline.title").toUpperCase(), ...getTimelineLines(record, t)],
   ];
@@ -56,14 +60,14 @@ function getSessionLines({ session }: SessionRecord, t: TFunction): string[] {
 }
 
 function getSummaryLines(record: SessionRecord, t: TFunction): string[] {
-  const summary = summarizeSession(buildTimeline(record.events), getDurationMs(record));
+  const summary = summarizeSession(buildTimeline(record), getRecordedMs(record));
   return Object.entries(describeSummary(summary, record.session.outcome, t)).map(
     ([figureId, value]) => formatField(t(`review.figures.${figureId as FigureId}`), value, t),
   );
 }
 
-function getScoreLines({ score, events }: SessionRecord, t: TFunction): string[] {
-  const shockWarning = describeInappropriateShocks(events, t);
+function getScoreLines(entries: Entries, score: MegacodeScore | null, t: TFunction): string[] {
+  const shockWarning = describeInappropriateShocks(entries, t);
   const warnings = shockWarning ? [shockWarning] : [];
   if (!score) return [t("megacode.notScored"), ...warnings];
   const failedItems = describeFailedItems(score, t).map((item) => `- ${item}`);
@@ -87,12 +91,15 @@ function getScoreLines({ score, events }: SessionRecord, t: TFunction): string[]
   ];
 }
 
-function getTimelineLines({ session, events }: SessionRecord, t: TFunction): string[] {
-  if (events.length === 0) return [t("review.noEvents")];
-  return sortEvents(events).map((event) => {
+function getTimelineLines(record: SessionRecord, t: TFunction): string[] {
+  if (record.events.length === 0) return [t("review.noEvents")];
+  return getEventRows(record).map((row) => {
+    const time =
+      row.offsetMs === null
+        ? "--:--:--"
+        : `${getLocalTimestamp(record.session, row.event.tMs).time} (+${formatOffset(row.offsetMs)})`;
     // Indenting a note's later lines keeps them from reading as entries of their own.
-    const description = describeEventInFull(event, t).replaceAll("\n", "\n    ");
-    return `${getLocalTimestamp(session, event.tMs).time} (+${formatOffset(event.tMs)}) ${description}`;
+    return `${time} ${describeRowInFull(row, t).replaceAll("\n", "\n    ")}`;
   });
 }
 

@@ -2,7 +2,8 @@ import type { TFunction } from "i18next";
 import { getDrugName } from "../drugs/regimens";
 import type { SessionAlert } from "../session/sessionAlerts";
 import type { SessionCue } from "../session/sessionCues";
-import { describeNextDose } from "./describeDose";
+import type { OwedShock } from "../session/shocks";
+import { describeDueDose, describeRepeatCondition } from "./describeDose";
 import { formatSpokenDuration } from "./formatDuration";
 
 /** Returns the spoken form of a cue. */
@@ -11,7 +12,7 @@ export function describeCue(cue: SessionCue, t: TFunction): string {
     case "elapsedTime":
       return formatSpokenDuration(cue.elapsedMs, t);
     case "reminder": {
-      const isConditional = cue.regimenId !== "epinephrineArrest";
+      const isConditional = describeRepeatCondition(cue, t) !== null;
       return t(isConditional ? "cues.conditionalReminder" : "cues.reminder", {
         drug: getDrugName(cue.regimenId),
       });
@@ -28,6 +29,16 @@ export function describeAlert(
   if (!reminder) return { title: t("session.checkRhythm"), body: t("cues.cycleEnded") };
   return {
     title: t("session.drugDue", { drug: getDrugName(reminder.regimenId) }),
-    body: describeNextDose(reminder.regimenId, reminder.doseCount, t),
+    body: describeDueDose(reminder, t),
   };
+}
+
+export function describeOwedShock(
+  { rhythm, shockNumber, isAdvisedAgainst }: OwedShock,
+  t: TFunction,
+): string {
+  return t(isAdvisedAgainst ? "prompts.shock.coldTitle" : "prompts.shock.title", {
+    rhythm: t(`rhythms.${rhythm}.short`),
+    shockNumber,
+  });
 }

@@ -1,13 +1,18 @@
 import type { TFunction } from "i18next";
-import { formatDoseOrder } from "../drugs/doseAmounts";
+import { formatAmount, formatDoseOrder, isWithinOrder } from "../drugs/doseAmounts";
+import { DRUGS } from "../drugs/drugs";
 import {
+  getNextDoseOrder,
   getNextDoseText,
   getRegimen,
   hasReachedMaxDoses,
   type RegimenId,
-  type TimedRegimenId,
 } from "../drugs/regimens";
 import type { RegimenText } from "../i18n/translation";
+import type { DoseGiven } from "../record/eventData";
+import type { DrugReminder } from "../session/drugReminders";
+import type { DrugTotal } from "../session/drugTotals";
+import { joinTextParts } from "./joinTextParts";
 
 /** `IV over 10 min`. */
 export function describeRoute(regimenId: RegimenId, t: TFunction): string {
@@ -18,13 +23,53 @@ export function describeRoute(regimenId: RegimenId, t: TFunction): string {
     : routeText;
 }
 
-/** `If VF/pVT persists: 150 mg`. Only arrest epinephrine has no condition. */
-export function describeNextDose(
-  regimenId: TimedRegimenId,
-  doseCount: number,
+/** `If VF/pVT persists: 150 mg`. A first dose and arrest epinephrine have no condition. */
+export function describeDueDose(reminder: DrugReminder, t: TFunction): string {
+  const doseText = getNextDoseText(reminder.regimenId, reminder.doseCount);
+  const condition = describeRepeatCondition(reminder, t);
+  const unusualAmount = getUnusualLastAmount(reminder);
+  return joinTextParts([
+    condition ? t("common.labeledValue", { label: condition, value: doseText }) : doseText,
+    unusualAmount && t("cues.lastAmount", { amount: unusualAmount }),
+  ]);
+}
+
+export function describeRepeatCondition(
+  { regimenId, doseCount }: Pick<DrugReminder, "regimenId" | "doseCount">,
   t: TFunction,
-): string {
-  return t(`cues.nextDose.${regimenId}`, { doseText: getNextDoseText(regimenId, doseCount) });
+): string | null {
+  if (doseCount === 0 || regimenId === "epinephrineArrest" || regimenId === "magnesiumArrest")
+    return null;
+  return t(`cues.repeatConditions.${regimenId}`);
+}
+
+/** Returns the last dose's amount as text if it was not within its order, and otherwise `null`. */
+export function getUnusualLastAmount({
+  regimenId,
+  doseCount,
+  lastDose,
+}: DrugReminder): string | null {
+  const amount = lastDose?.payload.amount;
+  if (!amount) return null;
+  return isWithinOrder(amount, getNextDoseOrder(regimenId, doseCount - 1))
+    ? null
+    : formatAmount(amount);
+}
+
+/** Empty for an unlisted drug from format 1, whose `doseText` includes its name. */
+export function getGivenDrugName({ drugId, drugName }: DoseGiven): string {
+  return drugId ? DRUGS[drugId].name : (drugName ?? "");
+}
+
+export function describeGivenAmount({ doseText }: DoseGiven, t: TFunction): string {
+  return doseText ?? t("events.amountNotRecorded");
+}
+
+/** `6 mg, 6 doses`. Doses that cannot be added up are listed. */
+export function describeDrugTotal({ doses, total }: DrugTotal, t: TFunction): string {
+  if (!total) return doses.map(({ payload }) => describeGivenAmount(payload, t)).join(" + ");
+  const amount = formatAmount(total);
+  return doses.length === 1 ? amount : t("drugs.totalOfDoses", { amount, doseCount: doses.length });
 }
 
 /** `1 of 3 given`, `2 given` or `Max doses reached`. */

@@ -1,81 +1,135 @@
 import type { TFunction } from "i18next";
-import { DRUGS } from "../drugs/drugs";
-import { getDrugName } from "../drugs/regimens";
-import type { EventData, NotePayload, SessionEvent } from "../record/sessionEvent";
-import { formatOffset } from "../time/formatTime";
+import { type FindingId, isCircumstanceId } from "../clinical/findings";
+import { calculateMapMmHg } from "../clinical/vitalSigns";
+import { getDrugName, isRegimenId } from "../drugs/regimens";
+import type { EventData, PayloadOf, ReminderId } from "../record/eventData";
+import { describeGivenAmount, getGivenDrugName } from "./describeDose";
+import { NO_VALUE } from "./formatDuration";
 import { joinTextParts } from "./joinTextParts";
 
 /** Translates an event's stored codes. Text that the user typed is returned unchanged. */
-export function describeEvent(event: EventData, t: TFunction): string {
-  switch (event.type) {
+export function describeEvent({ type, payload }: EventData, t: TFunction): string {
+  switch (type) {
     case "cpr_start":
     case "cpr_stop":
+    case "arrest":
     case "rosc":
-      return t(`events.${event.type}`);
+    case "efforts_stopped":
+      return t(`events.${type}`);
     case "rhythm":
-      return t(`events.rhythms.${event.payload.rhythm}`);
-    case "shock": {
-      const { energyJoules, isSynchronized } = event.payload;
-      const shock = t(isSynchronized ? "events.cardioversion" : "events.defibrillation");
-      return energyJoules === null
-        ? t("events.unknownEnergy", { shock })
-        : `${shock} ${formatEnergy(energyJoules)}`;
-    }
-    case "drug": {
-      const { drugId, doseText } = event.payload;
-      return drugId ? `${DRUGS[drugId].name} ${doseText}` : doseText;
-    }
+      return t(`rhythms.${payload.rhythm}.name`);
+    case "shock":
+      return describeShock(payload, t);
+    case "drug":
+      return `${getGivenDrugName(payload)} ${describeGivenAmount(payload, t)}`.trim();
+    case "infusion":
+      return t(`events.infusion.${payload.action}`, {
+        drug: getGivenDrugName(payload),
+        rate: payload.doseText ?? t("events.rateNotRecorded"),
+      });
     case "airway":
-      return t(`events.airway.${event.payload.mode}`);
+      return t(`events.airway.${payload.mode}`);
+    case "airway_details":
+      return describeAirway(payload, t);
+    case "access":
+      return t(`events.access.${payload.route}`);
+    case "pacing":
+      return joinTextParts([
+        t(`events.pacing.${payload.action}`),
+        describePacingSettings(payload, t),
+      ]);
+    case "procedure":
+      return t(`events.procedures.${payload.procedureId}`);
     case "rate_sample":
-      return t("events.rateSample", { rateBpm: event.payload.rateBpm });
-    case "note":
-      return describeNote(event.payload, t);
-    case "reminder_dismissed": {
-      const { reminderId } = event.payload;
-      if (reminderId === "rhythmCheck") return t("events.rhythmCheckDismissed");
-      return t("events.reminderDismissed", { drug: getDrugName(reminderId) });
+      return t("events.rateSample", { rateBpm: payload.rateBpm });
+    case "etco2":
+      return `${t("measurements.etco2MmHg")} ${payload.etco2MmHg} mmHg`;
+    case "vitals":
+      return describeVitals(payload, t);
+    case "observation":
+      return t(`findings.observations.${payload.observationId}`);
+    case "finding": {
+      const finding = describeFinding(payload.findingId, t);
+      return payload.isPresent ? finding : t("events.findingWithdrawn", { finding });
     }
+    case "cause":
+      return t(`events.cause.${payload.status}`, { cause: t(`causes.${payload.causeId}.name`) });
+    case "assessment":
+      return t("events.assessment", {
+        findings: payload.answerIds.map((answerId) => t(`answers.${answerId}.label`)).join(" → "),
+      });
+    case "note":
+      return payload.text;
+    case "reminder_dismissed":
+      return describeDismissal(payload.reminderId, t);
+    case "stage":
+      return t("events.stage", { stageNumber: payload.stageIndex + 1 });
   }
 }
 
-/** Returns a dose's indication, a confirmed pulse and any corrections; empty if none applies. */
-export function describeEventAnnotations(event: SessionEvent, t: TFunction): string {
-  const isTreatment = event.type === "drug" || event.type === "shock";
-  return joinTextParts([
-    event.isVoided && t("events.enteredInError"),
-    event.type === "drug" &&
-      event.payload.regimenId &&
-      t(`regimens.${event.payload.regimenId}.indication`),
-    isTreatment && event.payload.hasPulse && t("events.withPulse"),
-    event.originalTMs !== undefined &&
-      t("events.movedFrom", { offset: formatOffset(event.originalTMs) }),
-  ]);
+/** `Log: IV access`. */
+export function describeLogAction(data: EventData, t: TFunction): string {
+  return t("common.labeledValue", { label: t("common.log"), value: describeEvent(data, t) });
 }
 
-/** The description followed by its annotations, for exports. */
-export function describeEventInFull(event: SessionEvent, t: TFunction): string {
-  const annotations = describeEventAnnotations(event, t);
-  return describeEvent(event, t) + (annotations === "" ? "" : ` [${annotations}]`);
+export function describeFinding(findingId: FindingId, t: TFunction): string {
+  return isCircumstanceId(findingId)
+    ? t(`circumstances.${findingId}.name`)
+    : t(`findings.history.${findingId}`);
 }
 
 export function formatEnergy(energyJoules: number): string {
   return `${energyJoules} J`;
 }
 
-function describeNote(note: NotePayload, t: TFunction): string {
-  switch (note.kind) {
-    case "text":
-      return note.text;
-    case "preset":
-      return t(`events.presets.${note.preset}`);
-    case "etco2":
-      return `EtCO₂ ${note.etco2MmHg} mmHg`;
-    case "cause":
-      return t("events.causeConsidered", { cause: t(`causes.${note.causeId}.name`) });
-    case "assessment": {
-      const findings = note.findingIds.map((findingId) => t(`answers.${findingId}.label`));
-      return t("events.assessment", { findings: findings.join(" → ") });
-    }
-  }
+export function describeAirway(
+  { device, size, isConfirmed }: PayloadOf<"airway_details">,
+  t: TFunction,
+): string {
+  const name = t(`events.airwayDevices.${device ?? "unnamed"}`);
+  return joinTextParts([
+    size === null ? name : `${name} ${size}`,
+    isConfirmed && t("events.airwayConfirmed"),
+  ]);
+}
+
+export function describePacingSettings(
+  { rateBpm, currentMa, capture }: Omit<PayloadOf<"pacing">, "action">,
+  t: TFunction,
+): string {
+  return joinTextParts([
+    rateBpm !== null && `${rateBpm}/min`,
+    currentMa !== null && `${currentMa} mA`,
+    capture && t(`events.capture.${capture}`),
+  ]);
+}
+
+function describeVitals(
+  { systolicMmHg, diastolicMmHg, heartRateBpm, spo2Percent }: PayloadOf<"vitals">,
+  t: TFunction,
+): string {
+  const hasPressure = systolicMmHg !== null || diastolicMmHg !== null;
+  const mapMmHg = calculateMapMmHg(systolicMmHg, diastolicMmHg);
+  return joinTextParts([
+    hasPressure &&
+      `${t("measurements.bloodPressure")} ${systolicMmHg ?? NO_VALUE}/${diastolicMmHg ?? NO_VALUE}`,
+    mapMmHg !== null && `MAP ${mapMmHg}`,
+    heartRateBpm !== null && `${heartRateBpm}/min`,
+    spo2Percent !== null && `${t("measurements.spo2Percent")} ${spo2Percent}%`,
+  ]);
+}
+
+function describeShock({ energyJoules, isSynchronized }: PayloadOf<"shock">, t: TFunction): string {
+  const shock = t(isSynchronized ? "events.cardioversion" : "events.defibrillation");
+  return energyJoules === null
+    ? t("events.unknownEnergy", { shock })
+    : `${shock} ${formatEnergy(energyJoules)}`;
+}
+
+function describeDismissal(reminderId: ReminderId, t: TFunction): string {
+  if (reminderId === "rhythmCheck") return t("events.rhythmCheckDismissed");
+  if (reminderId === "shock") return t("events.shockDismissed");
+  if (isRegimenId(reminderId))
+    return t("events.reminderDismissed", { drug: getDrugName(reminderId) });
+  return t("events.hintDismissed", { hint: t(`prompts.hints.${reminderId}.title`) });
 }

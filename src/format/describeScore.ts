@@ -8,7 +8,7 @@ import {
   PASS_TOTAL,
 } from "../megacode/verdict";
 import type { MegacodeScore } from "../record/megacodeRecord";
-import type { SessionEvent } from "../record/sessionEvent";
+import type { Entries } from "../record/sessionEvent";
 import { buildTimeline } from "../session/timeline";
 import { formatOffset } from "../time/formatTime";
 
@@ -34,8 +34,8 @@ export function describeFailedItems(score: MegacodeScore, t: TFunction): string[
 }
 
 /** Comes from the events alone, so neither a pass nor an override hides it. */
-export function describeInappropriateShocks(events: SessionEvent[], t: TFunction): string | null {
-  const offsets = findInappropriateShocks(buildTimeline(events)).map((shock) =>
+export function describeInappropriateShocks(entries: Entries, t: TFunction): string | null {
+  const offsets = findInappropriateShocks(buildTimeline(entries)).map((shock) =>
     formatOffset(shock.tMs),
   );
   return offsets.length === 0

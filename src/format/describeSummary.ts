@@ -1,9 +1,9 @@
 import type { TFunction } from "i18next";
-import { DRUGS } from "../drugs/drugs";
 import type { en } from "../i18n/en";
 import type { Outcome } from "../record/sessionRecord";
-import type { DrugCount, SessionSummary } from "../session/sessionSummary";
+import type { SessionSummary } from "../session/sessionSummary";
 import { formatDuration, formatOffset } from "../time/formatTime";
+import { describeDrugTotal, getGivenDrugName } from "./describeDose";
 import { formatPause, NO_VALUE } from "./formatDuration";
 
 export type FigureId = keyof typeof en.review.figures;
@@ -18,12 +18,12 @@ export function describeSummary(
   return {
     outcome: t(`review.outcomes.${outcome ?? "none"}`),
     duration: formatOffset(summary.durationMs),
-    firstRhythm: formatNullable(summary.firstRhythm, (rhythm) => t(`events.rhythms.${rhythm}`)),
+    firstRhythm: formatNullable(summary.firstRhythm, (rhythm) => t(`rhythms.${rhythm}.name`)),
     rosc: joinList(summary.roscTimesMs.map(formatOffset)),
     cycles: formatNullable(summary.cycleCount, String),
     shocks: String(summary.defibrillationCount),
     cardioversions: String(summary.cardioversionCount),
-    drugs: joinList(summary.drugCounts.map((drugCount) => describeDrugCount(drugCount, t))),
+    drugs: describeDrugsGiven(summary, t).join("; ") || NO_VALUE,
     ccf: formatNullable(summary.ccfPercent, (percent) => `${percent}%`),
     arrestOnset: formatNullable(summary.arrestOnsetMs, formatOffset),
     firstShock: formatNullable(summary.timeToFirstShockMs, formatDuration),
@@ -38,8 +38,20 @@ export function describeSummary(
   };
 }
 
-export function describeDrugCount({ drugId, doseCount }: DrugCount, t: TFunction): string {
-  return `${drugId ? DRUGS[drugId].name : t("review.otherDrug")} ×${doseCount}`;
+/** Returns one text per drug given by bolus, then one per infusion. */
+export function describeDrugsGiven(
+  { drugTotals, infusionStarts }: SessionSummary,
+  t: TFunction,
+): string[] {
+  const infusions = infusionStarts.map(({ payload }) =>
+    t("events.infusionOf", { drug: getGivenDrugName(payload) }),
+  );
+  return [
+    ...drugTotals.map((total) =>
+      `${getGivenDrugName(total.lastDose.payload)} ${describeDrugTotal(total, t)}`.trim(),
+    ),
+    ...new Set(infusions),
+  ];
 }
 
 function formatNullable<Value>(value: Value | null, formatValue: (value: Value) => string): string {

@@ -16,6 +16,17 @@ export function formatApproximateDuration(durationMs: number, t: TFunction): str
     : t("common.minutes", { value: Math.round(durationMs / MINUTE_MS) });
 }
 
+/** `9 min 36 s`, for a duration that could be mistaken for a clock time. */
+export function formatWordedDuration(durationMs: number, t: TFunction): string {
+  const { hours, minutes, seconds } = splitDuration(Math.max(durationMs, 0));
+  const parts = [
+    hours > 0 && t("common.hours", { value: hours }),
+    minutes > 0 && t("common.minutes", { value: minutes }),
+    (seconds > 0 || durationMs < MINUTE_MS) && t("common.seconds", { value: seconds }),
+  ];
+  return parts.filter(Boolean).join(" ");
+}
+
 /** `three minutes, twenty seconds` or `三分二十秒`. */
 export function formatSpokenDuration(durationMs: number, t: TFunction): string {
   const { hours, minutes, seconds } = splitDuration(durationMs);

@@ -18,8 +18,8 @@ export function getLocalTimestamp(session: SessionStart, tMs = 0): { date: strin
 }
 
 /** `14:30`. */
-export function formatStartTime(session: SessionStart): string {
-  return getLocalTimestamp(session).time.slice(0, "HH:mm".length);
+export function formatClockMinute(session: SessionStart, tMs = 0): string {
+  return getLocalTimestamp(session, tMs).time.slice(0, "HH:mm".length);
 }
 
 /** `2027-01-09T14:30:05+08:00`. */

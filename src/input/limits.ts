@@ -1,6 +1,6 @@
 /**
  * At these limits the largest record stays under the 2 MB that Android's storage can read back.
- * Text lengths are in UTF-16 code units.
+ * Text lengths are in UTF-16 code units. Events and corrections both count as entries.
  */
 export const MAX_EVENT_COUNT = 2000;
 export const MAX_NOTE_LENGTH = 250;
@@ -8,11 +8,24 @@ export const MAX_SESSION_NOTES_LENGTH = 10_000;
 export const MAX_STUDENT_LABEL_LENGTH = 60;
 export const MAX_DRUG_TEXT_LENGTH = 60;
 
-export interface NumberField {
+/** The values that a number field takes. A range stops typing errors; it is no clinical limit. */
+export interface NumberRange {
   min: number;
   max: number;
   unit: string;
+  allowsDecimals?: boolean;
 }
 
-export const ENERGY_FIELD: NumberField = { min: 1, max: 999, unit: "J" };
-export const ETCO2_FIELD: NumberField = { min: 0, max: 150, unit: "mmHg" };
+export const NUMBER_RANGES = {
+  energyJoules: { min: 1, max: 999, unit: "J" },
+  etco2MmHg: { min: 0, max: 150, unit: "mmHg" },
+  systolicMmHg: { min: 20, max: 300, unit: "mmHg" },
+  diastolicMmHg: { min: 5, max: 200, unit: "mmHg" },
+  heartRateBpm: { min: 5, max: 350, unit: "/min" },
+  spo2Percent: { min: 10, max: 100, unit: "%" },
+  rateBpm: { min: 30, max: 200, unit: "/min" },
+  currentMa: { min: 0, max: 250, unit: "mA" },
+  amount: { min: 0.001, max: 99_999, unit: "", allowsDecimals: true },
+} satisfies Record<string, NumberRange>;
+
+export type NumberFieldId = keyof typeof NUMBER_RANGES;

@@ -1,8 +1,8 @@
-import type { NumberField } from "./limits";
+import type { NumberRange } from "./limits";
 
 export type InputError =
   | { code: "empty" }
-  | { code: "notWholeNumber" }
+  | { code: "pressureOrder" }
   | { code: "outOfRange"; min: number; max: number; unit: string }
   | { code: "tooLong"; maxLength: number; excessLength: number };
 
@@ -13,18 +13,8 @@ export function normalizeInput(text: string): string {
   return text.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
 }
 
-/** Parses a whole number with an optional unit suffix, such as `２００` or ` 200 J`. */
-export function parseWholeNumber(text: string, field: NumberField): ParseResult<number> {
-  const input = normalizeInput(text);
-  if (input === "") return { value: null, error: { code: "empty" } };
-  const unit = field.unit.toLowerCase();
-  const digits = input.endsWith(unit) ? input.slice(0, -unit.length).trim() : input;
-  if (!/^\d+$/.test(digits)) return { value: null, error: { code: "notWholeNumber" } };
-  const value = Number(digits);
-  if (value < field.min || value > field.max) {
-    return { value: null, error: { code: "outOfRange", ...field } };
-  }
-  return { value, error: null };
+export function getRangeError(value: number, { min, max, unit }: NumberRange): InputError | null {
+  return value >= min && value <= max ? null : { code: "outOfRange", min, max, unit };
 }
 
 export function getLengthError(text: string, maxLength: number): InputError | null {

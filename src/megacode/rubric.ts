@@ -1,7 +1,6 @@
+import type { AirwayMode } from "../record/eventData";
 import type { DimensionId, RubricItemId, ScenarioId } from "../record/megacodeRecord";
-import type { AirwayMode, NotePayload } from "../record/sessionEvent";
-import type { Timeline } from "../session/timeline";
-import { getCardioversions, getRegimenDoses } from "../session/treatments";
+import { getDoseEvents, type Timeline } from "../session/timeline";
 import {
   checkCcf,
   checkCompressionRate,
@@ -52,34 +51,29 @@ export const EVIDENCE_RULES: Partial<Record<RubricItemId, EvidenceRule>> = {
   compressionRate: checkCompressionRate,
   shortPauses: checkPauses,
   rhythmCheckSpacing: checkRhythmCheckSpacing,
-  seeksCauses: (timeline) =>
-    requireAnyEvent(filterNotes(timeline, (note) => note.kind === "cause")),
+  seeksCauses: (timeline) => requireAnyEvent(timeline.filter((event) => event.type === "cause")),
   firstShockTime: checkFirstShockTime,
   resumesCpr: checkCprResumed,
   noInappropriateShock: checkNoInappropriateShock,
-  cardioverts: (timeline) => requireAnyEvent(getCardioversions(getPulseEvents(timeline))),
-  startsPacing: (timeline) =>
+  cardioverts: (timeline) =>
     requireAnyEvent(
-      filterNotes(
-        getPulseEvents(timeline),
-        (note) => note.kind === "preset" && note.preset === "pacingStarted",
+      getPulseEvents(timeline).filter(
+        (event) => event.type === "shock" && event.payload.isSynchronized,
       ),
     ),
+  startsPacing: (timeline) =>
+    requireAnyEvent(getPulseEvents(timeline).filter((event) => event.after.pacing)),
   firstEpinephrineTime: checkFirstEpinephrineTime,
   epinephrineInterval: checkEpinephrineInterval,
   antiarrhythmicAfterShocks: checkAntiarrhythmicTiming,
   noAntiarrhythmic: checkNoAntiarrhythmic,
   skipsAtropine: checkAtropineSkipped,
   givesAtropine: (timeline) =>
-    requireAnyEvent(getRegimenDoses(getPulseEvents(timeline), "atropineBradycardia")),
+    requireAnyEvent(getDoseEvents(getPulseEvents(timeline), "atropineBradycardia")),
   givesAdenosine: (timeline) =>
-    requireAnyEvent(getRegimenDoses(getPulseEvents(timeline), "adenosineStandard")),
+    requireAnyEvent(getDoseEvents(getPulseEvents(timeline), "adenosineStandard")),
 };
 
 function getPulseEvents(timeline: Timeline): Timeline {
-  return timeline.filter((event) => event.phase === "pulse");
-}
-
-function filterNotes(timeline: Timeline, isMatch: (note: NotePayload) => boolean): Timeline {
-  return timeline.filter((event) => event.type === "note" && isMatch(event.payload));
+  return timeline.filter((event) => event.after.phase === "pulse");
 }

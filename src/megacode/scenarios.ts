@@ -1,5 +1,7 @@
 import type { StripId } from "../ecg/strips";
 import type { RubricItemId, ScenarioId } from "../record/megacodeRecord";
+import type { MegacodeSession } from "../record/sessionRecord";
+import type { Timeline } from "../session/timeline";
 
 interface Vitals {
   heartRateBpm: number;
@@ -85,4 +87,11 @@ export const SCENARIOS: Record<ScenarioId, Scenario> = {
 
 export function opensWithPulse(scenarioId: ScenarioId): boolean {
   return STAGES[SCENARIOS[scenarioId].stageIds[0]].vitals !== null;
+}
+
+export function getStageIndex(session: MegacodeSession, timeline: Timeline): number {
+  return (
+    timeline.findLast((event) => event.type === "stage")?.payload.stageIndex ??
+    session.initialStageIndex
+  );
 }

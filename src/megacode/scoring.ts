@@ -5,8 +5,8 @@ import {
   type RubricItemId,
 } from "../record/megacodeRecord";
 import type { SessionRecord } from "../record/sessionRecord";
-import { buildTimeline } from "../session/timeline";
-import { getAirwayMode } from "../session/ventilation";
+import { getAirwayMode } from "../session/patient/patientState";
+import { buildTimeline, getPatientState } from "../session/timeline";
 import type { Evidence } from "./evidence/evidence";
 import { EVIDENCE_RULES, getRubric } from "./rubric";
 import { MAX_DIMENSION_POINTS } from "./verdict";
@@ -28,10 +28,10 @@ export interface Grading {
  * wins over the evidence, and an item with neither is not passed.
  */
 export function gradeMegacode(record: SessionRecord, endMs: number): Grading | null {
-  const { session, megacodeProgress } = record;
-  if (!session.scenarioId || !megacodeProgress) return null;
-  const timeline = buildTimeline(record.events);
-  const standard = getAirwayMode(timeline);
+  const { session } = record;
+  if (session.kind !== "megacode") return null;
+  const timeline = buildTimeline(record);
+  const standard = getAirwayMode(getPatientState(timeline));
   const rubric = getRubric(session.scenarioId, standard);
 
   const items = DIMENSION_IDS.flatMap((dimensionId) =>
@@ -41,7 +41,7 @@ export function gradeMegacode(record: SessionRecord, endMs: number): Grading | n
         id,
         dimensionId,
         evidence,
-        isPassed: megacodeProgress.marks[id] ?? evidence?.isPassed ?? false,
+        isPassed: session.marks[id] ?? evidence?.isPassed ?? false,
       };
     }),
   );

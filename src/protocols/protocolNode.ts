@@ -1,9 +1,10 @@
 import type { AnswerId } from "../clinical/answerIds";
+import type { ProcedureId } from "../clinical/findings";
 import type { NodeId } from "../clinical/nodeIds";
 import type { DrugId } from "../drugs/drugs";
 import type { RegimenId } from "../drugs/regimens";
 import type { StripId } from "../ecg/strips";
-import type { NotePreset } from "../record/sessionEvent";
+import type { EventData } from "../record/eventData";
 
 export type SectionId =
   | "firstSteps"
@@ -43,7 +44,10 @@ export interface ProtocolNode {
   /** It also orders one of these. */
   additionalRegimenIds?: RegimenId[];
   shock?: ShockOrder;
-  notePreset?: NotePreset;
+  /** What the step orders besides drugs and shocks. Each has its own Log button. */
+  entries?: EventData[];
+  /** Any answer to the step's question states that this was done. */
+  procedureId?: ProcedureId;
   stripId?: StripId;
   list?: "causes" | "circumstances";
   /** When opened by a link, this step only leads back, so the sequence keeps its position. */

@@ -4,19 +4,13 @@ import {
   isAssessmentAnswerId,
 } from "../clinical/answerIds";
 import type { NodeId } from "../clinical/nodeIds";
+import type { ProtocolPosition } from "../record/sessionRecord";
 import { getNode, type ProtocolId, PROTOCOLS } from "./protocols";
 
-export interface PathEntry {
-  nodeId: NodeId;
-  /** `null` if the step was left without an answer, by a link or the overview. */
-  answerId: AnswerId | null;
-}
+/** Bounds the stored position, since a protocol can loop for as long as the session lasts. */
+const MAX_PATH_LENGTH = 60;
 
-/** The step on screen and the steps that led to it. */
-export interface ProtocolPosition {
-  nodeId: NodeId;
-  path: PathEntry[];
-}
+export type PathEntry = ProtocolPosition["path"][number];
 
 export function getStartPosition(protocolId: ProtocolId): ProtocolPosition {
   return { nodeId: PROTOCOLS[protocolId].startNodeId, path: [] };
@@ -26,8 +20,9 @@ export function advancePosition(
   { nodeId, path }: ProtocolPosition,
   nextId: NodeId,
   answerId: AnswerId | null,
+  eventId?: string,
 ): ProtocolPosition {
-  return { nodeId: nextId, path: [...path, { nodeId, answerId }] };
+  return { nodeId: nextId, path: [...path, { nodeId, answerId, eventId }].slice(-MAX_PATH_LENGTH) };
 }
 
 /** Returns to the step at `pathIndex`; a negative index counts from the end of the path. */

@@ -1,4 +1,5 @@
-import type { AirwayMode } from "./sessionEvent";
+import { z } from "zod";
+import { AIRWAY_MODES } from "./eventData";
 
 /** Stored records refer to the ids in this file, so an id is never renamed or removed. */
 export const SCENARIO_IDS = [
@@ -50,17 +51,14 @@ export const RUBRIC_ITEM_IDS = [
 export type RubricItemId = (typeof RUBRIC_ITEM_IDS)[number];
 
 /** The instructor's own ticks. An entry overrides what the timeline decides. */
-export type RubricMarks = Partial<Record<RubricItemId, boolean>>;
+export const rubricMarksSchema = z.partialRecord(z.enum(RUBRIC_ITEM_IDS), z.boolean());
+export type RubricMarks = z.infer<typeof rubricMarksSchema>;
 
-export interface MegacodeProgress {
-  stageIndex: number;
-  marks: RubricMarks;
-}
-
-export interface MegacodeScore {
-  sessionId: string;
-  standard: AirwayMode;
-  dimensions: Record<DimensionId, number>;
-  total: number;
-  items: { id: RubricItemId; passed: boolean }[];
-}
+export const megacodeScoreSchema = z.object({
+  sessionId: z.string(),
+  standard: z.enum(AIRWAY_MODES),
+  dimensions: z.record(z.enum(DIMENSION_IDS), z.int()),
+  total: z.int(),
+  items: z.array(z.object({ id: z.enum(RUBRIC_ITEM_IDS), passed: z.boolean() })),
+});
+export type MegacodeScore = z.infer<typeof megacodeScoreSchema>;

@@ -1,90 +1,95 @@
-import type { AssessmentAnswerId } from "../clinical/answerIds";
-import type { CauseId } from "../clinical/reversibleCauses";
-import type { DrugId } from "../drugs/drugs";
-import { getRegimen, type RegimenId, type TimedRegimenId } from "../drugs/regimens";
+import { z } from "zod";
+import { eventDataSchema, type EventType } from "./eventData";
 
-/** `organized` means that a pulse is present; an organized rhythm without one is `pea`. */
-export const RHYTHM_CODES = ["vf", "pvt", "pea", "asystole", "organized"] as const;
-export type RhythmCode = (typeof RHYTHM_CODES)[number];
+const eventTimeSchema = z.object({
+  /** When it happened, as an offset from the start of the recording. */
+  tMs: z.int(),
+  /** The last two happened before the recording. An `untimed` event has a `tMs` of 0. */
+  timing: z.enum(["live", "reported", "untimed"]),
+});
 
-export const AIRWAY_MODES = ["standard", "advanced"] as const;
-export type AirwayMode = (typeof AIRWAY_MODES)[number];
+export type EventTime = z.infer<typeof eventTimeSchema>;
 
-export const NOTE_PRESETS = ["ivAccess", "ioAccess", "pacingStarted", "twelveLeadEcg"] as const;
-export type NotePreset = (typeof NOTE_PRESETS)[number];
+/** When the entry was made. The entries of one tap share it. */
+const enteredAtMsSchema = z.int().nonnegative();
 
-export interface ShockPayload {
-  /** `null` is an unknown energy, as with an AED. */
-  energyJoules: number | null;
-  isSynchronized: boolean;
-  /** The recorder confirmed a pulse, so the event does not start an arrest. */
-  hasPulse?: true;
+export const eventSchema = eventTimeSchema
+  .extend({ id: z.string(), sessionId: z.string(), enteredAtMs: enteredAtMsSchema })
+  .and(eventDataSchema);
+
+export type SessionEvent = z.infer<typeof eventSchema>;
+export type EventOf<Type extends EventType> = Extract<SessionEvent, { type: Type }>;
+
+const changeSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.enum(["void", "restore"]) }),
+  z.object({ kind: z.literal("move"), time: eventTimeSchema }),
+  z.object({ kind: z.literal("replace"), data: eventDataSchema }),
+]);
+
+export type EventChange = z.infer<typeof changeSchema>;
+
+export const correctionSchema = z.object({
+  eventId: z.string(),
+  enteredAtMs: enteredAtMsSchema,
+  change: changeSchema,
+});
+
+export type Correction = z.infer<typeof correctionSchema>;
+
+/** What a record can gain. Nothing in it is ever overwritten or removed. */
+export type Entry = SessionEvent | Correction;
+
+/** Both lists are in entry order. */
+export interface Entries {
+  events: SessionEvent[];
+  corrections: Correction[];
 }
 
-export interface DrugPayload {
-  /** Both ids are `null` for a drug outside the table; `doseText` then includes its name. */
-  drugId: DrugId | null;
-  regimenId: RegimenId | null;
-  doseText: string;
-  hasPulse?: true;
+/** An event with its corrections applied. */
+export type CorrectedEvent = SessionEvent & { isVoided: boolean; original: SessionEvent };
+
+export function isCorrection(entry: Entry): entry is Correction {
+  return "change" in entry;
 }
 
-export type NotePayload =
-  | { kind: "text"; text: string }
-  | { kind: "preset"; preset: NotePreset }
-  | { kind: "etco2"; etco2MmHg: number }
-  | { kind: "cause"; causeId: CauseId }
-  | { kind: "assessment"; findingIds: AssessmentAnswerId[] };
-
-export type ReminderId = TimedRegimenId | "rhythmCheck";
-
-type EmptyPayload = Record<string, never>;
-
-export type EventData =
-  | { type: "cpr_start"; payload: EmptyPayload }
-  | { type: "cpr_stop"; payload: EmptyPayload }
-  | { type: "rosc"; payload: EmptyPayload }
-  | { type: "rhythm"; payload: { rhythm: RhythmCode } }
-  | { type: "shock"; payload: ShockPayload }
-  | { type: "drug"; payload: DrugPayload }
-  | { type: "airway"; payload: { mode: AirwayMode } }
-  | { type: "rate_sample"; payload: { rateBpm: number } }
-  | { type: "note"; payload: NotePayload }
-  | { type: "reminder_dismissed"; payload: { reminderId: ReminderId } };
-
-export type TreatmentData = Extract<EventData, { type: "shock" | "drug" }>;
-
-export type SessionEvent = EventData & {
-  id: string;
-  sessionId: string;
-  /** Offset from the start of the session. */
-  tMs: number;
-  /** The offset at which the event was entered. Present only after a move. */
-  originalTMs?: number;
-  isVoided?: boolean;
-};
-
-export function createDoseData(regimenId: RegimenId, doseText: string): TreatmentData {
-  return { type: "drug", payload: { drugId: getRegimen(regimenId).drugId, regimenId, doseText } };
+export function isLive(time: EventTime): boolean {
+  return time.timing === "live";
 }
 
-export function createUnlistedDoseData(drugName: string, doseText: string): TreatmentData {
-  return {
-    type: "drug",
-    payload: { drugId: null, regimenId: null, doseText: `${drugName} ${doseText}` },
-  };
+/** Returns every event, voided ones too, in entry order. */
+export function applyCorrections({ events, corrections }: Entries): CorrectedEvent[] {
+  const correctedEvents = new Map<string, CorrectedEvent>(
+    events.map((event) => [event.id, { ...event, isVoided: false, original: event }]),
+  );
+  for (const { eventId, change } of corrections) {
+    const event = correctedEvents.get(eventId);
+    if (event) correctedEvents.set(eventId, applyChange(event, change));
+  }
+  return [...correctedEvents.values()];
 }
 
-export function getEntryTMs(event: SessionEvent): number {
-  return event.originalTMs ?? event.tMs;
+function applyChange(event: CorrectedEvent, change: EventChange): CorrectedEvent {
+  switch (change.kind) {
+    case "void":
+    case "restore":
+      return { ...event, isVoided: change.kind === "void" };
+    case "move":
+      return { ...event, ...change.time };
+    case "replace":
+      return { ...event, ...change.data };
+  }
 }
 
-/** Orders by `tMs`, then by entry order. `events` must be in entry order. */
-export function sortEvents(events: SessionEvent[]): SessionEvent[] {
-  return [...events].sort((first, second) => first.tMs - second.tMs);
+/** Orders by time, then reported before live, then by entry. `events` must be in entry order. */
+export function sortEvents<Timed extends EventTime>(events: Timed[]): Timed[] {
+  return [...events].sort(
+    (first, second) => first.tMs - second.tMs || Number(isLive(first)) - Number(isLive(second)),
+  );
 }
 
-/** Returns the event that Undo voids: the last entry other than a rate sample. */
-export function findUndoableEvent(events: SessionEvent[]): SessionEvent | undefined {
-  return events.findLast((event) => !event.isVoided && event.type !== "rate_sample");
+/** Returns what Undo voids: the events of the last tap. A rate sample is not a tap. */
+export function getUndoableEvents(events: CorrectedEvent[]): CorrectedEvent[] {
+  const candidates = events.filter((event) => !event.isVoided && event.type !== "rate_sample");
+  const lastTapMs = candidates.at(-1)?.enteredAtMs;
+  return candidates.filter((event) => event.enteredAtMs === lastTapMs);
 }

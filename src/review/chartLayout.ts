@@ -1,6 +1,6 @@
-import type { RhythmCode } from "../record/sessionEvent";
-import { getEventRhythm } from "../session/rhythms";
-import { isPulseLoss, type Timeline } from "../session/timeline";
+import type { RhythmCode } from "../clinical/rhythms";
+import { getDisplayedRhythm } from "../session/patient/patientState";
+import type { Timeline } from "../session/timeline";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../time/time";
 
 const MAX_TICK_INTERVAL_COUNT = 4;
@@ -30,13 +30,12 @@ export function getAxisTicksMs(durationMs: number): number[] {
   return Array.from({ length: Math.floor(durationMs / stepMs) + 1 }, (_, index) => index * stepMs);
 }
 
-/** A rhythm lasts until a different one is logged. A pulse also ends when it is lost. */
+/** Returns the spans over which the rhythm on record stayed the same. */
 export function getRhythmSpans(timeline: Timeline, durationMs: number): RhythmSpan[] {
   const changes: { rhythm: RhythmCode | undefined; startMs: number }[] = [];
-  for (const event of timeline) {
-    const rhythm = getEventRhythm(event);
-    const isChange = rhythm ? rhythm !== changes.at(-1)?.rhythm : isPulseLoss(event);
-    if (isChange) changes.push({ rhythm, startMs: event.tMs });
+  for (const { after, tMs } of timeline) {
+    const rhythm = after.phase === "stopped" ? undefined : getDisplayedRhythm(after);
+    if (rhythm !== changes.at(-1)?.rhythm) changes.push({ rhythm, startMs: tMs });
   }
   return changes.flatMap(({ rhythm, startMs }, index) =>
     rhythm
@@ -46,7 +45,7 @@ export function getRhythmSpans(timeline: Timeline, durationMs: number): RhythmSp
 }
 
 /** Merges events into markers that are at least `minGapMs` apart, so that none overlap. */
-export function clusterEvents(events: Timeline, minGapMs: number): MarkerCluster[] {
+export function clusterEvents(events: { tMs: number }[], minGapMs: number): MarkerCluster[] {
   const clusters: MarkerCluster[] = [];
   for (const { tMs } of events) {
     const lastCluster = clusters.at(-1);

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { describeDrugCount } from "../format/describeSummary";
+import { describeDrugsGiven } from "../format/describeSummary";
 import { formatSpokenDuration } from "../format/formatDuration";
 import { summarizeSession } from "../session/sessionSummary";
 import type { Timeline } from "../session/timeline";
@@ -15,9 +15,9 @@ export function describeChart(timeline: Timeline, durationMs: number, t: TFuncti
     runCount: timeline.filter((event) => event.type === "cpr_start").length,
     longPauseCount: summary.longPauseCount ?? 0,
     rhythms: joinList(
-      getRhythmSpans(timeline, durationMs).map(({ rhythm }) => t(`events.rhythms.${rhythm}`)),
+      getRhythmSpans(timeline, durationMs).map(({ rhythm }) => t(`rhythms.${rhythm}.name`)),
     ),
     shockCount: summary.defibrillationCount + summary.cardioversionCount,
-    drugs: joinList(summary.drugCounts.map((drugCount) => describeDrugCount(drugCount, t))),
+    drugs: joinList(describeDrugsGiven(summary, t)),
   });
 }

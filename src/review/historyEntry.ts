@@ -1,21 +1,28 @@
+import { z } from "zod";
 import { isPassingScore } from "../megacode/verdict";
-import { getDurationMs, type Session, type SessionRecord } from "../record/sessionRecord";
-import { calculateCcfPercent } from "../session/compressionFraction";
+import { baseSessionSchema, getRecordedMs, type SessionRecord } from "../record/sessionRecord";
+import { summarizeSession } from "../session/sessionSummary";
 import { buildTimeline } from "../session/timeline";
 
 /** What a History row shows of an ended session. */
-export interface HistoryEntry extends Pick<
-  Session,
-  "id" | "kind" | "startedAt" | "utcOffsetMinutes" | "outcome" | "studentLabel"
-> {
-  durationMs: number;
-  ccfPercent: number | null;
-  result: { total: number; isPass: boolean } | null;
-}
+export const historyEntrySchema = baseSessionSchema
+  .pick({ id: true, startedAt: true, utcOffsetMinutes: true, outcome: true })
+  .extend({
+    kind: z.enum(["live", "megacode"]),
+    studentLabel: z.string().nullable(),
+    durationMs: z.number(),
+    ccfPercent: z.number().nullable(),
+    result: z.object({ total: z.number(), isPassed: z.boolean() }).nullable(),
+  });
+
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 export function createHistoryEntry(record: SessionRecord): HistoryEntry {
-  const { id, kind, startedAt, utcOffsetMinutes, outcome, studentLabel } = record.session;
-  const durationMs = getDurationMs(record);
+  const { session } = record;
+  const { id, kind, startedAt, utcOffsetMinutes, outcome, studentLabel } = session;
+  const { durationMs, ccfPercent } = summarizeSession(buildTimeline(record), getRecordedMs(record));
+  const score = session.kind === "megacode" ? session.score : null;
+  const result = score && { total: score.total, isPassed: isPassingScore(score) };
   return {
     id,
     kind,
@@ -24,8 +31,8 @@ export function createHistoryEntry(record: SessionRecord): HistoryEntry {
     outcome,
     studentLabel,
     durationMs,
-    ccfPercent: calculateCcfPercent(buildTimeline(record.events), durationMs),
-    result: record.score && { total: record.score.total, isPass: isPassingScore(record.score) },
+    ccfPercent,
+    result,
   };
 }
 

@@ -39,3 +39,14 @@ function getDescriptions(drugId: DrugId): string[] {
 function foldText(text: string): string {
   return normalizeInput(text).replaceAll("ae", "e");
 }
+
+/** Returns the one drug that `name` names, with or without its salt or strength. */
+export function findDrugByName(name: string): DrugId | undefined {
+  const foldedName = foldText(name);
+  const matchingIds = DRUG_IDS.filter((drugId) =>
+    [...getNames(drugId), DRUGS[drugId].abbreviation]
+      .map(foldText)
+      .some((knownName) => `${knownName} `.startsWith(`${foldedName} `)),
+  );
+  return matchingIds.length === 1 ? matchingIds[0] : undefined;
+}

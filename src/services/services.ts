@@ -1,5 +1,5 @@
 import type { MetronomeTrack } from "../audio/metronomeTrack";
-import type { ToneId } from "../audio/tones";
+import type { SoundId } from "../audio/tones";
 import type { Language } from "../settings/settings";
 import type { ClockReading } from "../time/sessionClock";
 
@@ -35,7 +35,7 @@ export interface AudioOutput {
   setDucked(isDucked: boolean): Promise<void>;
   /** A title keeps playback alive while the screen is locked; `null` ends that. */
   setLockScreenTitle(title: string | null): Promise<void>;
-  playTone(toneId: ToneId): Promise<void>;
+  playTone(soundId: SoundId): Promise<void>;
   /** Calls `listener` several times a second while a track plays, in the background too. */
   addProgressListener(listener: (progress: TrackProgress) => void): void;
 }

@@ -1,59 +1,78 @@
 import { SECOND_MS } from "../time/time";
-import { getPhase, type Timeline } from "./timeline";
+import type { PatientState } from "./patient/patientState";
+import type { Timeline } from "./timeline";
 
 export const CCF_TARGET_PERCENT = 60;
 export const MAX_PAUSE_MS = 10 * SECOND_MS;
 
-/** A span of arrest time with compressions either running or paused. */
+/** A span of arrest time. `awaitingCpr` is the start of a later episode, before its first CPR. */
 export interface CprInterval {
-  isCprOn: boolean;
+  kind: "compressions" | "pause" | "awaitingCpr";
   startMs: number;
   durationMs: number;
 }
 
-/** Partitions the arrest time from the first `cpr_start`. Time with a pulse is left out. */
-export function getCprIntervals(timeline: Timeline, elapsedMs: number): CprInterval[] {
+/**
+ * Partitions the recorded arrest time from the first `cpr_start` to `endMs`. Time with a pulse is
+ * left out, and so is a pause that turned out to be the end of efforts.
+ */
+export function getCprIntervals(timeline: Timeline, endMs: number): CprInterval[] {
   const intervals: CprInterval[] = [];
-  let openInterval: CprInterval | null = null;
+  for (const { tMs, before, after } of timeline) {
+    const previousKind = getIntervalKind(before, intervals.length > 0);
+    const kind = getIntervalKind(after, intervals.length > 0);
+    if (kind === previousKind) continue;
 
-  for (const { tMs, phase, isCprOn } of timeline) {
-    const isCounted = phase === "arrest" && (isCprOn || intervals.length > 0);
-    if (openInterval && (!isCounted || isCprOn !== openInterval.isCprOn)) {
-      openInterval.durationMs = tMs - openInterval.startMs;
-      openInterval = null;
-    }
-    if (isCounted && !openInterval) {
-      openInterval = { isCprOn, startMs: tMs, durationMs: elapsedMs - tMs };
-      intervals.push(openInterval);
-    }
+    const openInterval = previousKind && intervals.at(-1);
+    if (openInterval) openInterval.durationMs = tMs - openInterval.startMs;
+    if (previousKind === "pause" && after.phase === "stopped") intervals.pop();
+    if (kind) intervals.push({ kind, startMs: tMs, durationMs: endMs - tMs });
   }
   return intervals;
 }
 
-/** Returns the chest-compression fraction in whole percent, or `null` before any CPR. */
-export function calculateCcfPercent(timeline: Timeline, elapsedMs: number): number | null {
-  const intervals = getCprIntervals(timeline, elapsedMs);
+function getIntervalKind(
+  { phase, isCprOn, pause }: PatientState,
+  hasCprStarted: boolean,
+): CprInterval["kind"] | null {
+  if (isCprOn) return "compressions";
+  if (pause) return "pause";
+  return phase === "arrest" && hasCprStarted ? "awaitingCpr" : null;
+}
+
+export interface CprTotals {
+  compressionMs: number;
+  arrestMs: number;
+}
+
+/** Returns `null` before any CPR. */
+export function sumCprIntervals(intervals: CprInterval[]): CprTotals | null {
   if (intervals.length === 0) return null;
-  const arrestMs = sumDurations(intervals);
-  const compressionMs = sumDurations(intervals.filter((interval) => interval.isCprOn));
+  return {
+    compressionMs: sumDurations(intervals.filter(({ kind }) => kind === "compressions")),
+    arrestMs: sumDurations(intervals),
+  };
+}
+
+/** Returns the chest-compression fraction in whole percent. */
+export function getCcfPercent({ compressionMs, arrestMs }: CprTotals): number {
   return arrestMs === 0 ? 100 : Math.round((compressionMs * 100) / arrestMs);
 }
 
-export function getPauses(timeline: Timeline, elapsedMs: number): CprInterval[] {
-  return getCprIntervals(timeline, elapsedMs).filter(
-    (interval) => !interval.isCprOn && interval.durationMs > 0,
+/** Returns `null` before any CPR. */
+export function calculateCcfPercent(timeline: Timeline, endMs: number): number | null {
+  const totals = sumCprIntervals(getCprIntervals(timeline, endMs));
+  return totals && getCcfPercent(totals);
+}
+
+export function getPauses(timeline: Timeline, endMs: number): CprInterval[] {
+  return getCprIntervals(timeline, endMs).filter(
+    ({ kind, durationMs }) => kind === "pause" && durationMs > 0,
   );
 }
 
-export function isLongPause(interval: CprInterval): boolean {
-  return !interval.isCprOn && interval.durationMs > MAX_PAUSE_MS;
-}
-
-/** Returns the duration of the pause in progress, or `null` if there is none. */
-export function getHandsOffMs(timeline: Timeline, elapsedMs: number): number | null {
-  if (getPhase(timeline) !== "arrest") return null;
-  const interval = getCprIntervals(timeline, elapsedMs).at(-1);
-  return interval && !interval.isCprOn ? interval.durationMs : null;
+export function isLongPause({ kind, durationMs }: CprInterval): boolean {
+  return kind === "pause" && durationMs > MAX_PAUSE_MS;
 }
 
 function sumDurations(intervals: CprInterval[]): number {

@@ -1,6 +1,8 @@
+import { getEventRhythm } from "../record/eventData";
+import { isLive } from "../record/sessionEvent";
 import { MINUTE_MS, SECOND_MS } from "../time/time";
-import { isPulseLoss, type Timeline, type TimelineEvent } from "./timeline";
-import { isDefibrillation } from "./treatments";
+import { isDefibrillation } from "./patient/applyArrestRhythm";
+import type { Timeline, TimelineEvent } from "./timeline";
 
 export const CYCLE_MS = 2 * MINUTE_MS;
 
@@ -26,36 +28,39 @@ const FIRST_CYCLE: CprCycle = {
   rhythmCheckAtMs: null,
 };
 
+/** Returns the cycle at `elapsedMs`. It covers only the recorded part of a session. */
 export function getCprCycle(timeline: Timeline, elapsedMs: number): CprCycle {
-  const firstCprStart = timeline.find((event) => event.type === "cpr_start");
+  const liveEvents = timeline.filter(isLive);
+  const firstCprStart = liveEvents.find((event) => event.type === "cpr_start");
   let cycle = FIRST_CYCLE;
   let previousMs = 0;
   let resumeDeadlineMs = -Infinity;
 
-  for (const event of timeline) {
+  for (const event of liveEvents) {
     cycle = advanceCycle(cycle, previousMs, event.tMs);
     previousMs = event.tMs;
 
     const isResumeAfterCheck = event.type === "cpr_start" && event.tMs <= resumeDeadlineMs;
-    if (event.phase === "pulse") {
+    if (event.after.phase === "pulse" || event.after.phase === "stopped") {
       cycle = { ...cycle, isRunning: false, rhythmCheckAtMs: null };
     } else if (event === firstCprStart && event.tMs > LATE_FIRST_CPR_MS) {
       cycle = { ...FIRST_CYCLE, number: cycle.number };
-    } else if (isDefibrillation(event) || isResumeAfterCheck || isPulseLoss(event)) {
+    } else if (isDefibrillation(event, event.after) || isResumeAfterCheck || !cycle.isRunning) {
       cycle = restartCycle(cycle);
     } else if (clearsRhythmCheck(event)) {
       cycle = { ...cycle, rhythmCheckAtMs: null };
     }
 
     if (event.type === "cpr_start") resumeDeadlineMs = -Infinity;
-    if (event.type === "rhythm" || event.type === "shock") {
+    if (getEventRhythm(event) || event.type === "shock") {
       resumeDeadlineMs = event.tMs + RESUME_WINDOW_MS;
     }
   }
   return advanceCycle(cycle, previousMs, elapsedMs);
 }
 
-function advanceCycle(cycle: CprCycle, fromMs: number, toMs: number): CprCycle {
+/** Runs the cycle from `fromMs` to `toMs`, between which no event lies. */
+export function advanceCycle(cycle: CprCycle, fromMs: number, toMs: number): CprCycle {
   if (!cycle.isRunning) return cycle;
   const runMs = CYCLE_MS - cycle.remainingMs + (toMs - fromMs);
   const completedCount = Math.floor(runMs / CYCLE_MS);
@@ -75,7 +80,7 @@ function restartCycle(cycle: CprCycle): CprCycle {
 
 function clearsRhythmCheck(event: TimelineEvent): boolean {
   return (
-    event.type === "rhythm" ||
+    getEventRhythm(event) !== undefined ||
     (event.type === "reminder_dismissed" && event.payload.reminderId === "rhythmCheck")
   );
 }

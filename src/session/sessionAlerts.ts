@@ -1,6 +1,6 @@
 import { CYCLE_MS } from "./cprCycle";
 import { type DrugReminder, isPendingReminder } from "./drugReminders";
-import type { SessionSnapshot } from "./sessionSnapshot";
+import { getRhythmCheckCallMs, type SessionSnapshot } from "./sessionSnapshot";
 
 const SCHEDULED_RHYTHM_CHECK_COUNT = 3;
 
@@ -17,7 +17,7 @@ export interface SessionAlert {
  */
 export function getSessionAlerts(snapshot: SessionSnapshot, idleAtMs: number): SessionAlert[] {
   const reminderAlerts = snapshot.reminders.filter(isPendingReminder).map((reminder) => ({
-    id: `${reminder.regimenId}:${reminder.doseCount}:${reminder.dueAtMs}`,
+    id: `${reminder.regimenId}:${reminder.doseCount}:${reminder.dueAtMs}:${reminder.lastDose?.payload.doseText}`,
     dueAtMs: reminder.dueAtMs,
     reminder,
   }));
@@ -29,13 +29,12 @@ export function getSessionAlerts(snapshot: SessionSnapshot, idleAtMs: number): S
   return [...reminderAlerts, ...rhythmCheckAlerts].filter((alert) => alert.dueAtMs < idleAtMs);
 }
 
-function getRhythmCheckTimesMs({ cycle, elapsedMs }: SessionSnapshot): number[] {
+function getRhythmCheckTimesMs({ cycle, elapsedMs, patient }: SessionSnapshot): number[] {
   if (!cycle.isRunning) return [];
-  const upcomingTimesMs = Array.from(
+  const cycleEndsMs = Array.from(
     { length: SCHEDULED_RHYTHM_CHECK_COUNT },
     (_, index) => elapsedMs + cycle.remainingMs + index * CYCLE_MS,
   );
-  return cycle.rhythmCheckAtMs === null
-    ? upcomingTimesMs
-    : [cycle.rhythmCheckAtMs, ...upcomingTimesMs];
+  if (cycle.rhythmCheckAtMs !== null) cycleEndsMs.unshift(cycle.rhythmCheckAtMs);
+  return cycleEndsMs.map((cycleEndMs) => getRhythmCheckCallMs(patient, cycleEndMs));
 }

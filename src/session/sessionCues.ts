@@ -1,4 +1,4 @@
-import type { TimedRegimenId } from "../drugs/regimens";
+import type { RemindedRegimenId } from "../drugs/regimens";
 import { MINUTE_MS, SECOND_MS } from "../time/time";
 import { MAX_PAUSE_MS } from "./compressionFraction";
 import { getDueReminders, type SessionSnapshot } from "./sessionSnapshot";
@@ -15,28 +15,29 @@ export type SessionCue =
   | { kind: "rhythmCheck" }
   | { kind: "handsOff" }
   | { kind: "prepare" }
-  | { kind: "reminder"; regimenId: TimedRegimenId }
+  | { kind: "reminder"; regimenId: RemindedRegimenId; doseCount: number }
   | { kind: "elapsedTime"; elapsedMs: number };
 
 /** Returns the cues whose time lies between two snapshots, so a late tick loses none. */
 export function getDueCues(previous: SessionSnapshot, current: SessionSnapshot): SessionCue[] {
-  const { elapsedMs, cycle, handsOffMs, isCprOn } = current;
+  const { elapsedMs, cycle, rhythmCheckMs, handsOffMs, patient } = current;
+  if (patient.phase === "stopped") return [];
   const windowStartMs = Math.max(previous.elapsedMs, elapsedMs - MAX_CUE_DELAY_MS);
   const isInWindow = (tMs: number): boolean => tMs > windowStartMs && tMs <= elapsedMs;
   const cues: SessionCue[] = [];
 
-  if (cycle.rhythmCheckAtMs !== null && isInWindow(cycle.rhythmCheckAtMs)) {
+  if (rhythmCheckMs !== null && isInWindow(rhythmCheckMs)) {
     cues.push({ kind: "rhythmCheck" });
   }
   // A pause of exactly MAX_PAUSE_MS is within the limit, so the cue is 1 ms after it.
   if (handsOffMs !== null && isInWindow(elapsedMs - handsOffMs + MAX_PAUSE_MS + 1)) {
     cues.push({ kind: "handsOff" });
   }
-  if (isCprOn && isInWindow(elapsedMs + cycle.remainingMs - PREPARE_LEAD_MS)) {
+  if (patient.isCprOn && isInWindow(elapsedMs + cycle.remainingMs - PREPARE_LEAD_MS)) {
     cues.push({ kind: "prepare" });
   }
-  for (const { regimenId } of getDueReminders(current)) {
-    if (!isReminderDue(previous, regimenId)) cues.push({ kind: "reminder", regimenId });
+  for (const { regimenId, doseCount } of getDueReminders(current)) {
+    if (!isReminderDue(previous, regimenId)) cues.push({ kind: "reminder", regimenId, doseCount });
   }
   const lastMinuteMs = elapsedMs - (elapsedMs % MINUTE_MS);
   if (isInWindow(lastMinuteMs)) cues.push({ kind: "elapsedTime", elapsedMs: lastMinuteMs });
@@ -48,19 +49,19 @@ export function isBreathDue(
   previousMs: number,
   currentMs: number,
 ): boolean {
-  const phaseMs = getTimeSinceBreathMs(breathOriginMs, currentMs);
-  return phaseMs < Math.min(currentMs - previousMs, MAX_BREATH_CUE_DELAY_MS);
+  const sinceBreathMs = getTimeSinceBreathMs(breathOriginMs, currentMs);
+  return sinceBreathMs < Math.min(currentMs - previousMs, MAX_BREATH_CUE_DELAY_MS);
 }
 
 /** Tells whether a queued cue still describes the session. */
 export function isCueCurrent(cue: SessionCue, snapshot: SessionSnapshot): boolean {
   switch (cue.kind) {
     case "rhythmCheck":
-      return snapshot.cycle.rhythmCheckAtMs !== null;
+      return snapshot.rhythmCheckMs !== null;
     case "handsOff":
       return snapshot.handsOffMs !== null;
     case "prepare":
-      return snapshot.isCprOn && snapshot.cycle.remainingMs <= PREPARE_LEAD_MS;
+      return snapshot.patient.isCprOn && snapshot.cycle.remainingMs <= PREPARE_LEAD_MS;
     case "reminder":
       return isReminderDue(snapshot, cue.regimenId);
     case "elapsedTime":
@@ -68,6 +69,6 @@ export function isCueCurrent(cue: SessionCue, snapshot: SessionSnapshot): boolea
   }
 }
 
-function isReminderDue(snapshot: SessionSnapshot, regimenId: TimedRegimenId): boolean {
+function isReminderDue(snapshot: SessionSnapshot, regimenId: RemindedRegimenId): boolean {
   return getDueReminders(snapshot).some((reminder) => reminder.regimenId === regimenId);
 }

@@ -1,5 +1,5 @@
-import type { DrugId } from "../drugs/drugs";
-import type { RhythmCode } from "../record/sessionEvent";
+import type { RhythmCode } from "../clinical/rhythms";
+import { getEventRhythm } from "../record/eventData";
 import {
   calculateCcfPercent,
   type CprInterval,
@@ -7,15 +7,17 @@ import {
   isLongPause,
 } from "./compressionFraction";
 import { getCprCycle } from "./cprCycle";
-import { getLoggedRhythms } from "./rhythms";
-import { getArrestEvents, getArrestOnsetMs, isRosc, type Timeline } from "./timeline";
-import { getCardioversions, getDefibrillations, getDoses, getRegimenDoses } from "./treatments";
-
-export interface DrugCount {
-  /** `null` counts the drugs outside the table. */
-  drugId: DrugId | null;
-  doseCount: number;
-}
+import { type DrugTotal, getDrugTotals } from "./drugTotals";
+import { getArrestOnsetMs } from "./episodes";
+import type { GivenDose } from "./patient/patientState";
+import {
+  getArrestEvents,
+  getDefibrillations,
+  getDoseEvents,
+  getPatientState,
+  isRosc,
+  type Timeline,
+} from "./timeline";
 
 /** A `null` figure does not apply to the session. */
 export interface SessionSummary {
@@ -23,7 +25,8 @@ export interface SessionSummary {
   cycleCount: number | null;
   defibrillationCount: number;
   cardioversionCount: number;
-  drugCounts: DrugCount[];
+  drugTotals: DrugTotal[];
+  infusionStarts: GivenDose[];
   ccfPercent: number | null;
   arrestOnsetMs: number | null;
   /** Measured from `arrestOnsetMs`, like `timeToFirstEpinephrineMs`. */
@@ -48,25 +51,20 @@ export function summarizeSession(timeline: Timeline, durationMs: number): Sessio
     durationMs,
     cycleCount: arrestOnsetMs === null ? null : getCprCycle(timeline, durationMs).number,
     defibrillationCount: getDefibrillations(timeline).length,
-    cardioversionCount: getCardioversions(timeline).length,
-    drugCounts: countDrugs(timeline),
+    cardioversionCount: getPatientState(timeline).cardioversions.length,
+    drugTotals: getDrugTotals(getPatientState(timeline)),
+    infusionStarts: getPatientState(timeline).doses.filter((dose) => dose.type === "infusion"),
     ccfPercent,
     arrestOnsetMs,
     timeToFirstShockMs: getTimeToFirstMs(getDefibrillations(arrestEvents)),
-    timeToFirstEpinephrineMs: getTimeToFirstMs(getRegimenDoses(arrestEvents, "epinephrineArrest")),
+    timeToFirstEpinephrineMs: getTimeToFirstMs(getDoseEvents(arrestEvents, "epinephrineArrest")),
     firstRhythm:
-      getLoggedRhythms(arrestOnsetMs === null ? timeline : arrestEvents)[0]?.rhythm ?? null,
+      (arrestEvents.length === 0 ? timeline : arrestEvents)
+        .map((event) => getEventRhythm(event) ?? event.after.rhythm?.code)
+        .find(Boolean) ?? null,
     roscTimesMs: timeline.filter(isRosc).map((event) => event.tMs),
     longestPause:
       [...pauses].sort((first, second) => second.durationMs - first.durationMs)[0] ?? null,
     longPauseCount: ccfPercent === null ? null : pauses.filter(isLongPause).length,
   };
-}
-
-function countDrugs(timeline: Timeline): DrugCount[] {
-  const doseCounts = new Map<DrugId | null, number>();
-  for (const { payload } of getDoses(timeline)) {
-    doseCounts.set(payload.drugId, (doseCounts.get(payload.drugId) ?? 0) + 1);
-  }
-  return [...doseCounts].map(([drugId, doseCount]) => ({ drugId, doseCount }));
 }

@@ -1,67 +1,84 @@
-import { type SessionEvent, sortEvents } from "../record/sessionEvent";
-import { getNextPhase, type SessionPhase } from "./sessionPhase";
+import type { RegimenId } from "../drugs/regimens";
+import { getEventRhythm } from "../record/eventData";
+import {
+  applyCorrections,
+  type Entries,
+  type SessionEvent,
+  sortEvents,
+} from "../record/sessionEvent";
+import { applyArrestRhythm, isDefibrillation } from "./patient/applyArrestRhythm";
+import { applyCirculation } from "./patient/applyCirculation";
+import { applyFindings } from "./patient/applyFindings";
+import { applyPulseRhythm } from "./patient/applyPulseRhythm";
+import { applySupport } from "./patient/applySupport";
+import { applyTreatment } from "./patient/applyTreatment";
+import {
+  INITIAL_PATIENT_STATE,
+  type LoggedRhythm,
+  type PatientState,
+} from "./patient/patientState";
 
-/** An event with the phase before it, and the phase and CPR state after it. */
-export type TimelineEvent = SessionEvent & {
-  previousPhase: SessionPhase;
-  phase: SessionPhase;
-  isCprOn: boolean;
-};
+/** An event with the patient's state on each side of it. */
+export type TimelineEvent = SessionEvent & { before: PatientState; after: PatientState };
 
-/** The input of every session rule: the events that are not voided, in time order. */
+/** The input of every session rule: the corrected events that are not voided, in time order. */
 export type Timeline = TimelineEvent[];
 
-export function buildTimeline(events: SessionEvent[]): Timeline {
+/** Each step may read what the steps before it have applied. */
+const STATE_STEPS = [
+  applyCirculation,
+  applyArrestRhythm,
+  applyPulseRhythm,
+  applyFindings,
+  applyTreatment,
+  applySupport,
+];
+
+export function buildTimeline(entries: Entries): Timeline {
   const timeline: Timeline = [];
-  let isCprOn = false;
-  for (const event of sortEvents(events)) {
+  for (const event of sortEvents(applyCorrections(entries))) {
     if (event.isVoided) continue;
-    const previousPhase = getPhase(timeline);
-    const phase = getNextPhase(previousPhase, event);
-    if (event.type === "cpr_start") isCprOn = true;
-    if (event.type === "cpr_stop" || phase === "pulse") isCprOn = false;
-    timeline.push({ ...event, previousPhase, phase, isCprOn });
+    const before = getPatientState(timeline);
+    const after = STATE_STEPS.reduce((patient, applyStep) => applyStep(patient, event), before);
+    timeline.push({ ...event, before, after });
   }
   return timeline;
 }
 
-export function getPhase(timeline: Timeline): SessionPhase {
-  return timeline.at(-1)?.phase ?? "unknown";
+export function getPatientState(timeline: Timeline): PatientState {
+  return timeline.at(-1)?.after ?? INITIAL_PATIENT_STATE;
 }
 
-export function isCprRunning(timeline: Timeline): boolean {
-  return timeline.at(-1)?.isCprOn ?? false;
-}
-
-export function hasCprStarted(timeline: Timeline): boolean {
-  return timeline.some((event) => event.type === "cpr_start");
-}
-
-export function hasArrested(timeline: Timeline): boolean {
-  return timeline.some((event) => event.phase === "arrest");
+/** Returns the time that offsets count from: the earliest reported event, or else the start. */
+export function getOriginMs(timeline: Timeline): number {
+  return Math.min(timeline[0]?.tMs ?? 0, 0);
 }
 
 export function getArrestEvents(timeline: Timeline): Timeline {
-  return timeline.filter((event) => event.phase === "arrest");
+  return timeline.filter((event) => event.after.phase === "arrest");
 }
 
-export function isRosc(event: TimelineEvent): boolean {
-  return event.previousPhase === "arrest" && event.phase === "pulse";
+export function getDefibrillations(timeline: Timeline): Timeline {
+  return timeline.filter((event) => isDefibrillation(event, event.after));
 }
 
-export function isPulseLoss(event: TimelineEvent): boolean {
-  return event.previousPhase === "pulse" && event.phase === "arrest";
+export function getDoseEvents(timeline: Timeline, ...regimenIds: RegimenId[]): Timeline {
+  return timeline.filter(
+    (event) => event.type === "drug" && regimenIds.some((id) => id === event.payload.regimenId),
+  );
 }
 
-/** Returns the event that recorded the present pulse, if there is one. */
-export function findPulseOnset(timeline: Timeline): TimelineEvent | undefined {
-  if (getPhase(timeline) !== "pulse") return undefined;
-  return timeline.findLast((event) => event.previousPhase !== "pulse");
+export function getLoggedRhythms(timeline: Timeline): LoggedRhythm[] {
+  return timeline.flatMap((event) => {
+    const code = getEventRhythm(event);
+    return code ? { code, tMs: event.tMs } : [];
+  });
 }
 
-/** The first arrest dates from the loss of a recorded pulse, or else from the session's start. */
-export function getArrestOnsetMs(timeline: Timeline): number | null {
-  const firstArrestEvent = timeline.find((event) => event.phase === "arrest");
-  if (!firstArrestEvent) return null;
-  return isPulseLoss(firstArrestEvent) ? firstArrestEvent.tMs : 0;
+export function isRosc({ before, after }: TimelineEvent): boolean {
+  return after.phase === "pulse" && before.phase !== "pulse" && after.episodeCount > 0;
+}
+
+export function isArrestOnset({ before, after }: TimelineEvent): boolean {
+  return after.episodeCount > before.episodeCount;
 }

@@ -1,20 +1,20 @@
 import { z } from "zod";
-import { type HistoryEntry, isFinalEntry } from "../review/historyEntry";
-import { sessionSchema } from "./recordFormat";
+import { type HistoryEntry, historyEntrySchema, isFinalEntry } from "../review/historyEntry";
 
-const indexSchema = z.array(
-  sessionSchema.omit({ endedAt: true, scenarioId: true, notes: true }).extend({
-    durationMs: z.number(),
-    ccfPercent: z.number().nullable(),
-    result: z.object({ total: z.number(), isPass: z.boolean() }).nullable(),
-  }),
-);
+/** Raise it with any change to a row's fields, or to a rule behind one of its figures. */
+const INDEX_VERSION = 2;
+
+const indexSchema = z.object({
+  version: z.literal(INDEX_VERSION),
+  entries: z.array(historyEntrySchema),
+});
 
 /** Only final entries are indexed, so the index can be incomplete but never out of date. */
 export function serializeIndex(entries: HistoryEntry[]): string {
-  return JSON.stringify(entries.filter(isFinalEntry));
+  return JSON.stringify({ version: INDEX_VERSION, entries: entries.filter(isFinalEntry) });
 }
 
+/** An index from another release has no valid rows, so each is derived from its record again. */
 export function parseIndex(json: string): HistoryEntry[] {
-  return indexSchema.parse(JSON.parse(json));
+  return indexSchema.safeParse(JSON.parse(json)).data?.entries ?? [];
 }

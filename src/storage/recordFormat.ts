@@ -1,95 +1,59 @@
 import { z } from "zod";
 import { getRegimen } from "../drugs/regimens";
-import { DIMENSION_IDS, RUBRIC_ITEM_IDS, SCENARIO_IDS } from "../record/megacodeRecord";
-import { AIRWAY_MODES } from "../record/sessionEvent";
 import {
-  getDurationMs,
-  OUTCOMES,
+  getRecordedMs,
   type Session,
-  SESSION_KINDS,
   type SessionRecord,
+  sessionRecordSchema,
 } from "../record/sessionRecord";
-import { getSessionSnapshot, type SessionSnapshot } from "../session/sessionSnapshot";
+import { getAirwayMode, type PatientState } from "../session/patient/patientState";
+import { deriveSession, getSessionSnapshot } from "../session/sessionSnapshot";
 import { buildTimeline } from "../session/timeline";
-import { getAirwayMode } from "../session/ventilation";
-import { eventSchema } from "./eventSchema";
+import { migrateVersion1 } from "./migrateVersion1";
 
-const RECORD_VERSION = 1;
+const RECORD_VERSION = 2;
 
-export const sessionSchema = z.object({
-  id: z.string(),
-  kind: z.enum(SESSION_KINDS),
-  startedAt: z.iso.datetime(),
-  utcOffsetMinutes: z.int(),
-  endedAt: z.iso.datetime().nullable(),
-  outcome: z.enum(OUTCOMES).nullable(),
-  studentLabel: z.string().nullable(),
-  scenarioId: z.enum(SCENARIO_IDS).nullable(),
-  notes: z.string(),
-});
-
-const rubricItemIdSchema = z.enum(RUBRIC_ITEM_IDS);
-
-const storedRecordSchema = z.object({
-  version: z.literal(RECORD_VERSION),
-  session: sessionSchema,
-  events: z.array(eventSchema),
-  clockAnchor: z.object({
-    elapsedMs: z.int().nonnegative(),
-    monotonicMs: z.int(),
-    wallClockMs: z.int(),
-  }),
-  resumedAtMs: z.int().nonnegative(),
-  megacodeProgress: z
-    .object({
-      stageIndex: z.int().nonnegative(),
-      marks: z.partialRecord(rubricItemIdSchema, z.boolean()),
-    })
-    .nullable(),
-  score: z
-    .object({
-      sessionId: z.string(),
-      standard: z.enum(AIRWAY_MODES),
-      dimensions: z.record(z.enum(DIMENSION_IDS), z.int()),
-      total: z.int(),
-      items: z.array(z.object({ id: rubricItemIdSchema, passed: z.boolean() })),
-    })
-    .nullable(),
-});
+const storedRecordSchema = sessionRecordSchema.extend({ version: z.literal(RECORD_VERSION) });
 
 /** Adds the derived fields, which describe the record to other readers and are never read back. */
 export function serializeRecord(record: SessionRecord): string {
   const { session } = record;
-  const timeline = buildTimeline(record.events);
-  const snapshot = getSessionSnapshot(timeline, getDurationMs(record));
+  const { patient, ccfPercent, reminders } = getSessionSnapshot(
+    deriveSession(buildTimeline(record)),
+    getRecordedMs(record),
+  );
   return JSON.stringify({
     version: RECORD_VERSION,
     ...record,
     session: {
       ...session,
-      state: getSessionState(session, snapshot),
-      airwayMode: getAirwayMode(timeline),
-      ccfPercent: snapshot.ccfPercent,
+      state: getSessionState(session, patient),
+      airwayMode: getAirwayMode(patient),
+      ccfPercent,
     },
-    reminders: snapshot.reminders.map((reminder) => ({
-      id: `${session.id}:${reminder.regimenId}`,
+    reminders: reminders.map(({ regimenId, state, doseCount, lastDose, dueAtMs }) => ({
+      id: `${session.id}:${regimenId}`,
       sessionId: session.id,
-      drugId: getRegimen(reminder.regimenId).drugId,
-      ...reminder,
+      drugId: getRegimen(regimenId).drugId,
+      regimenId,
+      state,
+      doseCount,
+      lastGivenMs: lastDose?.tMs ?? null,
+      dueAtMs,
     })),
   });
 }
 
 /** Throws if `json` is damaged or has a version that this release does not know. */
 export function parseRecord(json: string): SessionRecord {
-  const { version, ...record } = storedRecordSchema.parse(JSON.parse(json));
+  const stored = z.looseObject({ version: z.int() }).parse(JSON.parse(json));
+  const { version, ...record } = storedRecordSchema.parse(
+    stored.version === 1 ? migrateVersion1(stored) : stored,
+  );
   return record;
 }
 
-function getSessionState(
-  session: Session,
-  snapshot: SessionSnapshot,
-): "active" | "paused" | "ended" {
+function getSessionState(session: Session, patient: PatientState): "active" | "paused" | "ended" {
   if (session.endedAt !== null) return "ended";
-  return snapshot.handsOffMs === null ? "active" : "paused";
+  return patient.pause ? "paused" : "active";
 }

@@ -7,7 +7,6 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import type { Services } from "../services/services";
-import type { StorageWriter } from "../storage/storageWriter";
 import { activeRecordSlice } from "./slices/activeRecordSlice";
 import { deviceSlice } from "./slices/deviceSlice";
 import { historySlice } from "./slices/historySlice";
@@ -26,7 +25,6 @@ const rootReducer = combineSlices(
 
 export interface ThunkDependencies {
   services: Services;
-  storageWriter: StorageWriter;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -10,6 +10,7 @@ import { startLanguageListener } from "./listeners/languageListener";
 import { startMetronomeListener } from "./listeners/metronomeListener";
 import { startNotificationListener } from "./listeners/notificationListener";
 import { startPersistenceListener } from "./listeners/persistenceListener";
+import { startRateRunListener } from "./listeners/rateRunListener";
 import { startScreenReaderListener } from "./listeners/screenReaderListener";
 import { startSoundSetupListener } from "./listeners/soundSetupListener";
 import { startSpeechListener } from "./listeners/speechListener";
@@ -24,6 +25,7 @@ const LISTENER_STARTERS = [
   startPersistenceListener,
   startLanguageListener,
   startClockListener,
+  startRateRunListener,
   startSoundSetupListener,
   startMetronomeListener,
   startToneListener,
@@ -46,7 +48,7 @@ export async function launchRuntime(services: Services): Promise<Runtime> {
       store.dispatch(deviceStateChanged({ hasUnsavedChanges: false }));
     },
   });
-  const store = createStore({ services, storageWriter });
+  const store = createStore({ services });
 
   runBestEffort(services, () => services.fileCache.deleteAllFiles());
   await Promise.all([

@@ -10,13 +10,18 @@ export function formatDuration(durationMs: number): string {
 
 /** `03:05`, or `1:03:05` from one hour. */
 export function formatOffset(offsetMs: number): string {
-  return formatDuration(offsetMs).padStart("00:00".length, "0");
+  return formatSign(offsetMs) + formatDuration(Math.abs(offsetMs)).padStart("00:00".length, "0");
+}
+
+/** Like `formatOffset`, with dashes for an unknown time. */
+export function formatRowOffset(offsetMs: number | null): string {
+  return offsetMs === null ? "--:--" : formatOffset(offsetMs);
 }
 
 /** Always `HH:MM:SS`. */
 export function formatFullOffset(offsetMs: number): string {
-  const { hours, minutes, seconds } = splitDuration(offsetMs);
-  return [hours, minutes, seconds].map(padDigits).join(":");
+  const { hours, minutes, seconds } = splitDuration(Math.abs(offsetMs));
+  return formatSign(offsetMs) + [hours, minutes, seconds].map(padDigits).join(":");
 }
 
 /** Rounds up to a tenth of a second, so a pause over its limit never reads as the limit. */
@@ -30,6 +35,11 @@ export function splitDuration(durationMs: number): Record<"hours" | "minutes" | 
     minutes: Math.floor((durationMs % HOUR_MS) / MINUTE_MS),
     seconds: Math.floor((durationMs % MINUTE_MS) / SECOND_MS),
   };
+}
+
+/** An offset is negative only for a voided or corrected time from before a late start. */
+function formatSign(offsetMs: number): string {
+  return offsetMs < 0 ? "−" : "";
 }
 
 function padDigits(value: number): string {

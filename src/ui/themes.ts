@@ -30,7 +30,7 @@ export interface Theme {
 }
 
 const WHITE = "#FFFFFF";
-const INK = "#0F172A";
+const DARK_SLATE = "#0F172A";
 
 export const LIGHT_THEME: Theme = {
   isDark: false,
@@ -40,7 +40,7 @@ export const LIGHT_THEME: Theme = {
   inset: "#EEF2F8",
   border: "#E2E8F0",
   controlOutline: "#7C8AA0",
-  text: INK,
+  text: DARK_SLATE,
   secondaryText: "#475569",
   sheetScrim: "rgba(15, 23, 42, 0.32)",
   dialogScrim: "rgba(15, 23, 42, 0.5)",
@@ -70,7 +70,7 @@ export const LIGHT_THEME: Theme = {
     warning: {
       graphic: "#F59E0B",
       solid: "#F59E0B",
-      onSolid: INK,
+      onSolid: DARK_SLATE,
       text: "#92400E",
       tint: "#FFF4D6",
     },
@@ -81,7 +81,13 @@ export const LIGHT_THEME: Theme = {
       text: "#6D28D9",
       tint: "#F1EBFE",
     },
-    neutral: { graphic: "#94A3B8", solid: INK, onSolid: WHITE, text: "#475569", tint: "#EEF2F8" },
+    neutral: {
+      graphic: "#94A3B8",
+      solid: DARK_SLATE,
+      onSolid: WHITE,
+      text: "#475569",
+      tint: "#EEF2F8",
+    },
   },
 };
 
@@ -123,7 +129,7 @@ export const DARK_THEME: Theme = {
     warning: {
       graphic: "#F59E0B",
       solid: "#F59E0B",
-      onSolid: INK,
+      onSolid: DARK_SLATE,
       text: "#FCD34D",
       tint: "#392A0B",
     },

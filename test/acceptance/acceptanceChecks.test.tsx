@@ -41,21 +41,35 @@ it('acceptance check 2: an empty History shows "No sessions yet"', async () => {
   expect(screen.getByRole("heading", { name: "No sessions yet" })).toBeOnTheScreen();
 });
 
-describe("acceptance check 3: two minutes in standard mode", () => {
-  beforeEach(startLiveSession);
+const CPR_STATES = [
+  ["never started", []],
+  ["running", ["Start CPR"]],
+  ["paused", ["Start CPR", "Pause CPR"]],
+];
+
+/** Starts a session and presses `buttonNames` within its first 2 s. */
+async function startSessionWith(buttonNames) {
+  const device = await startLiveSession();
+  await advanceMs(2000 - buttonNames.length * 1000);
+  await pressControls(...buttonNames);
+  return device;
+}
+
+describe.each(CPR_STATES)("acceptance check 3: two minutes with CPR %s", (_name, buttonNames) => {
+  beforeEach(() => startSessionWith(buttonNames));
 
   it("shows no rhythm-check prompt at 1:59", async () => {
-    await advanceTime("1:59");
+    await advanceTime("1:57");
     expect(screen.queryByText("Check rhythm")).not.toBeOnTheScreen();
   });
 
   it("shows the rhythm-check prompt at 2:00", async () => {
-    await advanceTime("2:00");
+    await advanceTime("1:58");
     expect(screen.getByText("Check rhythm")).toBeOnTheScreen();
   });
 
   it("raises the cycle number by one at 2:00", async () => {
-    await advanceTime("2:00");
+    await advanceTime("1:58");
     expect(screen.getByText("Cycle 2")).toBeOnTheScreen();
   });
 });
@@ -68,7 +82,7 @@ describe("acceptance check 4: Airway placed", () => {
   });
 
   it("shows the Advanced mode", () => {
-    expect(getSelectedSegment("airway-mode")).toBe("Advanced airway");
+    expect(getSelectedSegment("airway-mode")).toBe("Advanced");
   });
 
   it("counts down from 6 and starts again as it reaches 0", async () => {
@@ -91,7 +105,7 @@ it("acceptance check 5: six taps at 140 per minute read 140 in red", async () =>
     await pressControl(/^Tap rate/);
     await advanceMs(429);
   }
-  expect(screen.getByText("140/min")).toHaveStyle({ color: LIGHT_THEME.tones.danger.text });
+  expect(screen.getByText("140")).toHaveStyle({ color: LIGHT_THEME.tones.danger.text });
 });
 
 it("acceptance check 6: 90 s on and 30 s off read 75% in green", async () => {
@@ -100,35 +114,38 @@ it("acceptance check 6: 90 s on and 30 s off read 75% in green", async () => {
   await advanceTime("1:30");
   await pressControl("Pause CPR");
   await advanceTime("0:30");
-  expect(screen.getByText("75%")).toHaveStyle({ color: LIGHT_THEME.tones.success.text });
+  expect(screen.getByText("CCF 75%")).toHaveStyle({ color: LIGHT_THEME.tones.success.text });
 });
 
-describe("acceptance check 7: epinephrine at 1:00", () => {
-  let device;
-  beforeEach(async () => {
-    device = await startLiveSession();
-    await advanceTime("1:00");
-    await pressControl("Epinephrine");
-  });
+describe.each(CPR_STATES)(
+  "acceptance check 7: epinephrine at 1:00, CPR %s",
+  (_name, buttonNames) => {
+    let device;
+    beforeEach(async () => {
+      device = await startSessionWith(buttonNames);
+      await advanceTime("0:58");
+      await pressControl("Epinephrine");
+    });
 
-  it("shows no banner at 3:59", async () => {
-    await advanceTime("2:59");
-    expect(screen.queryByText("Epinephrine due")).not.toBeOnTheScreen();
-  });
+    it("shows no banner at 3:59", async () => {
+      await advanceTime("2:59");
+      expect(screen.queryByLabelText("Log dose, Epinephrine 1 mg")).not.toBeOnTheScreen();
+    });
 
-  it("shows the banner at 4:00", async () => {
-    await advanceTime("3:00");
-    expect(screen.getByText("Epinephrine due")).toBeOnTheScreen();
-  });
+    it("shows the banner at 4:00", async () => {
+      await advanceTime("3:00");
+      expect(screen.getByLabelText("Log dose, Epinephrine 1 mg")).toBeOnTheScreen();
+    });
 
-  it("delivers a notification at 4:00 in the background", async () => {
-    act(() => device.setForeground(false));
-    await advanceTime("3:00");
-    expect(device.getDeliveredNotifications()).toContainEqual(
-      expect.objectContaining({ title: "Epinephrine due", body: "1 mg" }),
-    );
-  });
-});
+    it("delivers a notification at 4:00 in the background", async () => {
+      act(() => device.setForeground(false));
+      await advanceTime("3:00");
+      expect(device.getDeliveredNotifications()).toContainEqual(
+        expect.objectContaining({ title: "Epinephrine due", body: "1 mg" }),
+      );
+    });
+  },
+);
 
 describe("acceptance check 8: amiodarone twice", () => {
   let device;

@@ -1,6 +1,5 @@
-import { CARDIOVERSION_JOULES } from "../../src/clinical/shockEnergies";
+import { CARDIOVERSION_JOULES, ENERGY_PRESETS_JOULES } from "../../src/clinical/shockEnergies";
 import { DOSE_FIGURES } from "../../src/drugs/doseFigures";
-import { ENERGY_PRESETS_JOULES } from "../../src/session/treatments";
 import { parseTable } from "../support/parseTable";
 import { tEnglish } from "../support/translators";
 

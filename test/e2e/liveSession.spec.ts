@@ -12,21 +12,19 @@ const BEFORE_RELOAD = [
   "Epinephrine",
 ];
 const AFTER_RELOAD = ["Airway", "Drug", "300 mg", "Pause CPR", "ROSC"];
-const WHOLE_CODE = [...BEFORE_RELOAD, ...AFTER_RELOAD, "End", "ROSC"];
+const ARREST_TAP_SEQUENCE = [...BEFORE_RELOAD, ...AFTER_RELOAD, "End", "ROSC"];
 
 const FIXED_CONTROLS = [
   /^Minimise/,
   /^End$/,
-  /^Tap rate/,
-  /^Standard/,
   /^Rhythm/,
   /^Shock/,
-  /^Epinephrine/,
+  /^(Epinephrine|Pacing)/,
   /^Drug$/,
   /^Airway$/,
   /^Causes$/,
   /^Note$/,
-  /^(Start|Pause|Resume|Pulse lost: start) CPR$/,
+  /^(Start|Pause|Resume|Pulse lost: start) CPR(\s\d+\ss)?$/,
   /^Undo$/,
 ];
 
@@ -44,15 +42,15 @@ function getStoredEventTypes(page) {
   });
 }
 
-for (const viewport of [VIEWPORTS.phone, VIEWPORTS.small]) {
+for (const viewport of [VIEWPORTS.phone, VIEWPORTS.small, VIEWPORTS.bars]) {
   test.describe(`at ${viewport.width}×${viewport.height}`, () => {
     test.use({ viewport });
 
     test("a whole code takes 14 taps with no scrolling", async ({ app, page }) => {
       await app.openApp();
-      for (const name of WHOLE_CODE) await tapWithoutScrolling(app, name);
+      for (const name of ARREST_TAP_SEQUENCE) await tapWithoutScrolling(app, name);
       await expect(page.getByText("1 cycle · 1 shock · 2 doses")).toBeVisible();
-      expect(WHOLE_CODE).toHaveLength(14);
+      expect(ARREST_TAP_SEQUENCE).toHaveLength(14);
     });
 
     test("no control moves during a code", async ({ app, page }) => {
@@ -70,6 +68,44 @@ for (const viewport of [VIEWPORTS.phone, VIEWPORTS.small]) {
     });
   });
 }
+
+for (const [rhythm, rhythmText] of [
+  ["vf", "VF"],
+  ["asystole", "Asys"],
+  ["shockable", "VF/VT"],
+  ["nonShockable", "No VF"],
+]) {
+  test(`${rhythmText}, the shock count and the countdown are at least 34 pt`, async ({ app }) => {
+    await app.openApp({
+      session: {
+        script: `0:00 on, 0:05 shock, 0:10 ${rhythm}, 0:20 epinephrine`,
+        duration: "0:30",
+      },
+    });
+    const figures = [
+      app.getControl("Rhythm").getByText(rhythmText, { exact: true }),
+      app.getControl("Shock").getByText("×1"),
+      app.getControl("Epinephrine").getByText(/^\d:\d\d$/),
+    ];
+    const getFontSize = (figure) =>
+      figure.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
+
+    await expect
+      .poll(async () => Math.min(...(await Promise.all(figures.map(getFontSize)))))
+      .toBeGreaterThanOrEqual(34);
+  });
+}
+
+test("a reminder that arrives on another screen moves no control", async ({ app, page }) => {
+  await app.openApp({ session: { script: "0:10 epinephrine", duration: "2:30" } });
+  await app.tapControl("Protocols");
+  const expected = await app.getControl("Bradycardia").boundingBox();
+
+  await page.clock.fastForward(45_000);
+  await app.getControl("Log dose").waitFor();
+
+  expect(await app.getControl("Bradycardia").boundingBox()).toEqual(expected);
+});
 
 test.describe("a reload in the middle of a code", () => {
   test.beforeEach(async ({ app, page }) => {

@@ -16,8 +16,10 @@ function buildRecordWithNotes(texts) {
   const events = texts.map((text, index) => ({
     id: `${index}`,
     tMs: index,
+    enteredAtMs: index,
+    timing: "live",
     type: "note",
-    payload: { kind: "text", text },
+    payload: { text },
   }));
   return { ...buildRecord(), events };
 }
@@ -105,10 +107,20 @@ it("translates the detail and not the type", () => {
   ]);
 });
 
-it("annotates corrections", () => {
-  const record = buildRecord({ script: "0:46 shock" });
-  Object.assign(record.events[0], { isVoided: true, originalTMs: 56_000 });
-  expect(readRows(record)[0].detail).toBe("Shock 200 J [Entered in error · Moved from 00:56]");
+it.each([
+  [
+    "0:56 shock, 1:00 move 0 0:46, 1:05 void 0",
+    "Shock 200 J [Entered in error · Moved from 00:56]",
+  ],
+  ["0:56 shock, 1:00 replace 0 shock 150", "Shock 150 J [Entered as Shock 200 J]"],
+  ["0:56 shock, 1:00 move 0 0:46, 1:05 move 0 0:56", "Shock 200 J"],
+  ["0:56 lidocaine", "Lidocaine (amount not recorded) [IV/IO · VF or pVT despite shocks]"],
+  [
+    "0:56 lidocaine, 1:00 replace 0 lidocaine 100 mg",
+    "Lidocaine 100 mg [IV/IO · VF or pVT despite shocks]",
+  ],
+])('exports "%s" as one row', (script, expected) => {
+  expect(readRows(buildRecord({ script })).map(({ detail }) => detail)).toEqual([expected]);
 });
 
 it("names two sessions of one day differently", () => {

@@ -24,7 +24,7 @@ Time of ROSC (elapsed): 02:00
 Cycles: 1
 Shocks: 1
 Cardioversions: 0
-Drugs: Epinephrine ×1
+Drugs: Epinephrine 1 mg
 CCF estimate: 90%
 Arrest timed from (elapsed): 00:00
 Time to first shock: 0:46
@@ -41,7 +41,7 @@ TIMELINE
 14:30:47 (+00:42) VF
 14:30:51 (+00:46) Shock 200 J
 14:30:57 (+00:52) CPR started
-14:31:05 (+01:00) Epinephrine 1 mg [Cardiac arrest]
+14:31:05 (+01:00) Epinephrine 1 mg [IV/IO · Cardiac arrest]
 14:32:05 (+02:00) ROSC
 `);
 });

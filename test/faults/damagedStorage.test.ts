@@ -2,7 +2,8 @@ import { buildRecord } from "../../dev/samples/buildRecord";
 import { serializeRecord } from "../../src/storage/recordFormat";
 import { launchRuntime } from "../../src/store/launchRuntime";
 import { selectEvents } from "../../src/store/selectors/sessionSelectors";
-import { deleteSession, loadRecord, saveSessionNotes } from "../../src/store/thunks/historyThunks";
+import { notesEdited } from "../../src/store/slices/historySlice";
+import { deleteSession, loadRecord } from "../../src/store/thunks/historyThunks";
 import { endSession } from "../../src/store/thunks/sessionThunks";
 import { createFakeDevice, hangCall, rejectCall } from "../support/fakeDevice";
 import { launchDriver, relaunchDriver, startDriverSession } from "../support/runtimeDriver";
@@ -17,7 +18,7 @@ describe.each([
   ["corrupt JSON", '{"version":1,"sess'],
   [
     "a newer version",
-    serializeRecord(buildRecord({ id: "damaged" })).replace('"version":1', '"version":2'),
+    serializeRecord(buildRecord({ id: "damaged" })).replace('"version":2', '"version":3'),
   ],
   [
     "an unknown event type",
@@ -38,7 +39,7 @@ describe.each([
       activeSessionId: "damaged",
     });
     const { dispatchAction } = await startDriverSession("0:01 on", device);
-    await dispatchAction(saveSessionNotes("damaged", "text"));
+    await dispatchAction(notesEdited({ sessionId: "damaged", notes: "text" }));
     await dispatchAction(endSession("rosc"));
     expect(device.storage.get("session:damaged")).toBe(damagedValue);
   });
@@ -50,7 +51,7 @@ it.each([
   ["empty", { sessions: "[]" }],
 ])("rebuilds a %s index", async (_name, values) => {
   const { device } = await launchDriver(createDeviceWith(values));
-  expect(JSON.parse(device.storage.get("sessions"))).toMatchObject([{ id: "whole" }]);
+  expect(JSON.parse(device.storage.get("sessions")).entries).toMatchObject([{ id: "whole" }]);
 });
 
 it("reads no indexed record at launch", async () => {

@@ -1,4 +1,4 @@
-import { selectElapsedMs, selectPrompt } from "../../src/store/selectors/sessionSelectors";
+import { selectDueRegimenIds, selectElapsedMs } from "../../src/store/selectors/sessionSelectors";
 import { createFakeDevice, hangCall, rejectCall } from "../support/fakeDevice";
 import { startDriverSession } from "../support/runtimeDriver";
 
@@ -30,15 +30,26 @@ describe.each([
   ["rejects", rejectCall, ASYNCHRONOUS_SERVICES],
   ["never answers", hangCall, ASYNCHRONOUS_SERVICES],
 ])("a service that %s", (_name, fault, serviceNames) => {
-  it.each(serviceNames)("does not stop the session: %s", async (serviceName) => {
-    const device = createFakeDevice();
-    device.services[serviceName] = replaceService(device.services[serviceName], fault);
-    const { getState } = await startDriverSession("0:01 on, 0:02 airway, 0:10 epinephrine", device);
-    await jest.advanceTimersByTimeAsync(180_000);
-    expect({
-      elapsedMs: selectElapsedMs(getState()),
-      promptKind: selectPrompt(getState()).kind,
-      storedEventCount: device.getStoredEvents().length,
-    }).toEqual({ elapsedMs: 190_000, promptKind: "reminder", storedEventCount: 3 });
+  describe.each(serviceNames)("%s", (serviceName) => {
+    let driver;
+
+    beforeAll(async () => {
+      const device = createFakeDevice();
+      device.services[serviceName] = replaceService(device.services[serviceName], fault);
+      driver = await startDriverSession("0:01 on, 0:02 airway, 0:10 epinephrine", device);
+      await jest.advanceTimersByTimeAsync(180_000);
+    });
+
+    it("leaves the clock running", () => {
+      expect(selectElapsedMs(driver.getState())).toBe(190_000);
+    });
+
+    it("leaves the reminder to fall due", () => {
+      expect(selectDueRegimenIds(driver.getState())).toEqual(["epinephrineArrest"]);
+    });
+
+    it("leaves every event stored", () => {
+      expect(driver.device.getStoredEvents()).toHaveLength(3);
+    });
   });
 });

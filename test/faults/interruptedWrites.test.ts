@@ -1,12 +1,14 @@
 import { buildRecord } from "../../dev/samples/buildRecord";
-import { deleteSession, loadRecord, saveSessionNotes } from "../../src/store/thunks/historyThunks";
-import { markRubricItem, saveScore } from "../../src/store/thunks/megacodeThunks";
+import { rubricItemMarked } from "../../src/store/slices/activeRecordSlice";
+import { notesEdited } from "../../src/store/slices/historySlice";
+import { deleteSession, loadRecord } from "../../src/store/thunks/historyThunks";
+import { saveScore } from "../../src/store/thunks/megacodeThunks";
 import { endSession, startSession } from "../../src/store/thunks/sessionThunks";
 import { createFakeDevice, hangCall, rejectCall } from "../support/fakeDevice";
 import { launchDriver, relaunchDriver } from "../support/runtimeDriver";
 
 /** Runs a live session, a scored Megacode and a Delete. `getFault` may replace each write. */
-async function runWholeDay(getFault = () => null) {
+async function runWriteSequence(getFault = () => null) {
   const device = createFakeDevice({
     records: [buildRecord({ id: "kept", script: "0:01 on" }), buildRecord({ id: "deleted" })],
   });
@@ -29,10 +31,12 @@ async function runWholeDay(getFault = () => null) {
     startSession({ megacode: { scenarioId: "refractoryVf", studentLabel: "A" } }),
   );
   const megacodeId = getState().activeRecord.session.id;
-  await dispatchAction(markRubricItem(megacodeId, "assignsRoles", true));
+  await dispatchAction(
+    rubricItemMarked({ sessionId: megacodeId, itemId: "assignsRoles", isPassed: true }),
+  );
   await dispatchAction(endSession("rosc"));
   await dispatchAction(saveScore(megacodeId));
-  await dispatchAction(saveSessionNotes(megacodeId, "Debriefed"));
+  await dispatchAction(notesEdited({ sessionId: megacodeId, notes: "Debriefed" }));
   await dispatchAction(deleteSession("deleted"));
   await jest.advanceTimersByTimeAsync(20_000);
 
@@ -55,16 +59,37 @@ function getContents(records) {
 
 let faultlessRun;
 beforeAll(async () => {
-  faultlessRun = await runWholeDay();
+  faultlessRun = await runWriteSequence();
 });
 
 it("makes enough writes to interrupt", () => {
   expect(faultlessRun.writeCount).toBeGreaterThan(15);
 });
 
+it("stores every event and edit when nothing fails", () => {
+  expect(faultlessRun.device.getStoredRecords()).toMatchObject([
+    { session: { id: "kept" } },
+    { events: [{ type: "cpr_start" }, { type: "rhythm" }, { type: "shock" }, { type: "drug" }] },
+    { session: { notes: "Debriefed", marks: { assignsRoles: true }, score: { total: 5 } } },
+  ]);
+});
+
+it("stores each tap by itself, so a kill loses only the write in progress", async () => {
+  const eventCounts = new Set();
+  for (let killIndex = 0; killIndex <= faultlessRun.writeCount; killIndex++) {
+    const { device } = await runWriteSequence((writeIndex) =>
+      writeIndex >= killIndex ? hangCall : null,
+    );
+    const liveRecord = device.getStoredRecords().find(({ session }) => session.id === "id-1");
+    if (liveRecord) eventCounts.add(liveRecord.events.length);
+  }
+
+  expect([...eventCounts]).toEqual([0, 1, 2, 3, 4]);
+});
+
 it("opens every stored record whole after a kill at each write", async () => {
   for (let killIndex = 0; killIndex <= faultlessRun.writeCount; killIndex++) {
-    const { device } = await runWholeDay((writeIndex) =>
+    const { device } = await runWriteSequence((writeIndex) =>
       writeIndex >= killIndex ? hangCall : null,
     );
     const expected = getContents(device.getStoredRecords());
@@ -80,7 +105,7 @@ it.each([
   ["never answers", hangCall],
 ])("stores the same data when any one write %s", async (_name, fault) => {
   for (let faultIndex = 0; faultIndex < faultlessRun.writeCount; faultIndex++) {
-    const { device } = await runWholeDay((writeIndex) =>
+    const { device } = await runWriteSequence((writeIndex) =>
       writeIndex === faultIndex ? fault : null,
     );
     expect({ faultIndex, storage: device.storage }).toEqual({

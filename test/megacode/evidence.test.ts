@@ -53,7 +53,7 @@ describe.each([
 
 describe.each([
   ["cardioverts", "cardioversion"],
-  ["startsPacing", "preset pacingStarted"],
+  ["startsPacing", "pacing"],
   ["givesAtropine", "atropine"],
   ["givesAdenosine", "adenosine"],
 ])("%s", (itemId, command) => {

@@ -1,16 +1,16 @@
 import { buildRecord } from "../../dev/samples/buildRecord";
 import { describeFailureReasons } from "../../src/format/describeScore";
 import { EVIDENCE_RULES, getRubric } from "../../src/megacode/rubric";
-import { SCENARIOS } from "../../src/megacode/scenarios";
 import { gradeMegacode } from "../../src/megacode/scoring";
 import { isPassingScore } from "../../src/megacode/verdict";
 import { RUBRIC_ITEM_IDS, SCENARIO_IDS } from "../../src/record/megacodeRecord";
 import { getLastEntryMs } from "../../src/record/sessionRecord";
+import { createCorrectRunScript } from "../support/correctRunScript";
 import { tEnglish } from "../support/translators";
 
 function gradeRun(options) {
   const record = buildRecord({ scenarioId: "sinusBradycardia", ...options });
-  return gradeMegacode(record, getLastEntryMs(record.events));
+  return gradeMegacode(record, getLastEntryMs(record));
 }
 
 function scoreWithFailures(...failedItemIds) {
@@ -66,58 +66,8 @@ it("lets the instructor override a pre-filled item, and keeps its evidence", () 
   });
 });
 
-const PULSE_STAGE_COMMANDS = {
-  sinusBradycardia: "atropine",
-  completeBlock: "preset pacingStarted",
-  unstableVt: "cardioversion",
-  stableSvt: "adenosine",
-  unstableSvt: "cardioversion",
-};
-const ARREST_STAGE_RHYTHMS = {
-  persistentPvt: ["pvt", "pvt", "pvt"],
-  persistentVf: ["vf", "vf", "vf"],
-  pea: ["pea", "pea"],
-  asystole: ["asystole", "asystole"],
-};
-
-/** Treats each stage by the book, in cycles of 2:08 with epinephrine in every second cycle. */
-function createByTheBookScript(scenarioId) {
-  const entries = [];
-  let seconds = 0;
-  let shockCount = 0;
-  let lastEpinephrineSeconds = -Infinity;
-  const addEntry = (delaySeconds, command) =>
-    entries.push(`0:${(seconds += delaySeconds)} ${command}`);
-
-  function addCycle(rhythm) {
-    const isShockable = rhythm === "vf" || rhythm === "pvt";
-    addEntry(3, rhythm);
-    addEntry(3, isShockable ? "shock" : "cause hypovolemia");
-    shockCount += Number(isShockable);
-    addEntry(2, "on");
-    addEntry(10, "rate 110");
-    if (
-      (!isShockable || shockCount >= 2 || lastEpinephrineSeconds > 0) &&
-      seconds - lastEpinephrineSeconds >= 180
-    ) {
-      addEntry(0, "epinephrine");
-      lastEpinephrineSeconds = seconds;
-    }
-    if (isShockable && shockCount === 3) addEntry(0, "amiodarone");
-    addEntry(110, "off");
-  }
-
-  for (const stageId of SCENARIOS[scenarioId].stageIds) {
-    if (stageId === "rosc") addEntry(5, "rosc");
-    else if (PULSE_STAGE_COMMANDS[stageId])
-      ["pulse", PULSE_STAGE_COMMANDS[stageId]].forEach((command) => addEntry(100, command));
-    else (ARREST_STAGE_RHYTHMS[stageId] ?? [stageId]).forEach(addCycle);
-  }
-  return entries.join(",");
-}
-
 describe.each(SCENARIO_IDS)("scenario %s", (scenarioId) => {
-  const { items } = gradeRun({ scenarioId, script: createByTheBookScript(scenarioId) });
+  const { items } = gradeRun({ scenarioId, script: createCorrectRunScript(scenarioId) });
 
   it("has 4 or 5 items in each dimension", () => {
     expect([4, 5]).toEqual(
@@ -127,7 +77,7 @@ describe.each(SCENARIO_IDS)("scenario %s", (scenarioId) => {
     );
   });
 
-  it("passes every decidable item on a by-the-book timeline", () => {
+  it("passes every decidable item on a correct timeline", () => {
     // A timeline can only fail skipsAtropine.
     const decidableItems = items.filter(
       (item) => EVIDENCE_RULES[item.id] && item.id !== "skipsAtropine",

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { getDurationMs } from "../../src/record/sessionRecord";
+import { getRecordedMs } from "../../src/record/sessionRecord";
 import { HOUR_MS } from "../../src/time/time";
 import {
   advanceMs,
@@ -57,7 +57,7 @@ it("logs one dose for two taps on Epinephrine in 0.4 s", async () => {
 
 it("logs a rhythm check at one tap per fact", async () => {
   const device = await launchIntoSession("0:00 on", "2:00");
-  await pressControls("Pause CPR", "VF", "Log 200 J", "Resume CPR");
+  await pressControls("Pause CPR", "VF", "Log 200 J", /^Resume CPR\s\d/);
   expect(device.getStoredEvents().map((event) => event.type)).toEqual([
     "cpr_start",
     "cpr_stop",
@@ -74,7 +74,7 @@ it("returns to the Live Session at the right time after a relaunch", async () =>
 
 it("shows the hands-off seconds in a pause", async () => {
   await launchIntoSession("0:00 on, 0:30 off", "0:42");
-  expect(screen.getByText("Hands off 12 s")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Resume CPR 12 s" })).toBeOnTheScreen();
 });
 
 it("dismisses the rhythm check from the ring", async () => {
@@ -94,6 +94,7 @@ describe("the rate pad", () => {
   it("writes one sample for a whole run of taps", async () => {
     const device = await startLiveSession();
     await tapRatePad(9);
+    await advanceMs(2200);
     expect(device.getStoredEvents()).toMatchObject([
       { type: "rate_sample", payload: { rateBpm: 120 } },
     ]);
@@ -101,7 +102,7 @@ describe("the rate pad", () => {
 
   it("keeps an old reading and shows its age", async () => {
     await launchIntoSession("0:10 rate 96", "0:35");
-    expect(screen.getByLabelText("25 s ago, Tap rate, 96/min, Too slow")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Tap rate, 96/min, 25 s ago")).toBeOnTheScreen();
   });
 });
 
@@ -113,29 +114,36 @@ describe("after ROSC", () => {
 
   it("re-arrests in one tap, which brings the reminder back", async () => {
     await pressControl("Pulse lost: start CPR");
-    expect(screen.getByText("Epinephrine due")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Log dose, Epinephrine 1 mg")).toBeOnTheScreen();
   });
 
+  async function chooseArrestEpinephrine(answer) {
+    await pressControls("Drug");
+    await selectSegment("drug-list", "Cardiac arrest");
+    await pressControls(/^1 mg Epinephrine/, answer);
+  }
+
   it("logs no arrest dose if the pulse question is canceled", async () => {
-    await pressControls("Epinephrine", "Cancel");
+    await chooseArrestEpinephrine("Cancel");
+
     expect(device.getStoredEvents()).toHaveLength(3);
   });
 
   it.each([
-    ["Pulse lost: log it", "Resume CPR"],
-    ["Pulse present: log it", "Pulse lost: start CPR"],
+    ["Pulse lost: log it", "Start CPR"],
+    ["Still has a pulse: log dose", "Pulse lost: start CPR"],
   ])('answering "%s" leaves the CPR button at "%s"', async (answer, expected) => {
-    await pressControls("Epinephrine", answer);
+    await chooseArrestEpinephrine(answer);
     expect(screen.getByRole("button", { name: expected })).toBeOnTheScreen();
   });
 });
 
 it.each([
-  ["Cancel", "Advanced airway"],
-  ["Go back to 30:2", "Standard 30:2"],
+  ["Cancel", "Advanced"],
+  ["Go back to 30:2", "30:2"],
 ])('answering "%s" to an airway revert selects "%s"', async (answer, expected) => {
   await launchIntoSession("0:10 airway", "0:20");
-  await selectSegment("airway-mode", "Standard 30:2");
+  await selectSegment("airway-mode", "30:2");
   await pressControl(answer);
   expect(getSelectedSegment("airway-mode")).toBe(expected);
 });
@@ -199,7 +207,7 @@ describe("after 60 minutes with no event", () => {
 
   it("ends at the last event when a new session replaces it", async () => {
     await pressControls("Minimise session", "Start Live Session", "End and start new");
-    expect(getDurationMs(device.getStoredRecords()[0])).toBe(270_000);
+    expect(getRecordedMs(device.getStoredRecords()[0])).toBe(270_000);
   });
 
   it("can end at the last event", async () => {

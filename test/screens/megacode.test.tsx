@@ -12,7 +12,7 @@ import {
   typeText,
 } from "../support/screenDriver";
 
-const ALL_TICKED = Object.fromEntries(RUBRIC_ITEM_IDS.map((itemId) => [itemId, true]));
+const ALL_ITEMS_PASSED = Object.fromEntries(RUBRIC_ITEM_IDS.map((itemId) => [itemId, true]));
 
 describe("setup", () => {
   let device;
@@ -45,12 +45,9 @@ describe("a run", () => {
     await pressControl("Stage 1 of 3");
   });
 
-  it("moves to the next stage and logs nothing", async () => {
+  it("logs the change of stage", async () => {
     await pressControl("Next stage");
-    expect(device.getStoredRecords()[0]).toMatchObject({
-      megacodeProgress: { stageIndex: 1 },
-      events: [],
-    });
+    expect(device.getStoredEvents()).toMatchObject([{ type: "stage", payload: { stageIndex: 1 } }]);
   });
 
   it("keeps a tick across a relaunch", async () => {
@@ -68,7 +65,7 @@ describe("an ended run", () => {
       scenarioId: "hypovolemicPea",
       studentLabel: "Student 1",
       script: "0:00 pea, 0:30 shock",
-      marks: ALL_TICKED,
+      marks: ALL_ITEMS_PASSED,
     });
   });
 
@@ -93,12 +90,9 @@ describe("an ended run", () => {
 
   it("starts the next student on the same scenario with nothing carried over", async () => {
     await pressControls("Next student", "Start scenario");
-    const { session, events, megacodeProgress } = device.getStoredRecords().at(-1);
-    expect([session.scenarioId, session.studentLabel, events, megacodeProgress]).toEqual([
-      "hypovolemicPea",
-      null,
-      [],
-      { stageIndex: 0, marks: {} },
-    ]);
+    expect(device.getStoredRecords().at(-1)).toMatchObject({
+      session: { scenarioId: "hypovolemicPea", studentLabel: null, score: null },
+      events: [],
+    });
   });
 });

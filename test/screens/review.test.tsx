@@ -29,7 +29,7 @@ describe("Session Review", () => {
       "12:40",
       "ROSC at 09:36",
       "5 cycles · 4 shocks · 3 doses",
-      "Epinephrine ×2",
+      "Epinephrine 2 mg, 2 doses",
       "90%",
       "0:46",
       "3:20",

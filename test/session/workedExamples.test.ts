@@ -1,10 +1,15 @@
 import { parseTime } from "../../dev/samples/eventScript";
 import { getNextDoseText } from "../../src/drugs/regimens";
 import { getPauses } from "../../src/session/compressionFraction";
+import { getRegimenDoses } from "../../src/session/patient/patientState";
 import { summarizeSession } from "../../src/session/sessionSummary";
-import { getRegimenDoses } from "../../src/session/treatments";
 import { formatDuration } from "../../src/time/formatTime";
-import { getReminderAt, getSnapshotAt, getTimeline } from "../support/sessionBuilders";
+import {
+  getPatientAfter,
+  getReminderAt,
+  getSnapshotAt,
+  getTimeline,
+} from "../support/sessionBuilders";
 
 /** Returns `[cycle, time left, CCF]`. "P" after the cycle number means that the prompt shows. */
 function getReadoutsAt(script, time) {
@@ -44,7 +49,7 @@ describe("refractory VF", () => {
 
   it.each([
     ["6:00", "epinephrineArrest", { state: "due" }],
-    ["6:00", "amiodaroneArrest", { state: "waiting", dueAtMs: parseTime("8:10") }],
+    ["6:00", "amiodaroneArrest", { state: "onHold", holdReasonId: "awaitingShock" }],
     ["9:30", "epinephrineArrest", { state: "waiting", dueAtMs: parseTime("10:00") }],
     ["9:30", "amiodaroneArrest", { state: "maxed" }],
     ["16:00", "epinephrineArrest", { state: "waiting", dueAtMs: parseTime("18:00") }],
@@ -104,7 +109,7 @@ describe("SVT", () => {
   });
 
   it("keeps the pulse after a synchronized shock", () => {
-    expect(getSnapshotAt(script, "6:00").phase).toBe("pulse");
+    expect(getSnapshotAt(script, "6:00").patient.phase).toBe("pulse");
   });
 });
 
@@ -116,7 +121,7 @@ describe("VT to VF", () => {
   });
 
   it("still offers the 300 mg arrest dose", () => {
-    const doseCount = getRegimenDoses(getTimeline(script), "amiodaroneArrest").length;
+    const doseCount = getRegimenDoses(getPatientAfter(script), "amiodaroneArrest").length;
     expect(getNextDoseText("amiodaroneArrest", doseCount)).toBe("300 mg");
   });
 });

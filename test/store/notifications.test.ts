@@ -1,6 +1,7 @@
 import { settingsChanged } from "../../src/store/slices/settingsSlice";
-import { logRhythm, undoLastEvent } from "../../src/store/thunks/eventThunks";
+import { logRhythm } from "../../src/store/thunks/eventThunks";
 import { endSession } from "../../src/store/thunks/sessionThunks";
+import { undoLastTap } from "../../src/store/thunks/undoThunks";
 import { formatDuration } from "../../src/time/formatTime";
 import { HOUR_MS } from "../../src/time/time";
 import { createFakeDevice } from "../support/fakeDevice";
@@ -21,7 +22,7 @@ it("schedules the latest dose's reminder and the next three rhythm checks", asyn
 });
 
 it.each([
-  ["Undo", undoLastEvent(), RHYTHM_CHECKS],
+  ["Undo", undoLastTap(), RHYTHM_CHECKS],
   ["ROSC", logRhythm("organized"), []],
   ["End", endSession("terminated"), []],
 ])("leaves no stale notification after %s", async (_name, action, expected) => {

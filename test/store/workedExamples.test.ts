@@ -15,7 +15,7 @@ describe("early dose", () => {
   ])("by %s has sounded %i reminders", async (time, expectedCount) => {
     const { device, advanceTo } = await startDriverSession("1:00 epinephrine, 3:30 epinephrine");
     await advanceTo(time);
-    expect(device.speaker.tones.filter((toneId) => toneId === "reminder")).toHaveLength(
+    expect(device.speaker.tones.filter((soundId) => soundId === "reminder")).toHaveLength(
       expectedCount,
     );
   });

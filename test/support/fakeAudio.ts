@@ -34,7 +34,7 @@ export function createFakeAudio(getMonotonicMs) {
     stopTrack: async () => speaker.interruptPlayback(),
     setDucked: async (isDucked) => Object.assign(speaker, { isDucked }),
     setLockScreenTitle: async (lockScreenTitle) => Object.assign(speaker, { lockScreenTitle }),
-    playTone: async (toneId) => speaker.tones.push(toneId),
+    playTone: async (soundId) => speaker.tones.push(soundId),
     addProgressListener: (listener) => speaker.progressListeners.push(listener),
   };
   return { audio, speaker };

@@ -1,5 +1,6 @@
 import { createFakeLabelSource } from "../../dev/fakeLabelSource";
 import { ONBOARDED_SETTINGS } from "../../dev/samples/sampleRecords";
+import { applyCorrections } from "../../src/record/sessionEvent";
 import { extractSessionIds, getRecordKey, SETTINGS_KEY } from "../../src/storage/keys";
 import { parseRecord, serializeRecord } from "../../src/storage/recordFormat";
 import { createFakeAudio } from "./fakeAudio";
@@ -71,7 +72,8 @@ export function createFakeDevice({ settings = {}, records = [] } = {}) {
       extractSessionIds([...storage.keys()]).map((id) =>
         parseRecord(storage.get(getRecordKey(id))),
       ),
-    getStoredEvents: () => device.getStoredRecords().at(-1).events,
+    /** Returns the last stored record's events, with its corrections applied. */
+    getStoredEvents: () => applyCorrections(device.getStoredRecords().at(-1)),
 
     services: {
       audio,

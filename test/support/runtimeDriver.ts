@@ -1,4 +1,4 @@
-import { parseEvents, parseTime } from "../../dev/samples/eventScript";
+import { parseEntries, parseTime } from "../../dev/samples/eventScript";
 import { launchRuntime } from "../../src/store/launchRuntime";
 import { tickClock } from "../../src/store/thunks/clockThunks";
 import { logEvent } from "../../src/store/thunks/eventThunks";
@@ -21,7 +21,7 @@ export async function launchDriver(device = createFakeDevice()) {
 
   /** Logs each event of `script` when the session's clock reaches its time. */
   async function playScript(script) {
-    for (const { tMs, type, payload } of parseEvents(script)) {
+    for (const { tMs, type, payload } of parseEntries(script).events) {
       await advanceToMs(tMs);
       await dispatchAction(logEvent({ type, payload }));
     }

@@ -86,3 +86,17 @@ export function getSelectedSegment(testID) {
   const { values, selectedIndex } = screen.getByTestId(testID).props;
   return values[selectedIndex];
 }
+
+/** Presses keypad keys with no time between them. A space is the Next key. */
+export async function pressKeys(keys) {
+  for (const key of keys) await pressControl(key === " " ? "Next" : key);
+}
+
+/** Jumps to a step of the protocol on screen. */
+export function openStepByTitle(title) {
+  return pressControls("Overview", title);
+}
+
+export function expectStep(title) {
+  expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
+}

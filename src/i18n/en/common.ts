@@ -22,9 +22,9 @@ export const common = {
   },
   inputErrors: {
     empty: "Fill this in first.",
-    notWholeNumber: "Enter a whole number, in digits.",
     outOfRange: "Enter a value from {{min}} to {{max}} {{unit}}.",
     tooLong: "The limit is {{maxLength}} characters. Remove {{excessLength}} to save this.",
+    pressureOrder: "The diastolic must be lower than the systolic.",
   },
   discard: {
     title: "Discard what you typed?",
@@ -59,4 +59,7 @@ export const common = {
     sessionMessage: "The session is still running, with its clock, sounds and record.",
     reload: "Reload screen",
   },
+  save: "Save",
+  change: "Change",
+  hours: "{{value}} h",
 };

@@ -8,18 +8,6 @@ export const cues = {
   lockScreenTitle: "CodeTempo session",
   soundingChannel: "Session reminders",
   silentChannel: "Silent session reminders",
-  nextDose: {
-    epinephrineArrest: "{{doseText}}",
-    amiodaroneArrest: "If VF/pVT persists: {{doseText}}",
-    lidocaineArrest: "If VF/pVT persists: {{doseText}}",
-    atropineBradycardia: "If still compromised: {{doseText}}",
-    adenosineStandard: "If not converted: {{doseText}}",
-    diltiazemRateControl: "If still too fast: {{doseText}}",
-    verapamilRateControl: "If still too fast: {{doseText}}",
-    metoprololRateControl: "If still too fast: {{doseText}}",
-    epinephrineAnaphylaxis: "If anaphylaxis persists: {{doseText}} IM",
-    naloxoneOverdose: "If not breathing normally: {{doseText}}",
-  },
   spoken: {
     underTwenty:
       "zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen",
@@ -35,5 +23,17 @@ export const cues = {
     wholeMinutes_other: "{{words}} minutes",
     seconds_one: "{{words}} second",
     seconds_other: "{{words}} seconds",
+  },
+  lastAmount: "last dose {{amount}}",
+  repeatConditions: {
+    amiodaroneArrest: "If VF/pVT persists",
+    lidocaineArrest: "If VF/pVT persists",
+    atropineBradycardia: "If still compromised",
+    adenosineStandard: "If not converted",
+    diltiazemRateControl: "If still too fast",
+    verapamilRateControl: "If still too fast",
+    metoprololRateControl: "If still too fast",
+    epinephrineAnaphylaxis: "IM, if anaphylaxis persists",
+    naloxoneOverdose: "If not breathing normally",
   },
 };

@@ -25,6 +25,7 @@ export const drugs = {
     im: "IM",
     ivIoIm: "IV/IO/IM",
     infusion: "IV infusion",
+    io: "IO",
   },
   routeOverTime: "{{route}} over {{minutes}} min",
   dose: "Adult dose",
@@ -47,4 +48,5 @@ export const drugs = {
   viewLabel: "View official label",
   labelTitle: "Official label",
   labelUnavailable: "Label unavailable offline",
+  totalOfDoses: "{{amount}}, {{doseCount}} doses",
 };

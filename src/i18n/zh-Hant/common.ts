@@ -25,9 +25,9 @@ export const common: Translation<typeof source> = {
   },
   inputErrors: {
     empty: "請先填寫此欄位。",
-    notWholeNumber: "請以數字輸入整數。",
     outOfRange: "請輸入 {{min}} 至 {{max}} {{unit}} 的數值。",
     tooLong: "上限為 {{maxLength}} 個字，刪除 {{excessLength}} 個字後才能儲存。",
+    pressureOrder: "舒張壓必須低於收縮壓。",
   },
   discard: { title: "要捨棄輸入的內容嗎？", message: "這些內容尚未儲存。", confirm: "捨棄" },
   toasts: {
@@ -52,4 +52,7 @@ export const common: Translation<typeof source> = {
     sessionMessage: "急救仍在進行，計時、提示音與紀錄都沒有中斷。",
     reload: "重新載入畫面",
   },
+  save: "儲存",
+  change: "更改",
+  hours: "{{value}} 小時",
 };

@@ -25,6 +25,7 @@ export const drugs: Translation<typeof source> = {
     im: "IM",
     ivIoIm: "IV/IO/IM",
     infusion: "靜脈滴注",
+    io: "IO",
   },
   routeOverTime: "{{route}}，以 {{minutes}} 分鐘給予",
   dose: "成人劑量",
@@ -46,4 +47,5 @@ export const drugs: Translation<typeof source> = {
   viewLabel: "查看仿單",
   labelTitle: "仿單",
   labelUnavailable: "離線時無法取得仿單",
+  totalOfDoses: "{{amount}}，共 {{doseCount}} 劑",
 };

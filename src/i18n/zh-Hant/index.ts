@@ -6,22 +6,29 @@ import { bradycardiaTreatmentSteps } from "./bradycardiaTreatmentSteps";
 import { causes } from "./causes";
 import { circumstances } from "./circumstances";
 import { common } from "./common";
+import { confirmations } from "./confirmations";
 import { cues } from "./cues";
 import { drugs } from "./drugs";
 import { events } from "./events";
+import { findings } from "./findings";
 import { history } from "./history";
+import { holdReasons } from "./holdReasons";
 import { home } from "./home";
+import { measurements } from "./measurements";
 import { megacode } from "./megacode";
 import { onboarding } from "./onboarding";
 import { postRoscSteps } from "./postRoscSteps";
+import { prompts } from "./prompts";
 import { protocols } from "./protocols";
 import { regimens } from "./regimens";
 import { review } from "./review";
+import { rhythms } from "./rhythms";
 import { scenarios } from "./scenarios";
 import { session } from "./session";
 import { settings } from "./settings";
 import { sheets } from "./sheets";
 import { strips } from "./strips";
+import { summary } from "./summary";
 import { tachycardiaNarrowSteps } from "./tachycardiaNarrowSteps";
 import { tachycardiaTriageSteps } from "./tachycardiaTriageSteps";
 import { tachycardiaWideSteps } from "./tachycardiaWideSteps";
@@ -31,21 +38,28 @@ export const zhHant = {
   causes,
   circumstances,
   common,
+  confirmations,
   cues,
   drugs,
   events,
+  findings,
   history,
+  holdReasons,
   home,
+  measurements,
   megacode,
   onboarding,
+  prompts,
   protocols,
   regimens,
   review,
+  rhythms,
   scenarios,
   session,
   settings,
   sheets,
   strips,
+  summary,
   steps: {
     ...arrestSteps,
     ...assessmentSteps,

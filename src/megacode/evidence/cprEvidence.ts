@@ -6,8 +6,8 @@ import {
 } from "../../session/compressionFraction";
 import { getRateBand } from "../../session/compressionRate";
 import { CYCLE_MS } from "../../session/cprCycle";
+import { isDefibrillation } from "../../session/patient/applyArrestRhythm";
 import { isRosc, type Timeline } from "../../session/timeline";
-import { isDefibrillation } from "../../session/treatments";
 import { roundPauseToSeconds } from "../../time/formatTime";
 import { SECOND_MS } from "../../time/time";
 import { checkSpacing, type Evidence, formatRange, getArrestEndTimesMs } from "./evidence";
@@ -46,7 +46,8 @@ export function checkRhythmCheckSpacing(timeline: Timeline, endMs: number): Evid
   for (const event of timeline) {
     const isCheck =
       isRosc(event) ||
-      (event.phase === "arrest" && (event.type === "rhythm" || isDefibrillation(event)));
+      (event.after.phase === "arrest" &&
+        (event.type === "rhythm" || isDefibrillation(event, event.after)));
     const isNewCheck = event.tMs - (checkTimesMs.at(-1) ?? -Infinity) > RHYTHM_CHECK_TOLERANCE_MS;
     if (isCheck && isNewCheck) checkTimesMs.push(event.tMs);
   }

@@ -1,30 +1,38 @@
+import { isNonShockable } from "../../clinical/rhythms";
 import { REGIMEN_TABLE } from "../../drugs/regimens";
 import {
-  getEventsInNonShockableRhythm,
-  getLoggedRhythms,
-  isNonShockable,
-} from "../../session/rhythms";
-import { ANTIARRHYTHMIC_SHOCK_COUNTS, EPINEPHRINE_SHOCK_COUNT } from "../../session/sessionPrompt";
-import { getArrestEvents, getArrestOnsetMs, type Timeline } from "../../session/timeline";
+  ANTIARRHYTHMIC_IDS,
+  ANTIARRHYTHMIC_SHOCK_COUNTS,
+  EPINEPHRINE_SHOCK_COUNT,
+} from "../../session/doseIndications";
+import { getArrestOnsetMs } from "../../session/episodes";
 import {
-  getAntiarrhythmicDoses,
+  getArrestEvents,
   getDefibrillations,
-  getRegimenDoses,
-} from "../../session/treatments";
+  getDoseEvents,
+  getLoggedRhythms,
+  type Timeline,
+} from "../../session/timeline";
 import { formatDuration } from "../../time/formatTime";
 import { MINUTE_MS } from "../../time/time";
-import { checkSpacing, type Evidence, forbidEvents, getArrestEndTimesMs } from "./evidence";
+import {
+  checkSpacing,
+  type Evidence,
+  forbidEvents,
+  getArrestEndTimesMs,
+  getEventsInNonShockableRhythm,
+} from "./evidence";
 
 const MAX_FIRST_EPINEPHRINE_DELAY_MS = 5 * MINUTE_MS;
 
 /** On time is within 5 min of a non-shockable rhythm, or else between shocks 2 and 3. */
 export function checkFirstEpinephrineTime(timeline: Timeline): Evidence | null {
   const arrestEvents = getArrestEvents(timeline);
-  const [dose] = getRegimenDoses(arrestEvents, "epinephrineArrest");
+  const [dose] = getDoseEvents(arrestEvents, "epinephrineArrest");
   if (!dose) return null;
   const earlierEvents = arrestEvents.slice(0, arrestEvents.indexOf(dose));
   const rhythms = getLoggedRhythms(earlierEvents);
-  const nonShockable = rhythms.find(({ rhythm }) => isNonShockable(rhythm));
+  const nonShockable = rhythms.find(({ code }) => isNonShockable(code));
   const shockCount = getDefibrillations(earlierEvents).length;
   if (rhythms.length === 0 && shockCount === 0) return null;
 
@@ -47,7 +55,7 @@ export function checkFirstEpinephrineTime(timeline: Timeline): Evidence | null {
 
 export function checkEpinephrineInterval(timeline: Timeline, endMs: number): Evidence | null {
   const { intervalMinMin, intervalMaxMin } = REGIMEN_TABLE.epinephrineArrest.timer;
-  const doseTimesMs = getRegimenDoses(getArrestEvents(timeline), "epinephrineArrest").map(
+  const doseTimesMs = getDoseEvents(getArrestEvents(timeline), "epinephrineArrest").map(
     (dose) => dose.tMs,
   );
   return checkSpacing(doseTimesMs, getArrestEndTimesMs(timeline, endMs), {
@@ -57,11 +65,11 @@ export function checkEpinephrineInterval(timeline: Timeline, endMs: number): Evi
 }
 
 export function checkAntiarrhythmicTiming(timeline: Timeline): Evidence | null {
-  const [dose] = getAntiarrhythmicDoses(timeline);
+  const [dose] = getDoseEvents(timeline, ...ANTIARRHYTHMIC_IDS);
   if (!dose) return null;
   const shockCount = getDefibrillations(timeline.slice(0, timeline.indexOf(dose))).length;
   return {
-    isPassed: shockCount === ANTIARRHYTHMIC_SHOCK_COUNTS[0],
+    isPassed: shockCount === ANTIARRHYTHMIC_SHOCK_COUNTS.firstDose,
     textKey: "shocksBefore",
     value: shockCount,
   };
@@ -69,11 +77,11 @@ export function checkAntiarrhythmicTiming(timeline: Timeline): Evidence | null {
 
 export function checkNoAntiarrhythmic(timeline: Timeline): Evidence | null {
   const events = getEventsInNonShockableRhythm(timeline);
-  return events.length === 0 ? null : forbidEvents(getAntiarrhythmicDoses(events));
+  return events.length === 0 ? null : forbidEvents(getDoseEvents(events, ...ANTIARRHYTHMIC_IDS));
 }
 
 /** An empty record does not show that the student chose to skip it, so this can only fail. */
 export function checkAtropineSkipped(timeline: Timeline): Evidence | null {
-  const doses = getRegimenDoses(timeline, "atropineBradycardia");
+  const doses = getDoseEvents(timeline, "atropineBradycardia");
   return doses.length === 0 ? null : forbidEvents(doses);
 }

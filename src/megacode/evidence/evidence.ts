@@ -1,3 +1,5 @@
+import { isNonShockable, type RhythmCode } from "../../clinical/rhythms";
+import { getEventRhythm } from "../../record/eventData";
 import { isRosc, type Timeline } from "../../session/timeline";
 import { formatDuration, formatOffset } from "../../time/formatTime";
 
@@ -60,4 +62,13 @@ export function checkSpacing(
 
 export function getArrestEndTimesMs(timeline: Timeline, endMs: number): number[] {
   return [...timeline.filter(isRosc).map((event) => event.tMs), endMs];
+}
+
+/** Returns the events at which the last logged rhythm was PEA or asystole. */
+export function getEventsInNonShockableRhythm(timeline: Timeline): Timeline {
+  let lastRhythm: RhythmCode | undefined;
+  return timeline.filter((event) => {
+    lastRhythm = getEventRhythm(event) ?? lastRhythm;
+    return isNonShockable(lastRhythm);
+  });
 }

@@ -1,3 +1,4 @@
+import { PACING_STARTED, TWELVE_LEAD_ECG } from "../../record/eventFactories";
 import { createOption, type ProtocolSection } from "../protocolNode";
 
 const PACE_OR_INFUSE = [
@@ -34,14 +35,14 @@ export const BRADYCARDIA_TRIAGE: ProtocolSection = {
     },
     bradyObserve: {
       kind: "action",
-      notePreset: "twelveLeadEcg",
+      entries: [TWELVE_LEAD_ECG],
       relatedNodeIds: ["blockGuide", "bradyCauses"],
       options: [createOption("reassess", "bradyCompromise")],
     },
     bradyPadsOn: { kind: "action", options: [createOption("next", "bradyTransvenous")] },
     bradySupport: {
       kind: "action",
-      notePreset: "twelveLeadEcg",
+      entries: [TWELVE_LEAD_ECG],
       relatedNodeIds: ["bradyCauses"],
       options: [
         createOption("compromised", "atropineCheck"),
@@ -97,7 +98,7 @@ export const PACING: ProtocolSection = {
     pacingComfort: { kind: "action", options: [createOption("next", "pacingStart")] },
     pacingStart: {
       kind: "action",
-      notePreset: "pacingStarted",
+      entries: [PACING_STARTED],
       options: [createOption("next", "pacingElectricalCapture")],
     },
     pacingElectricalCapture: {

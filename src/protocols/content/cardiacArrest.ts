@@ -1,4 +1,5 @@
 import type { NodeId } from "../../clinical/nodeIds";
+import { IV_ACCESS } from "../../record/eventFactories";
 import {
   createOption,
   type NodeOption,
@@ -42,7 +43,7 @@ export const CARDIAC_ARREST_SECTIONS: ProtocolSection[] = [
       arrestShockFirst: {
         kind: "action",
         shock: DEFIBRILLATION,
-        notePreset: "ivAccess",
+        entries: [IV_ACCESS],
         options: createRhythmCheck("arrestShockSecond", "arrestEpinephrine"),
       },
       arrestShockSecond: {

@@ -1,3 +1,4 @@
+import { TWELVE_LEAD_ECG } from "../../record/eventFactories";
 import { createOption, type ProtocolSection } from "../protocolNode";
 
 const PRESSURE_CHECK = [
@@ -20,7 +21,7 @@ export const POST_ROSC_SECTIONS: ProtocolSection[] = [
       },
       roscEcg: {
         kind: "action",
-        notePreset: "twelveLeadEcg",
+        entries: [TWELVE_LEAD_ECG],
         options: [
           createOption("angiographyIndicated", "roscAngiography"),
           createOption("noException", "roscCommands"),

@@ -23,6 +23,7 @@ export const NARROW_REGULAR: ProtocolSection = {
   nodes: {
     svtVagal: {
       kind: "action",
+      procedureId: "vagalManeuver",
       options: [CONVERTED, createOption("notConverted", "adenosineCheck")],
     },
     adenosineCheck: {

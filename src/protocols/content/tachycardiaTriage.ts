@@ -1,4 +1,5 @@
 import { CARDIOVERSION_JOULES } from "../../clinical/shockEnergies";
+import { TWELVE_LEAD_ECG } from "../../record/eventFactories";
 import { createOption, type ProtocolNode, type ProtocolSection } from "../protocolNode";
 
 export const CONVERTED = createOption("converted", "tachyMonitor");
@@ -26,7 +27,7 @@ export const TACHYCARDIA_TRIAGE: ProtocolSection = {
   nodes: {
     tachySupport: {
       kind: "action",
-      notePreset: "twelveLeadEcg",
+      entries: [TWELVE_LEAD_ECG],
       options: [createOption("next", "tachySinus")],
     },
     tachySinus: {
@@ -125,7 +126,7 @@ export const TACHYCARDIA_AFTERCARE: ProtocolSection = {
   id: "aftercare",
   hasPulse: true,
   nodes: {
-    afAnticoagulation: { kind: "action", notePreset: "twelveLeadEcg", options: AFTER_CONVERSION },
-    tachyMonitor: { kind: "action", notePreset: "twelveLeadEcg", options: AFTER_CONVERSION },
+    afAnticoagulation: { kind: "action", entries: [TWELVE_LEAD_ECG], options: AFTER_CONVERSION },
+    tachyMonitor: { kind: "action", entries: [TWELVE_LEAD_ECG], options: AFTER_CONVERSION },
   },
 };

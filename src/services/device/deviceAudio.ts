@@ -1,7 +1,7 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import pLimit from "p-limit";
 import { getTrackVariants, type MetronomeTrack, synthesizeTrack } from "../../audio/metronomeTrack";
-import { synthesizeTone, TONE_IDS, type ToneId } from "../../audio/tones";
+import { synthesizeTone, TONE_IDS, type SoundId } from "../../audio/tones";
 import { encodeWav } from "../../audio/wavFile";
 import type { AudioOutput, FileCache, TrackProgress } from "../services";
 import { createLoopPlayer, type LoopPlayer } from "./loopPlayer";
@@ -35,9 +35,9 @@ export function createDeviceAudio(fileCache: FileCache): AudioOutput {
     });
   }
 
-  function getTonePlayer(toneId: ToneId): Promise<AudioPlayer> {
-    return tonePlayers.getOrCreate(toneId, async () => {
-      const uri = await fileCache.writeFile(`${toneId}.wav`, encodeWav(synthesizeTone(toneId)));
+  function getTonePlayer(soundId: SoundId): Promise<AudioPlayer> {
+    return tonePlayers.getOrCreate(soundId, async () => {
+      const uri = await fileCache.writeFile(`${soundId}.wav`, encodeWav(synthesizeTone(soundId)));
       return createAudioPlayer({ uri }, { keepAudioSessionActive: true });
     });
   }
@@ -56,8 +56,8 @@ export function createDeviceAudio(fileCache: FileCache): AudioOutput {
         await getTrackUri(track);
         await yieldToEventLoop();
       }
-      for (const toneId of TONE_IDS) {
-        await getTonePlayer(toneId);
+      for (const soundId of TONE_IDS) {
+        await getTonePlayer(soundId);
         await yieldToEventLoop();
       }
     },
@@ -90,8 +90,8 @@ export function createDeviceAudio(fileCache: FileCache): AudioOutput {
       (await getLoopPlayer()).setLockScreenTitle(title);
     },
 
-    async playTone(toneId) {
-      const player = await getTonePlayer(toneId);
+    async playTone(soundId) {
+      const player = await getTonePlayer(soundId);
       await player.seekTo(0, 0, 0);
       player.play();
     },

@@ -1,14 +1,28 @@
+import type { RootState } from "../createStore";
 import type { Runtime } from "../runtime";
+import { createSelector } from "../selectors/createSelector";
 import { selectActiveRecord } from "../selectors/sessionSelectors";
 import { observeChanges, observeValue } from "./observers";
 
+/** The only writer to storage. */
 export function startPersistenceListener(runtime: Runtime): void {
-  const { storageWriter } = runtime;
+  const { store, storageWriter } = runtime;
 
   observeChanges(runtime, (state) => state.settings, storageWriter.saveSettings);
-  observeValue(runtime, selectActiveRecord, (record) => {
-    if (record) storageWriter.saveRecord(record);
+  // At launch these are the resumed session, and any whose End had not been stored.
+  Object.values(selectLoadedRecords(store.getState())).forEach(storageWriter.saveRecord);
+  observeChanges(runtime, selectLoadedRecords, (records, previousRecords) => {
+    for (const [sessionId, record] of Object.entries(records)) {
+      const isJustRead = !previousRecords[sessionId] && record.session.endedAt !== null;
+      if (record !== previousRecords[sessionId] && !isJustRead) storageWriter.saveRecord(record);
+    }
   });
+  observeChanges(
+    runtime,
+    (state) => state.history.deletedIds,
+    (deletedIds, previousIds) =>
+      deletedIds.slice(previousIds.length).forEach(storageWriter.deleteRecord),
+  );
   // These two also run at launch, which repairs the keys after an interrupted write.
   observeValue(runtime, (state) => state.history.entries, storageWriter.saveIndex);
   observeValue(
@@ -17,3 +31,9 @@ export function startPersistenceListener(runtime: Runtime): void {
     storageWriter.saveActiveSessionId,
   );
 }
+
+const selectLoadedRecords = createSelector(
+  [selectActiveRecord, (state: RootState) => state.history.records],
+  (activeRecord, endedRecords) =>
+    activeRecord ? { ...endedRecords, [activeRecord.session.id]: activeRecord } : endedRecords,
+);

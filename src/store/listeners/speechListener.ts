@@ -71,7 +71,7 @@ export function startSpeechListener(runtime: Runtime): void {
   observeCues(runtime, enqueueCues);
   observeChanges(
     runtime,
-    (state) => state.live.timeReadoutCount,
+    (state) => state.live.timeReadoutRequestId,
     () => {
       enqueueCues([{ kind: "elapsedTime", elapsedMs: selectElapsedMs(store.getState()) }]);
     },

@@ -1,4 +1,4 @@
-import type { ToneId } from "../../audio/tones";
+import type { SoundId } from "../../audio/tones";
 import type { Runtime } from "../runtime";
 import { selectAreCuesEnabled, selectElapsedMs } from "../selectors/sessionSelectors";
 import { observeChanges, observeCues } from "./observers";
@@ -9,14 +9,14 @@ const MAX_TONE_DELAY_MS = 2000;
 
 export function startToneListener(runtime: Runtime): void {
   const { store, services } = runtime;
-  let queuedTones: { toneId: ToneId; startMs: number }[] = [];
+  let queuedTones: { soundId: SoundId; startMs: number }[] = [];
 
   async function playDueTone(): Promise<void> {
     const elapsedMs = selectElapsedMs(store.getState());
     const [tone] = queuedTones;
     if (!tone || elapsedMs < tone.startMs) return;
     queuedTones.shift();
-    if (elapsedMs - tone.startMs <= MAX_TONE_DELAY_MS) await services.audio.playTone(tone.toneId);
+    if (elapsedMs - tone.startMs <= MAX_TONE_DELAY_MS) await services.audio.playTone(tone.soundId);
   }
 
   observeChanges(runtime, selectAreCuesEnabled, () => {
@@ -28,7 +28,7 @@ export function startToneListener(runtime: Runtime): void {
     for (const { kind } of cues) {
       if (kind === "elapsedTime" || (kind === "reminder" && !settings.reminderSoundOn)) continue;
       queuedTones.push({
-        toneId: kind,
+        soundId: kind,
         startMs: live.elapsedMs + queuedTones.length * TONE_SPACING_MS,
       });
     }

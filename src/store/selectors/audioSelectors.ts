@@ -1,7 +1,7 @@
 import type { MetronomeTrack } from "../../audio/metronomeTrack";
 import type { RootState } from "../createStore";
 import { createSelector } from "./createSelector";
-import { selectAdvancedAirwayMs, selectAreCuesEnabled, selectSnapshot } from "./sessionSelectors";
+import { selectAdvancedAirwayMs, selectAreCuesEnabled, selectPatient } from "./sessionSelectors";
 
 export function selectIsMetronomeOn(state: RootState): boolean {
   return state.live.metronomeOverride ?? state.settings.metronomeOn;
@@ -15,7 +15,7 @@ export function selectBreathOriginMs(state: RootState): number | null {
 }
 
 function selectClickRateBpm(state: RootState): number | null {
-  const hasClicks = selectIsMetronomeOn(state) && selectSnapshot(state).isCprOn;
+  const hasClicks = selectIsMetronomeOn(state) && selectPatient(state).isCprOn;
   return hasClicks ? state.settings.metronomeRate : null;
 }
 

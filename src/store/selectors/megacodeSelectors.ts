@@ -1,10 +1,22 @@
+import { getStageIndex } from "../../megacode/scenarios";
 import { gradeMegacode } from "../../megacode/scoring";
+import type { MegacodeSession } from "../../record/sessionRecord";
+import type { RootState } from "../createStore";
 import { createSelector } from "./createSelector";
-import { selectActiveRecord, selectDisplayedElapsedMs } from "./sessionSelectors";
+import { selectActiveRecord, selectDisplayedElapsedMs, selectTimeline } from "./sessionSelectors";
 
 /** Grades the open Megacode once a second and after each change to its record. */
 export const selectRunningGrading = createSelector(
   [selectActiveRecord, selectDisplayedElapsedMs],
   (record, elapsedMs) =>
     record && gradeMegacode(record, Math.max(elapsedMs, record.clockAnchor.elapsedMs)),
+);
+
+export function selectMegacodeSession({ activeRecord }: RootState): MegacodeSession | null {
+  return activeRecord?.session.kind === "megacode" ? activeRecord.session : null;
+}
+
+export const selectStageIndex = createSelector(
+  [selectMegacodeSession, selectTimeline],
+  (session, timeline) => (session ? getStageIndex(session, timeline) : 0),
 );

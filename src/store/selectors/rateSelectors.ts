@@ -1,8 +1,4 @@
-import {
-  continuesTapRun,
-  RATE_SAMPLE_TAP_COUNT,
-  STALE_RATE_MS,
-} from "../../session/compressionRate";
+import { calculateRateBpm, continuesTapRun, STALE_RATE_MS } from "../../session/compressionRate";
 import { floorToSecond } from "../../time/time";
 import type { RootState } from "../createStore";
 import { createSelector } from "./createSelector";
@@ -21,9 +17,11 @@ const selectLastRateSample = createSelector([selectTimeline], (timeline) =>
 );
 
 export function selectRateReading(state: RootState): RateReading {
-  const { elapsedMs, rateRun } = state.live;
-  const tapCount = continuesTapRun(rateRun.tapTimesMs, elapsedMs) ? rateRun.tapTimesMs.length : 0;
-  const pendingTapCount = tapCount < RATE_SAMPLE_TAP_COUNT ? tapCount : 0;
+  const { elapsedMs, rateTapTimesMs } = state.live;
+  const runRateBpm = calculateRateBpm(rateTapTimesMs);
+  if (runRateBpm !== null) return { rateBpm: runRateBpm, staleAgeMs: null, pendingTapCount: 0 };
+
+  const pendingTapCount = continuesTapRun(rateTapTimesMs, elapsedMs) ? rateTapTimesMs.length : 0;
   const sample = selectLastRateSample(state);
   if (!sample || pendingTapCount > 0) return { rateBpm: null, staleAgeMs: null, pendingTapCount };
   const ageMs = elapsedMs - sample.tMs;

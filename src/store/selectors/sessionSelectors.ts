@@ -1,87 +1,148 @@
-import type { RegimenId } from "../../drugs/regimens";
-import { findUndoableEvent, type SessionEvent } from "../../record/sessionEvent";
-import { getIdleAtMs, type SessionRecord } from "../../record/sessionRecord";
-import type { DrugReminder } from "../../session/drugReminders";
-import { getNextDue } from "../../session/nextDue";
-import { getLastRhythm } from "../../session/rhythms";
-import type { SessionPhase } from "../../session/sessionPhase";
-import { getSessionPrompt } from "../../session/sessionPrompt";
-import { getSessionSnapshot, isInLongPause } from "../../session/sessionSnapshot";
+import type { RegimenId, RemindedRegimenId } from "../../drugs/regimens";
+import type { AirwayMode } from "../../record/eventData";
 import {
-  buildTimeline,
-  findPulseOnset,
-  getPhase,
-  hasArrested,
-  hasCprStarted,
-} from "../../session/timeline";
-import { getDoses, getRegimenDoses, getShocks } from "../../session/treatments";
-import { getAdvancedAirwayMs, getAirwayMode } from "../../session/ventilation";
-import { floorToSecond } from "../../time/time";
+  applyCorrections,
+  type CorrectedEvent,
+  type Correction,
+  type Entries,
+  getUndoableEvents,
+  type SessionEvent,
+} from "../../record/sessionEvent";
+import { getIdleAtMs, type SessionRecord } from "../../record/sessionRecord";
+import { getActionPrompt } from "../../session/actionPrompt";
+import { getBarStatus } from "../../session/barStatus";
+import type { DrugReminder } from "../../session/drugReminders";
+import { getEventRows } from "../../session/eventRows";
+import {
+  getAirwayMode,
+  getRegimenDoses,
+  type PatientState,
+  type SessionPhase,
+} from "../../session/patient/patientState";
+import {
+  deriveSession,
+  getDueReminders,
+  getSessionSnapshot,
+  isInLongPause,
+} from "../../session/sessionSnapshot";
+import { buildTimeline, getOriginMs, getPatientState } from "../../session/timeline";
+import { ceilToSecond, floorToSecond, SECOND_MS } from "../../time/time";
 import type { RootState } from "../createStore";
 import { createSelector } from "./createSelector";
 
-const NO_EVENTS: SessionEvent[] = [];
+const NO_ENTRIES: Entries = { events: [], corrections: [] };
 
 export const selectActiveRecord = (state: RootState): SessionRecord | null => state.activeRecord;
 export const selectHasOpenSession = (state: RootState): boolean => state.activeRecord !== null;
 export const selectEvents = (state: RootState): SessionEvent[] =>
-  state.activeRecord?.events ?? NO_EVENTS;
+  (state.activeRecord ?? NO_ENTRIES).events;
+const selectCorrections = (state: RootState): Correction[] =>
+  (state.activeRecord ?? NO_ENTRIES).corrections;
 export const selectElapsedMs = (state: RootState): number => state.live.elapsedMs;
 
 /** Changes once a second, for readouts. */
 export const selectDisplayedElapsedMs = (state: RootState): number =>
-  floorToSecond(state.live.elapsedMs);
+  floorToSecond(state.live.elapsedMs - selectOriginMs(state));
 
-export const selectTimeline = createSelector([selectEvents], buildTimeline);
-export const selectUndoableEvent = createSelector([selectEvents], findUndoableEvent);
-export const selectAirwayMode = createSelector([selectTimeline], getAirwayMode);
-export const selectAdvancedAirwayMs = createSelector([selectTimeline], getAdvancedAirwayMs);
-export const selectHasArrested = createSelector([selectTimeline], hasArrested);
-export const selectHasCprStarted = createSelector([selectTimeline], hasCprStarted);
-export const selectDoses = createSelector([selectTimeline], getDoses);
-export const selectLastRhythm = createSelector([selectTimeline], getLastRhythm);
-export const selectPulseOnset = createSelector([selectTimeline], findPulseOnset);
-export const selectSnapshot = createSelector([selectTimeline, selectElapsedMs], getSessionSnapshot);
-export const selectPrompt = createSelector([selectTimeline, selectSnapshot], getSessionPrompt);
-export const selectNextDue = createSelector([selectSnapshot], getNextDue);
+const selectEntries = createSelector([selectEvents, selectCorrections], (events, corrections) => ({
+  events,
+  corrections,
+}));
+export const selectEventRows = createSelector([selectEntries], getEventRows);
+export const selectTimeline = createSelector([selectEntries], buildTimeline);
+const selectCorrectedEvents = createSelector([selectEntries], applyCorrections);
+export const selectUndoableEvents = createSelector([selectCorrectedEvents], getUndoableEvents);
+const selectDerivedSession = createSelector([selectTimeline], deriveSession);
+
+export const selectSnapshot = createSelector(
+  [selectDerivedSession, selectElapsedMs],
+  getSessionSnapshot,
+);
+export const selectActionPrompt = createSelector([selectSnapshot], getActionPrompt);
 export const selectIsLongPause = createSelector([selectSnapshot], isInLongPause);
-
-/** Cardioversions and defibrillations are counted apart, so the count is of the last shock's kind. */
-export const selectLastShock = createSelector([selectTimeline], (timeline) => {
-  const shocks = getShocks(timeline);
-  const lastShock = shocks.at(-1);
-  if (!lastShock) return undefined;
-  const { energyJoules, isSynchronized } = lastShock.payload;
-  const sameKindCount = shocks.filter(
-    (shock) => shock.payload.isSynchronized === isSynchronized,
-  ).length;
-  return { tMs: lastShock.tMs, energyJoules, isSynchronized, sameKindCount };
-});
 
 export const selectIdleAtMs = createSelector([selectActiveRecord], (record) =>
   record ? getIdleAtMs(record) : Infinity,
 );
 
+export function selectPatient(state: RootState): PatientState {
+  return getPatientState(selectTimeline(state));
+}
+
+export function selectOriginMs(state: RootState): number {
+  return getOriginMs(selectTimeline(state));
+}
+
 export function selectPhase(state: RootState): SessionPhase {
-  return getPhase(selectTimeline(state));
+  return selectPatient(state).phase;
+}
+
+export function selectAirwayMode(state: RootState): AirwayMode {
+  return getAirwayMode(selectPatient(state));
+}
+
+/** Returns when the advanced airway in use was placed, or `null` in standard mode. */
+export function selectAdvancedAirwayMs(state: RootState): number | null {
+  return selectPatient(state).airway?.placedMs ?? null;
 }
 
 export function selectIsRhythmCheckDue(state: RootState): boolean {
-  return selectSnapshot(state).cycle.rhythmCheckAtMs !== null;
+  return selectSnapshot(state).rhythmCheckMs !== null;
 }
 
 export function selectIsIdle(state: RootState): boolean {
   return selectElapsedMs(state) >= selectIdleAtMs(state);
 }
 
-export function selectAreCuesEnabled(state: RootState): boolean {
+export function selectIsInUse(state: RootState): boolean {
   return selectHasOpenSession(state) && !selectIsIdle(state);
 }
 
+export function selectAreCuesEnabled(state: RootState): boolean {
+  return selectIsInUse(state) && selectPhase(state) !== "stopped";
+}
+
 export function selectDoseCount(state: RootState, regimenId: RegimenId): number {
-  return getRegimenDoses(selectDoses(state), regimenId).length;
+  return getRegimenDoses(selectPatient(state), regimenId).length;
 }
 
 export function selectReminder(state: RootState, regimenId: RegimenId): DrugReminder | undefined {
   return selectSnapshot(state).reminders.find((reminder) => reminder.regimenId === regimenId);
+}
+
+/** Returns a new array on each call, so compare it with `shallowEqual`. */
+export function selectDueRegimenIds(state: RootState): RemindedRegimenId[] {
+  return selectIsInUse(state)
+    ? getDueReminders(selectSnapshot(state)).map((reminder) => reminder.regimenId)
+    : [];
+}
+
+export function selectEvent(state: RootState, eventId: string): CorrectedEvent | undefined {
+  return selectCorrectedEvents(state).find((event) => event.id === eventId);
+}
+
+/** Returns the whole seconds to a regimen's next dose, and the share of its interval that has passed. */
+export function selectDoseCountdown(
+  state: RootState,
+  regimenId: RegimenId,
+): { remainingMs: number; progress: number } {
+  const reminder = selectReminder(state, regimenId);
+  if (reminder?.state !== "waiting") return { remainingMs: 0, progress: 1 };
+  const remainingMs = ceilToSecond(reminder.dueAtMs - selectElapsedMs(state));
+  const startMs =
+    reminder.lastDose?.tMs ?? selectPatient(state).dismissalsMs[reminder.regimenId] ?? 0;
+  return { remainingMs, progress: Math.max(1 - remainingMs / (reminder.dueAtMs - startMs), 0) };
+}
+
+/** The session bar offers Undo for this long after an entry. */
+const UNDO_OFFER_MS = 10 * SECOND_MS;
+
+export const selectBarStatus = createSelector([selectSnapshot], getBarStatus);
+
+/** Returns the last event entered, while it is recent and has not been undone. */
+export function selectRecentEvent(state: RootState): CorrectedEvent | undefined {
+  const event = selectCorrectedEvents(state).findLast(({ type }) => type !== "rate_sample");
+  return event && !event.isVoided && selectElapsedMs(state) - event.enteredAtMs < UNDO_OFFER_MS
+    ? event
+    : undefined;
 }

@@ -1,5 +1,16 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { SessionRecord } from "../../record/sessionRecord";
+import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { findEntryRefusal } from "../../record/entryRules";
+import type { RubricItemId } from "../../record/megacodeRecord";
+import { type Entry, isCorrection } from "../../record/sessionEvent";
+import type { Session, SessionRecord } from "../../record/sessionRecord";
+import type { ClockAnchor } from "../../time/sessionClock";
+
+/** Applies to the open session and to an ended one, until its score is saved. */
+export const rubricItemMarked = createAction<{
+  sessionId: string;
+  itemId: RubricItemId;
+  isPassed: boolean;
+}>("rubricItemMarked");
 
 /** The record of the open session. Every change to it is persisted. */
 export const activeRecordSlice = createSlice({
@@ -7,11 +18,45 @@ export const activeRecordSlice = createSlice({
   initialState: null as SessionRecord | null,
   reducers: {
     sessionOpened: (_record, action: PayloadAction<SessionRecord>) => action.payload,
-    activeRecordChanged(record, action: PayloadAction<Partial<SessionRecord>>) {
-      if (record) Object.assign(record, action.payload);
+    /** The only way in for events and corrections. An entry that breaks an invariant is dropped. */
+    entryAppended(record, action: PayloadAction<{ entries: Entry[]; clockAnchor: ClockAnchor }>) {
+      const { entries, clockAnchor } = action.payload;
+      if (!record || entries.some((entry) => findEntryRefusal(record, entry))) return;
+      for (const entry of entries) {
+        if (isCorrection(entry)) record.corrections.push(entry);
+        else record.events.push(entry);
+      }
+      record.clockAnchor = clockAnchor;
+    },
+    clockAnchored(record, action: PayloadAction<ClockAnchor>) {
+      if (record) record.clockAnchor = action.payload;
+    },
+    idleSessionResumed(record, { payload: clockAnchor }: PayloadAction<ClockAnchor>) {
+      if (record) Object.assign(record, { clockAnchor, resumedAtMs: clockAnchor.elapsedMs });
+    },
+    protocolPositionSaved(record, action: PayloadAction<SessionRecord["protocol"]>) {
+      if (record) record.protocol = action.payload;
     },
     sessionEnded: (_record, _action: PayloadAction<SessionRecord>) => null,
   },
+  extraReducers: (builder) =>
+    builder.addCase(rubricItemMarked, (record, action) => applyRubricMark(record?.session, action)),
 });
 
-export const { sessionOpened, activeRecordChanged, sessionEnded } = activeRecordSlice.actions;
+export const {
+  sessionOpened,
+  entryAppended,
+  clockAnchored,
+  idleSessionResumed,
+  protocolPositionSaved,
+  sessionEnded,
+} = activeRecordSlice.actions;
+
+export function applyRubricMark(
+  session: Session | undefined,
+  { payload }: ReturnType<typeof rubricItemMarked>,
+): void {
+  if (session?.kind === "megacode" && session.id === payload.sessionId && !session.score) {
+    session.marks[payload.itemId] = payload.isPassed;
+  }
+}

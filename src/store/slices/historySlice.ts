@@ -1,7 +1,8 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
+import type { MegacodeScore } from "../../record/megacodeRecord";
 import type { SessionRecord } from "../../record/sessionRecord";
 import { createHistoryEntry, type HistoryEntry } from "../../review/historyEntry";
-import { sessionEnded } from "./activeRecordSlice";
+import { applyRubricMark, rubricItemMarked, sessionEnded } from "./activeRecordSlice";
 
 interface HistoryState {
   /** Newest first. */
@@ -9,53 +10,66 @@ interface HistoryState {
   unreadableIds: string[];
   /** The ended records that were opened since the launch, by session id. */
   records: Record<string, SessionRecord>;
+  /** The sessions deleted since the launch. */
+  deletedIds: string[];
 }
 
-const initialState: HistoryState = { entries: [], unreadableIds: [], records: {} };
+const initialState: HistoryState = { entries: [], unreadableIds: [], records: {}, deletedIds: [] };
 
 export const historySlice = createSlice({
   name: "history",
   initialState,
   reducers: {
-    historyLoaded(state, action: PayloadAction<Omit<HistoryState, "records">>) {
+    historyLoaded(state, action: PayloadAction<Pick<HistoryState, "entries" | "unreadableIds">>) {
       state.entries = sortNewestFirst(action.payload.entries);
       state.unreadableIds = action.payload.unreadableIds;
     },
     recordLoaded(state, action: PayloadAction<SessionRecord>) {
       state.records[action.payload.session.id] ??= action.payload;
     },
-    recordEdited(state, action: PayloadAction<SessionRecord>) {
-      state.records[action.payload.session.id] = action.payload;
+    notesEdited(state, action: PayloadAction<{ sessionId: string; notes: string }>) {
+      const record = state.records[action.payload.sessionId];
+      if (record) record.session.notes = action.payload.notes;
     },
-    recordScored: storeRecordWithEntry,
-    recordFoundUnreadable(state, action: PayloadAction<string>) {
-      removeSession(state, action);
-      state.unreadableIds.push(action.payload);
+    scoreSaved(state, { payload: score }: PayloadAction<MegacodeScore>) {
+      const record = state.records[score.sessionId];
+      if (record?.session.kind !== "megacode" || record.session.score) return;
+      record.session.score = score;
+      storeRecordWithEntry(state, current(record));
     },
-    sessionDeleted: removeSession,
+    recordFoundUnreadable(state, { payload: sessionId }: PayloadAction<string>) {
+      removeSession(state, sessionId);
+      state.unreadableIds.push(sessionId);
+    },
+    sessionDeleted(state, { payload: sessionId }: PayloadAction<string>) {
+      removeSession(state, sessionId);
+      state.deletedIds.push(sessionId);
+    },
   },
-  extraReducers: (builder) => builder.addCase(sessionEnded, storeRecordWithEntry),
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionEnded, (state, action) => storeRecordWithEntry(state, action.payload))
+      .addCase(rubricItemMarked, (state, action) =>
+        applyRubricMark(state.records[action.payload.sessionId]?.session, action),
+      ),
 });
 
 export const {
   historyLoaded,
   recordLoaded,
-  recordEdited,
-  recordScored,
+  notesEdited,
+  scoreSaved,
   recordFoundUnreadable,
   sessionDeleted,
 } = historySlice.actions;
 
-function storeRecordWithEntry(
-  state: HistoryState,
-  { payload: record }: PayloadAction<SessionRecord>,
-): void {
+function storeRecordWithEntry(state: HistoryState, record: SessionRecord): void {
   const otherEntries = state.entries.filter((entry) => entry.id !== record.session.id);
   state.entries = sortNewestFirst([createHistoryEntry(record), ...otherEntries]);
   state.records[record.session.id] = record;
 }
 
-function removeSession(state: HistoryState, { payload: sessionId }: PayloadAction<string>): void {
+function removeSession(state: HistoryState, sessionId: string): void {
   state.entries = state.entries.filter((entry) => entry.id !== sessionId);
   state.unreadableIds = state.unreadableIds.filter((id) => id !== sessionId);
   delete state.records[sessionId];

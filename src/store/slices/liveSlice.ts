@@ -1,13 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { ProtocolPosition } from "../../protocols/protocolPosition";
 import { sessionEnded, sessionOpened } from "./activeRecordSlice";
 import { settingsChanged } from "./settingsSlice";
-
-interface RateRun {
-  tapTimesMs: number[];
-  /** The `rate_sample` event that the run has written, if any. */
-  eventId: string | null;
-}
 
 interface AudibleBreath {
   /** Identifies the airway placement that this measurement belongs to. */
@@ -17,25 +10,24 @@ interface AudibleBreath {
 
 interface LiveState {
   elapsedMs: number;
-  rateRun: RateRun;
+  /** The last taps of the run in progress on the rate pad. */
+  rateTapTimesMs: number[];
   audibleBreath: AudibleBreath | null;
   /** The time of one click, as last heard from the player. */
   beatOriginMs: number;
   /** The mute button overrides the metronome setting for this session only. */
   metronomeOverride: boolean | null;
-  timeReadoutCount: number;
-  /** The protocol step last viewed during this session. */
-  protocolPosition: ProtocolPosition | null;
+  /** Each request to speak the elapsed time has a new id. */
+  timeReadoutRequestId: number;
 }
 
 const initialState: LiveState = {
   elapsedMs: 0,
-  rateRun: { tapTimesMs: [], eventId: null },
+  rateTapTimesMs: [],
   audibleBreath: null,
   beatOriginMs: 0,
   metronomeOverride: null,
-  timeReadoutCount: 0,
-  protocolPosition: null,
+  timeReadoutRequestId: 0,
 };
 
 /** The transient state of the open session. Not persisted. */
@@ -46,8 +38,8 @@ export const liveSlice = createSlice({
     clockTicked(state, action: PayloadAction<number>) {
       state.elapsedMs = action.payload;
     },
-    rateRunChanged(state, action: PayloadAction<RateRun>) {
-      state.rateRun = action.payload;
+    rateRunChanged(state, action: PayloadAction<number[]>) {
+      state.rateTapTimesMs = action.payload;
     },
     audibleBreathMeasured(state, action: PayloadAction<AudibleBreath>) {
       state.audibleBreath = action.payload;
@@ -58,11 +50,8 @@ export const liveSlice = createSlice({
     metronomeOverridden(state, action: PayloadAction<boolean>) {
       state.metronomeOverride = action.payload;
     },
-    protocolStepViewed(state, action: PayloadAction<ProtocolPosition>) {
-      state.protocolPosition = action.payload;
-    },
     timeReadoutRequested(state) {
-      state.timeReadoutCount += 1;
+      state.timeReadoutRequestId += 1;
     },
   },
   extraReducers: (builder) =>
@@ -83,6 +72,5 @@ export const {
   audibleBreathMeasured,
   audibleBeatMeasured,
   metronomeOverridden,
-  protocolStepViewed,
   timeReadoutRequested,
 } = liveSlice.actions;

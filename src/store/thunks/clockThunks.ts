@@ -1,6 +1,6 @@
 import { calculateElapsedMs, type ClockAnchor, hasWallClockChanged } from "../../time/sessionClock";
 import type { AppThunk } from "../createStore";
-import { activeRecordChanged } from "../slices/activeRecordSlice";
+import { clockAnchored } from "../slices/activeRecordSlice";
 import { deviceStateChanged } from "../slices/deviceSlice";
 import { clockTicked } from "../slices/liveSlice";
 
@@ -19,7 +19,7 @@ export function tickClock(): AppThunk<ClockAnchor | null> {
     dispatch(clockTicked(elapsedMs));
     // Storing a new anchor keeps the change from counting as elapsed time after a crash.
     if (device.isForeground && hasWallClockChanged(activeRecord.clockAnchor, reading)) {
-      dispatch(activeRecordChanged({ clockAnchor }));
+      dispatch(clockAnchored(clockAnchor));
     }
     return clockAnchor;
   };
@@ -29,7 +29,7 @@ export function tickClock(): AppThunk<ClockAnchor | null> {
 export function changeForegroundState(isForeground: boolean): AppThunk {
   return (dispatch) => {
     const clockAnchor = dispatch(tickClock());
-    if (clockAnchor) dispatch(activeRecordChanged({ clockAnchor }));
+    if (clockAnchor) dispatch(clockAnchored(clockAnchor));
     dispatch(deviceStateChanged({ isForeground }));
   };
 }

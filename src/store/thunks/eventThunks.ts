@@ -1,127 +1,128 @@
-import { MAX_EVENT_COUNT } from "../../input/limits";
+import { isArrestRhythm, type RhythmCode } from "../../clinical/rhythms";
+import { getNode } from "../../protocols/protocols";
+import { findEntryRefusal } from "../../record/entryRules";
 import {
   type AirwayMode,
   type EventData,
-  getEntryTMs,
-  type NotePayload,
+  eventDataSchema,
   type ReminderId,
-  type RhythmCode,
-  type SessionEvent,
+} from "../../record/eventData";
+import { CPR_START, CPR_STOP, markPulseLost } from "../../record/eventFactories";
+import {
+  correctionSchema,
+  type Entry,
+  type EventChange,
+  type EventTime,
 } from "../../record/sessionEvent";
-import { appendRateTap, calculateRateBpm } from "../../session/compressionRate";
+import { isArrestTreatment } from "../../session/patient/applyCirculation";
+import { getRhythmFacts } from "../../session/rhythmFacts";
 import type { AppThunk } from "../createStore";
+import { selectProtocolPosition } from "../selectors/protocolSelectors";
 import {
   selectAirwayMode,
+  selectEvent,
   selectEvents,
-  selectPhase,
-  selectSnapshot,
-  selectUndoableEvent,
+  selectPatient,
 } from "../selectors/sessionSelectors";
-import { activeRecordChanged } from "../slices/activeRecordSlice";
-import { rateRunChanged } from "../slices/liveSlice";
+import { entryAppended, protocolPositionSaved } from "../slices/activeRecordSlice";
 import { toastRequested } from "../slices/toastSlice";
 import { tickClock } from "./clockThunks";
 
-/** Appends one event at the current time. Returns its id, or `null` if it was refused. */
-export function logEvent(data: EventData): AppThunk<string | null> {
-  return (dispatch, getState, { services }) => {
+/** Appends the entries that `createEntries` returns for this instant. Tells if they were taken. */
+function appendEntries(
+  createEntries: (enteredAtMs: number, sessionId: string) => Entry[],
+): AppThunk<boolean> {
+  return (dispatch, getState) => {
     const clockAnchor = dispatch(tickClock());
-    const { activeRecord } = getState();
-    if (!clockAnchor || !activeRecord) return null;
-    if (activeRecord.events.length >= MAX_EVENT_COUNT) {
-      dispatch(toastRequested("eventLimit"));
-      return null;
-    }
-    const id = services.createId();
-    const event = { id, sessionId: activeRecord.session.id, tMs: clockAnchor.elapsedMs, ...data };
-    dispatch(activeRecordChanged({ events: [...activeRecord.events, event], clockAnchor }));
-    return id;
+    const record = getState().activeRecord;
+    if (!clockAnchor || !record) return false;
+
+    const entries = createEntries(clockAnchor.elapsedMs, record.session.id);
+    const refusal = entries.map((entry) => findEntryRefusal(record, entry)).find(Boolean);
+    if (refusal === "entryLimit") dispatch(toastRequested("eventLimit"));
+    if (refusal || entries.length === 0) return false;
+    dispatch(entryAppended({ entries, clockAnchor }));
+    return true;
   };
+}
+
+/** Logs the facts of one tap, now or at `time`. Returns the last id, or `null` if none is logged. */
+export function logEvents(facts: EventData[], time?: EventTime): AppThunk<string | null> {
+  return (dispatch, getState, { services }) => {
+    const isLogged = dispatch(
+      appendEntries((enteredAtMs, sessionId) =>
+        facts.map((data) => ({
+          ...eventDataSchema.parse(data),
+          id: services.createId(),
+          sessionId,
+          tMs: time?.tMs ?? enteredAtMs,
+          timing: time?.timing ?? "live",
+          enteredAtMs,
+        })),
+      ),
+    );
+    return isLogged ? (selectEvents(getState()).at(-1)?.id ?? null) : null;
+  };
+}
+
+export function logEvent(data: EventData, time?: EventTime): AppThunk<string | null> {
+  return logEvents([data], time);
+}
+
+export function correctEvent(eventId: string, ...changes: EventChange[]): AppThunk<boolean> {
+  return appendEntries((enteredAtMs) =>
+    changes.map((change) => correctionSchema.parse({ eventId, enteredAtMs, change })),
+  );
 }
 
 export function setCprOn(isCprOn: boolean): AppThunk {
   return (dispatch, getState) => {
-    if (selectSnapshot(getState()).isCprOn === isCprOn) return;
-    dispatch(logEvent({ type: isCprOn ? "cpr_start" : "cpr_stop", payload: {} }));
+    if (selectPatient(getState()).isCprOn !== isCprOn)
+      dispatch(logEvent(isCprOn ? CPR_START : CPR_STOP));
   };
 }
 
-/** A pulse is a ROSC only in an arrest. */
+/** A different rhythm needs a different treatment, so it leaves the previous one's step. */
 export function logRhythm(rhythm: RhythmCode): AppThunk {
   return (dispatch, getState) => {
-    const isRosc = rhythm === "organized" && selectPhase(getState()) === "arrest";
-    dispatch(
-      logEvent(isRosc ? { type: "rosc", payload: {} } : { type: "rhythm", payload: { rhythm } }),
-    );
+    const patient = selectPatient(getState());
+    const position = selectProtocolPosition(getState());
+    const isLogged = dispatch(logEvents(getRhythmFacts(patient, rhythm))) !== null;
+    const treatsRhythm = position !== null && getNode(position.nodeId).protocolId !== "postRosc";
+    const isNewPulseRhythm =
+      !isArrestRhythm(rhythm) && rhythm !== "organized" && rhythm !== patient.rhythm?.code;
+    if (isLogged && treatsRhythm && isNewPulseRhythm) dispatch(protocolPositionSaved(null));
   };
 }
 
 export function setAirwayMode(mode: AirwayMode): AppThunk {
   return (dispatch, getState) => {
-    if (selectAirwayMode(getState()) === mode) return;
-    dispatch(logEvent({ type: "airway", payload: { mode } }));
+    if (selectAirwayMode(getState()) !== mode)
+      dispatch(logEvent({ type: "airway", payload: { mode } }));
   };
-}
-
-export function logNote(payload: NotePayload): AppThunk<string | null> {
-  return logEvent({ type: "note", payload });
 }
 
 export function dismissReminder(reminderId: ReminderId): AppThunk {
   return logEvent({ type: "reminder_dismissed", payload: { reminderId } });
 }
 
-/** The sixth tap of a run writes a `rate_sample`; each later tap updates that same event. */
-export function logRateTap(): AppThunk {
+export function voidEvents(eventIds: string[]): AppThunk<boolean> {
+  return appendEntries((enteredAtMs) =>
+    eventIds.map((eventId) => ({ eventId, enteredAtMs, change: { kind: "void" } })),
+  );
+}
+
+/** Corrects an event's value and keeps its time. Returns `eventId`, or `null` if it is refused. */
+export function replaceEvent(eventId: string, data: EventData): AppThunk<string | null> {
   return (dispatch, getState) => {
-    dispatch(tickClock());
-    const { rateRun, elapsedMs } = getState().live;
-    const tapTimesMs = appendRateTap(rateRun.tapTimesMs, elapsedMs);
-    const rateBpm = calculateRateBpm(tapTimesMs);
-    if (rateBpm === null) {
-      dispatch(rateRunChanged({ tapTimesMs, eventId: null }));
-      return;
-    }
-    const sample = { type: "rate_sample", payload: { rateBpm } } as const;
-    if (rateRun.eventId === null) {
-      dispatch(rateRunChanged({ tapTimesMs, eventId: dispatch(logEvent(sample)) }));
-    } else {
-      dispatch(updateEvent(rateRun.eventId, (event) => ({ ...event, ...sample, tMs: elapsedMs })));
-      dispatch(rateRunChanged({ ...rateRun, tapTimesMs }));
-    }
-  };
-}
-
-export function setEventVoided(eventId: string, isVoided: boolean): AppThunk {
-  return updateEvent(eventId, (event) => ({ ...event, isVoided }));
-}
-
-export function undoLastEvent(): AppThunk {
-  return (dispatch, getState) => {
-    const event = selectUndoableEvent(getState());
-    if (event) dispatch(setEventVoided(event.id, true));
-  };
-}
-
-/** Moves an event to `requestedTMs`, limited to the range from 0:00 to its entry time. */
-export function moveEvent(eventId: string, requestedTMs: number): AppThunk {
-  return updateEvent(eventId, (event) => {
-    const entryTMs = getEntryTMs(event);
-    const tMs = Math.min(Math.max(requestedTMs, 0), entryTMs);
-    return { ...event, tMs, originalTMs: tMs === entryTMs ? undefined : entryTMs };
-  });
-}
-
-function updateEvent(
-  eventId: string,
-  transformEvent: (event: SessionEvent) => SessionEvent,
-): AppThunk {
-  return (dispatch, getState) => {
-    const clockAnchor = dispatch(tickClock());
-    if (!clockAnchor) return;
-    const events = selectEvents(getState()).map((event) =>
-      event.id === eventId ? transformEvent(event) : event,
-    );
-    dispatch(activeRecordChanged({ events, clockAnchor }));
+    const event = selectEvent(getState(), eventId);
+    // Correcting a treatment does not take back that the pulse was lost.
+    const keepsPulseLoss =
+      event && isArrestTreatment(event) && event.payload.isPulseLost && isArrestTreatment(data);
+    const change: EventChange = {
+      kind: "replace",
+      data: keepsPulseLoss ? markPulseLost(data) : data,
+    };
+    return dispatch(correctEvent(eventId, change)) ? eventId : null;
   };
 }

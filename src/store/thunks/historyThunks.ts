@@ -1,12 +1,6 @@
-import type { SessionRecord } from "../../record/sessionRecord";
 import { readRecord } from "../../storage/storageReader";
 import type { AppThunk } from "../createStore";
-import {
-  recordEdited,
-  recordFoundUnreadable,
-  recordLoaded,
-  sessionDeleted,
-} from "../slices/historySlice";
+import { recordFoundUnreadable, recordLoaded, sessionDeleted } from "../slices/historySlice";
 
 export function loadRecord(sessionId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
@@ -18,25 +12,10 @@ export function loadRecord(sessionId: string): AppThunk<Promise<void>> {
   };
 }
 
-export function saveEndedRecord(record: SessionRecord): AppThunk {
-  return (dispatch, _getState, { storageWriter }) => {
-    storageWriter.saveRecord(record);
-    dispatch(recordEdited(record));
-  };
-}
-
-export function saveSessionNotes(sessionId: string, notes: string): AppThunk {
-  return (dispatch, getState) => {
-    const record = getState().history.records[sessionId];
-    if (record) dispatch(saveEndedRecord({ ...record, session: { ...record.session, notes } }));
-  };
-}
-
 /** Deletes an ended or unreadable session. The open session cannot be deleted. */
 export function deleteSession(sessionId: string): AppThunk {
-  return (dispatch, getState, { storageWriter }) => {
+  return (dispatch, getState) => {
     if (getState().activeRecord?.session.id === sessionId) return;
-    storageWriter.deleteRecord(sessionId);
     dispatch(sessionDeleted(sessionId));
   };
 }

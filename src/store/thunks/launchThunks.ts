@@ -1,4 +1,4 @@
-import { getDurationMs, type SessionRecord } from "../../record/sessionRecord";
+import { getRecordedMs, type SessionRecord } from "../../record/sessionRecord";
 import { readSessions, readSettings } from "../../storage/storageReader";
 import { calculateElapsedMs } from "../../time/sessionClock";
 import type { AppThunk } from "../createStore";
@@ -24,7 +24,7 @@ export function restoreSessions(): AppThunk<Promise<void>> {
       const [activeRecord, ...replacedRecords] = openRecords;
       dispatch(historyLoaded({ entries, unreadableIds }));
       for (const record of replacedRecords) {
-        dispatch(closeRecord(record, getDurationMs(record), null));
+        dispatch(closeRecord(record, getRecordedMs(record), null));
       }
       if (activeRecord) dispatch(resumeRecord(activeRecord));
     } catch (error) {

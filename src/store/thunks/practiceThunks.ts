@@ -1,9 +1,8 @@
 import type { SessionEvent } from "../../record/sessionEvent";
+import { createSessionRecord } from "../../record/sessionRecord";
 import { type AppStore, type AppThunk, createStore } from "../createStore";
-import { activeRecordChanged } from "../slices/activeRecordSlice";
+import { sessionOpened } from "../slices/activeRecordSlice";
 import { settingsChanged } from "../slices/settingsSlice";
-import { tickClock } from "./clockThunks";
-import { startSession } from "./sessionThunks";
 
 /**
  * Returns a separate store with a session in progress, for the controls shown in Quick Start.
@@ -12,11 +11,10 @@ import { startSession } from "./sessionThunks";
 export function createPracticeStore(events: SessionEvent[], elapsedMs: number): AppThunk<AppStore> {
   return (_dispatch, getState, dependencies) => {
     const store = createStore(dependencies);
-    const clockAnchor = { ...dependencies.services.clock.getReading(), elapsedMs };
+    const reading = dependencies.services.clock.getReading();
+    const record = createSessionRecord({ id: "practice", utcOffsetMinutes: 0 }, reading);
     store.dispatch(settingsChanged(getState().settings));
-    store.dispatch(startSession());
-    store.dispatch(activeRecordChanged({ events, clockAnchor }));
-    store.dispatch(tickClock());
+    store.dispatch(sessionOpened({ ...record, events, clockAnchor: { ...reading, elapsedMs } }));
     return store;
   };
 }

@@ -1,18 +1,20 @@
-import type { ScenarioId } from "../../record/megacodeRecord";
 import {
+  createSessionRecord,
   getEndedAt,
   getLastEntryMs,
+  type MegacodeSetup,
   type Outcome,
   type SessionRecord,
 } from "../../record/sessionRecord";
 import type { AppThunk } from "../createStore";
 import { selectIsIdle } from "../selectors/sessionSelectors";
-import { activeRecordChanged, sessionEnded, sessionOpened } from "../slices/activeRecordSlice";
+import { idleSessionResumed, sessionEnded, sessionOpened } from "../slices/activeRecordSlice";
 import { tickClock } from "./clockThunks";
 import { logRhythm } from "./eventThunks";
+import { finishRateRun } from "./rateThunks";
 
 export interface SessionOptions {
-  megacode?: { scenarioId: ScenarioId; studentLabel: string | null };
+  megacode?: MegacodeSetup;
   /** Starts the session with a pulse recorded. */
   hasPulse?: boolean;
 }
@@ -22,27 +24,11 @@ export function startSession({ megacode, hasPulse }: SessionOptions = {}): AppTh
   return (dispatch, getState, { services }) => {
     dispatch(tickClock());
     dispatch(endSession(null, selectIsIdle(getState()) ? "lastEvent" : "now"));
-    const reading = services.clock.getReading();
-    dispatch(
-      sessionOpened({
-        session: {
-          id: services.createId(),
-          kind: megacode ? "megacode" : "live",
-          startedAt: new Date(reading.wallClockMs).toISOString(),
-          utcOffsetMinutes: services.clock.getUtcOffsetMinutes(),
-          endedAt: null,
-          outcome: null,
-          studentLabel: megacode?.studentLabel ?? null,
-          scenarioId: megacode?.scenarioId ?? null,
-          notes: "",
-        },
-        events: [],
-        clockAnchor: { ...reading, elapsedMs: 0 },
-        resumedAtMs: 0,
-        megacodeProgress: megacode ? { stageIndex: 0, marks: {} } : null,
-        score: null,
-      }),
-    );
+    const identity = {
+      id: services.createId(),
+      utcOffsetMinutes: services.clock.getUtcOffsetMinutes(),
+    };
+    dispatch(sessionOpened(createSessionRecord(identity, services.clock.getReading(), megacode)));
     if (hasPulse) dispatch(logRhythm("organized"));
   };
 }
@@ -52,9 +38,10 @@ export type EndTime = "now" | "lastEvent";
 export function endSession(outcome: Outcome | null, endTime: EndTime = "now"): AppThunk {
   return (dispatch, getState) => {
     dispatch(tickClock());
+    dispatch(finishRateRun());
     const { activeRecord, live } = getState();
     if (!activeRecord) return;
-    const durationMs = endTime === "now" ? live.elapsedMs : getLastEntryMs(activeRecord.events);
+    const durationMs = endTime === "now" ? live.elapsedMs : getLastEntryMs(activeRecord);
     dispatch(closeRecord(activeRecord, durationMs, outcome));
   };
 }
@@ -63,19 +50,18 @@ export function closeRecord(
   record: SessionRecord,
   durationMs: number,
   outcome: Outcome | null,
-): AppThunk {
-  return (dispatch, _getState, { storageWriter }) => {
-    const endedAt = getEndedAt(record.session, durationMs);
-    const endedRecord = { ...record, session: { ...record.session, endedAt, outcome } };
-    storageWriter.saveRecord(endedRecord);
-    dispatch(sessionEnded(endedRecord));
-  };
+): ReturnType<typeof sessionEnded> {
+  const endedAt = getEndedAt(record.session, durationMs);
+  return sessionEnded({
+    ...record,
+    session: { ...record.session, endedAt, outcome },
+    protocol: null,
+  });
 }
 
 export function resumeIdleSession(): AppThunk {
   return (dispatch) => {
     const clockAnchor = dispatch(tickClock());
-    if (clockAnchor)
-      dispatch(activeRecordChanged({ clockAnchor, resumedAtMs: clockAnchor.elapsedMs }));
+    if (clockAnchor) dispatch(idleSessionResumed(clockAnchor));
   };
 }

@@ -33,6 +33,8 @@ export function findLayoutDefects() {
   }
 
   function isTruncated(element) {
+    // A bar that previews the last entry ends a long one with an ellipsis, and opens it in full.
+    if (getComputedStyle(element).webkitLineClamp !== "none") return false;
     const { scrollWidth, clientWidth, scrollHeight, clientHeight } = element;
     const lineHeight = parseFloat(getComputedStyle(element).lineHeight);
     return scrollWidth > clientWidth + TOLERANCE || scrollHeight > clientHeight + lineHeight / 2;

@@ -6,6 +6,8 @@ const PORT = 4173;
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   small: { width: 360, height: 640 },
+  /** What remains of 360 × 640 between Android's status bar and its navigation bar. */
+  bars: { width: 360, height: 568 },
   tablet: { width: 820, height: 1180 },
 };
 

@@ -15,7 +15,9 @@ function createPreviewDriver(page, language, fontScale) {
   /** Finds the topmost control whose accessible name starts with `name`. */
   function getControl(name, role = "button") {
     const escapedName = name.replace(/[.*+?^${}()|[\]\\/]/g, "\\$&");
-    return page.getByRole(role, { name: new RegExp(`^${escapedName}`) }).last();
+    return page
+      .getByRole(role, { name: new RegExp(`^${escapedName.replaceAll(" ", "\\s")}`) })
+      .last();
   }
 
   /** `session` is a record's options; it is open and has just reached its `duration`. */

@@ -15,20 +15,42 @@ const REMINDER_DUE = {
 const MAXED = {
   session: { script: `${LATER_VF}, 3:30 amiodarone, 3:50 amiodarone`, duration: "4:00" },
 };
+const STOPPED = createSession(
+  `${LATER_VF}, 4:00 lidocaine, 4:57 off, 5:00 asystole, 5:10 stop`,
+  "8:22",
+);
+const PACED = createSession(
+  "0:10 pulse, 0:20 completeBlock, 0:22 wideQrs, 0:25 unstable, 2:00 pacing 70 80 mechanical, 3:00 dopamineBradycardia 5 mcg/kg/min",
+  "3:40",
+);
+const RATE_CONTROLLED = createSession(
+  "0:10 pulse, 0:20 atrialFibrillation, 0:25 stable, 3:00 metoprolol 5 mg",
+  "14:20",
+);
 const MEGACODE = { scenarioId: "sinusBradycardia", studentLabel: "Student 4" };
 const MEGACODE_RUN = {
   session: { ...MEGACODE, script: "0:00 pulse, 0:50 atropine", duration: "1:20" },
 };
-const UNSCORED = createEnded({
+const UNSCORED = createEndedSession({
   ...MEGACODE,
   script: `${REFRACTORY_VF_SCRIPT}, 7:40 pea, 7:50 shock`,
 });
 const SAMPLES = { query: "samples" };
 const UNREADABLE = { ...SAMPLES, storage: { "session:damaged": "{" } };
 
-function createEnded(options) {
+function createEndedSession(options) {
   return {
     records: [buildRecord({ startedAt: "2027-01-09T05:20:00.000Z", outcome: "rosc", ...options })],
+  };
+}
+
+function createSession(script, duration) {
+  return { session: { script, duration } };
+}
+
+function pressKeys(keys) {
+  return async (app) => {
+    for (const key of keys) await app.page.getByRole("button", { name: key, exact: true }).click();
   };
 }
 
@@ -87,19 +109,42 @@ export const SCREEN_CATALOG = {
   "live-unknown": [{}, "home.start"],
   "live-running": [RUNNING],
   "live-reminder": [REMINDER_DUE],
-  "live-two-reminders": [
-    { session: { script: `${EARLY_VF}, 1:00 lidocaine, 1:10 amiodarone`, duration: "6:20" } },
+  "live-two-reminders": [createSession(`0:04 on, 0:30 lidocaine 100 mg, 3:00 epinephrine`, "6:20")],
+  "live-everything-due": [createSession(`${LATER_VF}, 4:05 airway, 6:50 off, 6:55 vf`, "7:02")],
+  "live-on-hold": [
+    createSession(
+      `${LATER_VF}, 4:57 off, 5:00 shock, 5:02 on, 5:10 amiodarone, 5:20 access iv`,
+      "5:52",
+    ),
+  ],
+  "live-not-shockable": [createSession("0:03 on, 0:10 off, 1:50 nonShockable, 1:55 on", "1:58")],
+  "live-hypothermia": [
+    createSession(`${EARLY_VF}, 1:00 finding deepHypothermia, 2:48 off, 2:51 vf`, "2:54"),
+  ],
+  "live-stopped": [STOPPED],
+  "live-vitals": [
+    createSession(
+      "0:10 pulse, 0:30 sinusBradycardia, 2:00 atropine, 2:10 vitals 78 46 38 95",
+      "3:20",
+    ),
+  ],
+  "live-pacing": [PACED],
+  "live-rosc-vitals": [
+    createSession(
+      `${REFRACTORY_VF_SCRIPT}, 10:00 vitals 104 42 152 100, 10:30 norepinephrinePostRosc 0.1 mcg/kg/min`,
+      "12:48",
+    ),
   ],
   "live-longest-reminder": [
     {
       session: {
-        script: `${EARLY_VF}, 50:00 lidocaine, 61:00 pvt, 61:02 shock`,
+        script: "0:04 on, 50:00 lidocaine 100 mg, 61:00 pvt",
         duration: "62:00",
       },
     },
   ],
   "live-paused": [RUNNING, "session.cprActions.pause"],
-  "live-shockable": [RUNNING, "session.cprActions.pause", "events.shortRhythms.vf"],
+  "live-shockable": [RUNNING, "session.cprActions.pause", "rhythms.vf.short"],
   "live-long-pause": [{ session: { script: `${LATER_VF}, 4:57 off`, duration: "5:13" } }],
   "live-first-dose": [{ session: { script: "0:03 on, 0:30 asystole", duration: "0:45" } }],
   "live-rosc": [{ session: { script: REFRACTORY_VF_SCRIPT, duration: "10:48" } }],
@@ -113,8 +158,38 @@ export const SCREEN_CATALOG = {
   "sheet-shock-error": [
     RUNNING,
     "session.shock",
-    typeText("sheets.shock.otherEnergy", "2000"),
-    "common.log",
+    "sheets.shock.otherEnergy",
+    pressKeys("2000"),
+    "prompts.logShock",
+  ],
+  "sheet-rhythm-pulse": [WITH_PULSE, "session.rhythm"],
+  "sheet-rhythm-more": [WITH_PULSE, "session.rhythm", "sheets.rhythm.more"],
+  "sheet-stability": [WITH_PULSE, "session.rhythm", "sheets.rhythm.labels.svt"],
+  "sheet-amount": [RUNNING, "session.drug", "sheets.drug.amount"],
+  "sheet-drug-conflict": [RATE_CONTROLLED, "session.drug"],
+  "sheet-drug-infusion": [PACED, "session.drug", "sheets.drug.more"],
+  "sheet-vitals": [
+    WITH_PULSE,
+    "measurements.vitals",
+    pressKeys("78"),
+    "sheets.keypad.next",
+    pressKeys("46"),
+  ],
+  "sheet-pacing": [PACED, "session.pacing"],
+  "sheet-airway": [REMINDER_DUE, "session.airway"],
+  "sheet-circumstances": [RUNNING, "session.causes", "sheets.causes.lists.circumstances.tab"],
+  "sheet-findings": [PACED, "session.causes", "sheets.causes.lists.history.tab"],
+  "sheet-lipid": [
+    createSession(`${EARLY_VF}, 1:00 finding localAnestheticToxicity`, "1:10"),
+    "prompts.hints.localAnestheticToxicity.title",
+  ],
+  "sheet-summary": [
+    createSession(
+      `${LATER_VF}, 3:30 access iv, 3:40 etco2 22, 3:50 cause coronaryThrombosis, 4:00 amiodarone`,
+      "4:42",
+    ),
+    tapText("04:00"),
+    "review.summary",
   ],
   "sheet-drug": [MAXED, "session.drug"],
   "sheet-drug-pulse": [WITH_PULSE, "session.drug"],
@@ -127,7 +202,11 @@ export const SCREEN_CATALOG = {
   "sheet-causes": [
     RUNNING,
     "session.causes",
-    (app) => app.tapControl(app.t("causes.hypoxia.name"), "checkbox"),
+    (app) =>
+      app.tapControl(
+        `${app.t("sheets.causes.statuses.suspected")}, ${app.t("causes.hypoxia.name")}`,
+        "radio",
+      ),
   ],
   "sheet-note": [RUNNING, "session.note"],
   "sheet-timeline-empty": [{}, "home.start", "session.nothingLogged"],
@@ -149,9 +228,21 @@ export const SCREEN_CATALOG = {
     "protocols.names.tachycardia",
     "protocols.gettingWorse",
   ],
-  "dialog-pulse-lost": [WITH_PULSE, tapText("Epinephrine")],
+  "dialog-pulse-lost": [
+    WITH_PULSE,
+    "session.drug",
+    "drugs.contexts.arrest",
+    tapText("1 mg Epinephrine"),
+  ],
+  "dialog-conflict": [RATE_CONTROLLED, "session.drug", "sheets.drug.amount"],
+  "dialog-circumstance": [
+    RUNNING,
+    "session.causes",
+    "sheets.causes.lists.circumstances.tab",
+    (app) => app.tapControl(app.t("circumstances.cardiacSurgery.name"), "checkbox"),
+  ],
   "dialog-extra-dose": [MAXED, "session.drug", tapText("150 mg")],
-  "dialog-revert-airway": [REMINDER_DUE, "session.airway"],
+  "dialog-revert-airway": [REMINDER_DUE, "session.airwayModes.standard"],
   "dialog-replace-session": [RUNNING, "session.minimize", "home.start"],
   "dialog-discard": [
     RUNNING,
@@ -181,13 +272,32 @@ export const SCREEN_CATALOG = {
     "session.minimize",
     ...openStep("tachycardia", "afRateControl"),
   ],
+  "protocol-conflict": [
+    RATE_CONTROLLED,
+    "session.minimize",
+    ...openStep("tachycardia", "afRateControl"),
+  ],
+  "protocol-ruled-out": [PACED, "session.minimize", ...openStep("bradycardia", "atropineGive")],
+  "protocol-logged": [
+    WITH_PULSE,
+    "session.minimize",
+    ...openStep("tachycardia", "afProfile"),
+    "answers.knownPreexcitation.label",
+  ],
+  "protocol-reading": [REMINDER_DUE, "common.tabs.protocols", "protocols.names.tachycardia"],
+  "protocol-arrest": [
+    createSession(`${LATER_VF}, 6:50 off, 6:55 vf`, "7:08"),
+    "common.tabs.protocols",
+    "protocols.names.cardiacArrest",
+  ],
   "protocol-details": [{}, ...openStep("tachycardia", "svtVagal"), "protocols.details"],
   "protocol-block": [{}, ...openStep("bradycardia", "blockDropPattern")],
   "protocol-causes": [{}, ...openStep("cardiacArrest", "arrestCauses"), "causes.hypoxia.name"],
   "protocol-infusions": [{}, ...openStep("postRosc", "roscVasopressor")],
   "protocol-assessment": [
     WITH_PULSE,
-    "session.prompts.assessPatient.title",
+    "session.minimize",
+    "protocols.names.assessment",
     "answers.responsive.label",
     "answers.slowRate.label",
   ],
@@ -220,17 +330,23 @@ export const SCREEN_CATALOG = {
     openTab("history"),
   ],
   review: [SAMPLES, "history.today"],
-  "review-timeline": [SAMPLES, "history.today", waitForText("events.presets.ivAccess")],
-  "review-rearrest": [createEnded({ script: REARREST_SCRIPT, duration: "18:20" }), "history.today"],
+  "review-timeline": [SAMPLES, "history.today", waitForText("events.access.iv")],
+  "review-rearrest": [
+    createEndedSession({ script: REARREST_SCRIPT, duration: "18:20" }),
+    "history.today",
+  ],
   "review-96-minutes": [
-    createEnded({ ...createLongArrestScript(201), outcome: "terminated" }),
+    createEndedSession({ ...createLongArrestScript(201), outcome: "terminated" }),
     "history.today",
   ],
   "review-30-seconds": [
-    createEnded({ script: "0:02 on, 0:12 off, 0:14 vf, 0:17 shock, 0:25 rosc", duration: "0:30" }),
+    createEndedSession({
+      script: "0:02 on, 0:12 off, 0:14 vf, 0:17 shock, 0:25 rosc",
+      duration: "0:30",
+    }),
     "history.today",
   ],
-  "review-no-events": [createEnded({ duration: "0:12", outcome: null }), "history.today"],
+  "review-no-events": [createEndedSession({ duration: "0:12", outcome: null }), "history.today"],
   "review-unreadable": [UNREADABLE, openTab("history"), "history.unreadable.title"],
   "review-export-failed": [
     { query: "samples&fault=export" },

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import type { NodeOption } from "../../src/protocols/protocolNode";
+import { getStartPosition } from "../../src/protocols/protocolPosition";
+import { getNode, type ProtocolId } from "../../src/protocols/protocols";
+import type { ProtocolPosition } from "../../src/record/sessionRecord";
+import { useAppDispatch, useAppStore } from "../../src/store/hooks";
+import { selectProtocolPosition } from "../../src/store/selectors/protocolSelectors";
+import { selectIsInUse, selectPhase } from "../../src/store/selectors/sessionSelectors";
+import { answerProtocolStep, saveProtocolPosition } from "../../src/store/thunks/protocolThunks";
+
+/**
+ * Returns a function that shows a protocol step. The position goes into the record if it is the
+ * session's own, and otherwise into the route.
+ */
+export function useShowPosition(): (position: ProtocolPosition) => void {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+
+  return (position) => {
+    const isSaved = dispatch(saveProtocolPosition(position));
+    // A protocol under the Live Session is not returned to, so closing this one leads back there.
+    const routeNames = navigation.getState()?.routes.map((route) => route.name) ?? [];
+    const pop = routeNames.lastIndexOf("Protocol") > routeNames.lastIndexOf("LiveSession");
+    navigation.navigate("Protocol", isSaved ? {} : { position }, { pop });
+  };
+}
+
+/** Returns a function that answers a step. The loss of a pulse also opens the Live Session. */
+export function useAnswerStep(): (position: ProtocolPosition, option: NodeOption) => void {
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const showPosition = useShowPosition();
+
+  return (position, option) => {
+    const previousPhase = selectPhase(store.getState());
+    showPosition(store.dispatch(answerProtocolStep(position, option)));
+    const startsArrest = previousPhase !== "arrest" && selectPhase(store.getState()) === "arrest";
+    if (startsArrest && getNode(position.nodeId).protocolId !== "cardiacArrest") {
+      navigation.navigate("LiveSession", undefined, { pop: true });
+    }
+  };
+}
+
+/** Returns a function that opens a protocol where the session left it, or else at its start. */
+export function useOpenProtocol(): (protocolId: ProtocolId) => void {
+  const store = useAppStore();
+  const navigation = useNavigation();
+
+  return (protocolId) => {
+    const position = selectIsInUse(store.getState()) && selectProtocolPosition(store.getState());
+    const resumes =
+      protocolId !== "assessment" && position && getNode(position.nodeId).protocolId === protocolId;
+    navigation.navigate("Protocol", resumes ? {} : { position: getStartPosition(protocolId) });
+  };
+}

@@ -1,0 +1,16 @@
+import type { measurements as source } from "../en/measurements";
+import type { Translation } from "../translation";
+
+export const measurements: Translation<typeof source> = {
+  vitals: "生命徵象",
+  bloodPressure: "血壓",
+  systolicMmHg: "收縮壓",
+  diastolicMmHg: "舒張壓",
+  heartRateBpm: "心跳",
+  spo2Percent: "SpO2",
+  etco2MmHg: "ETCO2",
+  energyJoules: "能量",
+  rateBpm: "速率",
+  currentMa: "電流",
+  amount: "劑量",
+};

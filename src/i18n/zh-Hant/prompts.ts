@@ -1,0 +1,46 @@
+import type { prompts as source } from "../en/prompts";
+import type { Translation } from "../translation";
+
+export const prompts: Translation<typeof source> = {
+  logDose: "記錄給藥",
+  logShock: "記錄電擊",
+  dismiss: "略過",
+  lastDose: "上一劑 {{age}}",
+  lastDoseWithAmount: "上一劑 {{amount}}，{{age}}",
+  duePosition: "第 {{number}}／{{dueCount}} 項",
+  given: "已給：{{drug}}",
+  running: "滴注中：{{drug}}",
+  onHold: "暫緩：{{drug}}",
+  noDrugGiven: "尚未給藥",
+  noAccess: "尚未記錄給藥途徑",
+  checkPulse: { title: "沒有脈搏？開始 CPR", message: "檢查不超過 10 秒" },
+  postRoscCare: { title: "ROSC 後照護", message: "心跳停止用藥的提醒已暫停" },
+  nameRhythm: { title: "是什麼心律？", message: "依波形選擇" },
+  judgeStability: "穩定或不穩定？",
+  shock: {
+    title: "{{rhythm}}：第 {{shockNumber}} 次電擊",
+    message: "充電時持續 CPR",
+    coldTitle: "{{rhythm}}，低於 30 °C",
+    oneShockAdvice: "AHA：電擊一次後，暫緩至 30 °C",
+  },
+  startCpr: { title: "立即開始 CPR", message: "100–120/min、5–6 cm、完全回彈" },
+  resumeCpr: { title: "立即繼續 CPR", message: "中斷不超過 10 秒" },
+  firstRhythm: { title: "請分析心律", message: "接上去顫器" },
+  continueCpr: { title: "持續 CPR", message: "每次分析心律時換手" },
+  idle: { title: "提示已停止", message: "60 分鐘未記錄", resume: "繼續", end: "結束…" },
+  stopped: {
+    title: "{{time}} 停止急救",
+    gapCount_other: "紀錄尚缺 {{count}} 項資料",
+    complete: "準備好後即可結束紀錄",
+  },
+  hints: {
+    deepHypothermia: { title: "回溫至 30 °C 了嗎？", message: "回溫前暫緩 Epinephrine" },
+    cardiacSurgery: { title: "再次開胸", message: "心跳停止後 5 分鐘內" },
+    localAnestheticToxicity: { title: "給予 20% 脂肪乳劑", message: "局部麻醉劑中毒" },
+    pregnancy: { title: "將子宮推向左側", message: "5 分鐘內娩出胎兒" },
+    access: { title: "建立 IV 或 IO", message: "優先 IV，失敗時改用 IO" },
+    causes: { title: "尋找可逆病因", message: "逐項確認 5H5T" },
+    airway: { title: "考慮進階呼吸道", message: "不要因此中斷按壓" },
+    airwayConfirmation: { title: "確認呼吸道位置", message: "使用二氧化碳波形" },
+  },
+};

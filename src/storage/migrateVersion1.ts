@@ -1,0 +1,107 @@
+import { z } from "zod";
+import { type Amount, BOLUS_UNITS, RATE_UNITS } from "../drugs/doseAmounts";
+import { getRegimen, isArrestRegimen, REGIMEN_IDS } from "../drugs/regimens";
+import { normalizeInput } from "../input/parseInput";
+import { IO_ACCESS, IV_ACCESS, PACING_STARTED, TWELVE_LEAD_ECG } from "../record/eventFactories";
+import type { Correction, EventChange } from "../record/sessionEvent";
+
+const PRESET_NOTES = {
+  ivAccess: IV_ACCESS,
+  ioAccess: IO_ACCESS,
+  pacingStarted: PACING_STARTED,
+  twelveLeadEcg: TWELVE_LEAD_ECG,
+};
+
+/** Only what the migration reads. The rest passes through, and the current schema checks it. */
+const version1Schema = z.looseObject({
+  session: z.looseObject({}),
+  events: z.array(
+    z.looseObject({
+      id: z.string(),
+      tMs: z.int(),
+      originalTMs: z.int().optional(),
+      isVoided: z.boolean().optional(),
+      type: z.string(),
+      payload: z.looseObject({
+        kind: z.string().optional(),
+        preset: z.enum(["ivAccess", "ioAccess", "pacingStarted", "twelveLeadEcg"]).optional(),
+        regimenId: z.enum(REGIMEN_IDS).nullish(),
+        doseText: z.string().optional(),
+      }),
+    }),
+  ),
+  megacodeProgress: z.object({ stageIndex: z.int(), marks: z.unknown() }).nullable(),
+});
+
+type Version1Event = z.infer<typeof version1Schema>["events"][number];
+type Version1Payload = Version1Event["payload"];
+
+/** Converts a record of format 1 to the shape of format 2. Each event stays one event. */
+export function migrateVersion1(storedRecord: unknown): unknown {
+  const { session, events, megacodeProgress, score, ...record } =
+    version1Schema.parse(storedRecord);
+  return {
+    ...record,
+    version: 2,
+    session: {
+      ...session,
+      initialStageIndex: megacodeProgress?.stageIndex,
+      marks: megacodeProgress?.marks,
+      score,
+    },
+    events: events.map((event) => {
+      const enteredAtMs = event.originalTMs ?? event.tMs;
+      return { ...event, ...migrateData(event), tMs: enteredAtMs, enteredAtMs, timing: "live" };
+    }),
+    corrections: events.flatMap(extractCorrections),
+    protocol: null,
+  };
+}
+
+/** Format 1 did not time its corrections, so each takes the entry time of its event. */
+function extractCorrections({ id, tMs, originalTMs, isVoided }: Version1Event): Correction[] {
+  const changes: EventChange[] = [];
+  if (originalTMs !== undefined) changes.push({ kind: "move", time: { tMs, timing: "live" } });
+  if (isVoided) changes.push({ kind: "void" });
+  return changes.map((change) => ({ eventId: id, enteredAtMs: originalTMs ?? tMs, change }));
+}
+
+/** In format 1 an arrest treatment ended a recorded pulse, unless it had `hasPulse`. */
+function migrateData({ type, payload }: Version1Event): object {
+  const isPulseLost = payload.hasPulse ? undefined : true;
+  if (type === "note") return migrateNote(payload);
+  if (type === "shock" && !payload.isSynchronized)
+    return { type, payload: { ...payload, isPulseLost } };
+  if (type !== "drug") return { type, payload };
+
+  const { regimenId, doseText = "" } = payload;
+  const dose = { ...payload, amount: parseExactAmount(doseText), route: null };
+  if (regimenId && getRegimen(regimenId).route === "infusion") {
+    return { type: "infusion", payload: { ...dose, action: "start" } };
+  }
+  return {
+    type,
+    payload: regimenId && isArrestRegimen(regimenId) ? { ...dose, isPulseLost } : dose,
+  };
+}
+
+function migrateNote(payload: Version1Payload): object {
+  if (payload.preset) return PRESET_NOTES[payload.preset];
+  switch (payload.kind) {
+    case "etco2":
+      return { type: "etco2", payload };
+    case "cause":
+      return { type: "cause", payload: { ...payload, status: "considered" } };
+    case "assessment":
+      return { type: "assessment", payload: { answerIds: payload.findingIds, rhythm: null } };
+    default:
+      return { type: "note", payload };
+  }
+}
+
+/** Reads `100 mg`. A range, a dose by weight or any other text has no amount. */
+function parseExactAmount(doseText: string): Amount | null {
+  const [, digits, unitText] = /^(\d+(?:\.\d+)?) ?(.+)$/.exec(normalizeInput(doseText)) ?? [];
+  const unit = [...BOLUS_UNITS, ...RATE_UNITS].find((name) => name.toLowerCase() === unitText);
+  return unit && Number(digits) > 0 ? { value: Number(digits), unit } : null;
+}
