@@ -4,6 +4,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ToastHost } from "../components/layout/ToastHost";
+import { EntryPressGuard } from "../components/session/EntryPressGuard";
 import { AppearanceProvider } from "../components/ui/AppearanceProvider";
 import { ConfirmationProvider } from "../components/ui/ConfirmationProvider";
 import { PressGuardProvider } from "../components/ui/PressGuardProvider";
@@ -25,6 +26,7 @@ export function AppRoot(): ReactElement {
                 <RootNavigator />
               </ConfirmationProvider>
             </ErrorBoundary>
+            <EntryPressGuard />
             <ToastHost />
             <StatusBar style="auto" />
           </PressGuardProvider>

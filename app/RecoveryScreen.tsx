@@ -6,7 +6,6 @@ import { Button } from "../components/ui/Button";
 import { MessagePanel } from "../components/ui/MessagePanel";
 import { NumericReadout } from "../components/ui/NumericReadout";
 import { PageBackground } from "../components/ui/PageBackground";
-import { LOG_GUARD_MS } from "../src/input/pressGuard";
 import { useAppSelector } from "../src/store/hooks";
 import {
   selectDisplayedElapsedMs,
@@ -32,12 +31,7 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactElem
           {hasOpenSession && (
             <NumericReadout value={formatOffset(elapsedMs)} fontSize={56} align="center" />
           )}
-          <Button
-            label={t("common.recovery.reload")}
-            icon="refresh"
-            guardMs={LOG_GUARD_MS}
-            onPress={resetErrorBoundary}
-          />
+          <Button label={t("common.recovery.reload")} icon="refresh" onPress={resetErrorBoundary} />
         </MessagePanel>
       </ScrollView>
     </PageBackground>

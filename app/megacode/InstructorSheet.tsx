@@ -7,7 +7,6 @@ import { BottomSheet } from "../../components/ui/BottomSheet";
 import { Button } from "../../components/ui/Button";
 import { Grid } from "../../components/ui/Grid";
 import { SegmentedChoice } from "../../components/ui/SegmentedChoice";
-import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
 import { SCENARIOS } from "../../src/megacode/scenarios";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import {
@@ -41,14 +40,12 @@ export function InstructorSheet(): ReactElement | null {
         variant="outlined"
         size="small"
         disabled={stageIndex === 0}
-        guardMs={TOGGLE_GUARD_MS}
         onPress={() => dispatch(enterStage(stageIndex - 1))}
       />
       <Button
         label={t("megacode.nextStage")}
         size="small"
         disabled={stageIndex >= stageIds.length - 1}
-        guardMs={TOGGLE_GUARD_MS}
         onPress={() => dispatch(enterStage(stageIndex + 1))}
       />
     </Grid>

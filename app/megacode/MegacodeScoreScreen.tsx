@@ -9,7 +9,6 @@ import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { TitleBar } from "../../components/ui/TitleBar";
 import { joinTextParts } from "../../src/format/joinTextParts";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { gradeMegacode } from "../../src/megacode/scoring";
 import { getRecordedMs } from "../../src/record/sessionRecord";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
@@ -47,9 +46,7 @@ export function MegacodeScoreScreen({
   return (
     <ScreenLayout
       header={header}
-      footer={
-        <Button label={t("megacode.saveScore")} guardMs={LOG_GUARD_MS} onPress={saveAndClose} />
-      }
+      footer={<Button label={t("megacode.saveScore")} onPress={saveAndClose} />}
     >
       <ShockWarning entries={record} />
       <RubricList grading={grading} />

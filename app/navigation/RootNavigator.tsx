@@ -21,14 +21,20 @@ import { ProtocolOverviewScreen } from "../protocols/ProtocolOverviewScreen";
 import { ProtocolScreen } from "../protocols/ProtocolScreen";
 import { AirwaySheet } from "../session/AirwaySheet";
 import { AmountSheet } from "../session/AmountSheet";
+import { ArrestDetailsSheet } from "../session/ArrestDetailsSheet";
+import { BloodResultSheet } from "../session/BloodResultSheet";
 import { CausesSheet } from "../session/CausesSheet";
 import { CircumstanceSheet } from "../session/CircumstanceSheet";
+import { CorrectionSheet } from "../session/CorrectionSheet";
 import { CustomDoseSheet } from "../session/CustomDoseSheet";
 import { DrugPickerSheet } from "../session/DrugPickerSheet";
 import { EndSessionSheet } from "../session/EndSessionSheet";
 import { EnergySheet } from "../session/EnergySheet";
 import { Etco2Sheet } from "../session/Etco2Sheet";
+import { FluidSheet } from "../session/FluidSheet";
+import { LateStartSheet } from "../session/LateStartSheet";
 import { LiveSessionScreen } from "../session/LiveSessionScreen";
+import { MissedEntrySheet } from "../session/MissedEntrySheet";
 import { NoteSheet } from "../session/NoteSheet";
 import { PacingSheet } from "../session/PacingSheet";
 import { ProgressSheet } from "../session/ProgressSheet";
@@ -122,6 +128,12 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Vitals" component={VitalsSheet} />
               <Stack.Screen name="Etco2" component={Etco2Sheet} />
               <Stack.Screen name="Pacing" component={PacingSheet} />
+              <Stack.Screen name="Fluid" component={FluidSheet} />
+              <Stack.Screen name="BloodResult" component={BloodResultSheet} />
+              <Stack.Screen name="Correction" component={CorrectionSheet} />
+              <Stack.Screen name="MissedEntry" component={MissedEntrySheet} />
+              <Stack.Screen name="LateStart" component={LateStartSheet} />
+              <Stack.Screen name="ArrestDetails" component={ArrestDetailsSheet} />
               <Stack.Screen name="Progress" component={ProgressSheet} />
               <Stack.Screen name="EndSession" component={EndSessionSheet} />
               <Stack.Screen name="Deterioration" component={DeteriorationSheet} />

@@ -8,7 +8,6 @@ import type { ProtocolId } from "../../src/protocols/protocols";
 import type { DoseData } from "../../src/record/eventData";
 import type { ScenarioId } from "../../src/record/megacodeRecord";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
-import type { EndTime } from "../../src/store/thunks/sessionThunks";
 
 export type TabRoutes = Record<"Home" | "Protocols" | "Drugs" | "History" | "Settings", undefined>;
 
@@ -42,7 +41,13 @@ export type StackRoutes = {
   Etco2: EntryParams;
   Pacing: EntryParams;
   Progress: { viewId: "summary" | "timeline" };
-  EndSession: { endTime: EndTime };
+  Fluid: EntryParams;
+  BloodResult: EntryParams;
+  Correction: { eventId: string };
+  MissedEntry: { isReported: boolean };
+  LateStart: undefined;
+  EndSession: undefined;
+  ArrestDetails: undefined;
   Deterioration: ProtocolPosition;
   Instructor: undefined;
   NextStudent: { scenarioId: ScenarioId };

@@ -4,7 +4,6 @@ import { ScreenLayout } from "../../components/layout/ScreenLayout";
 import { DisclaimerContent } from "../../components/onboarding/DisclaimerContent";
 import { LanguageChoice } from "../../components/settings/LanguageChoice";
 import { Button } from "../../components/ui/Button";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { useAppDispatch } from "../../src/store/hooks";
 import { acceptDisclaimer } from "../../src/store/thunks/permissionThunks";
 
@@ -17,7 +16,6 @@ export function FirstLaunchScreen(): ReactElement {
       <LanguageChoice />
       <Button
         label={t("onboarding.disclaimer.accept")}
-        guardMs={LOG_GUARD_MS}
         onPress={() => dispatch(acceptDisclaimer())}
       />
     </>

@@ -16,7 +16,6 @@ import { ProgressBar } from "../../components/ui/ProgressBar";
 import { Column, Row } from "../../components/ui/Stack";
 import { useAnnouncement } from "../../components/ui/useAnnouncement";
 import type { SoundId } from "../../src/audio/tones";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { runBestEffort } from "../../src/services/runBestEffort";
 import { useServices } from "../../src/services/ServicesContext";
 import { useAppDispatch } from "../../src/store/hooks";
@@ -63,7 +62,6 @@ export function QuickStartScreen(): ReactElement {
             tone="neutral"
             variant="plain"
             size="small"
-            guardMs={LOG_GUARD_MS}
             onPress={closeGuide}
           />
         </Row>
@@ -82,7 +80,8 @@ export function QuickStartScreen(): ReactElement {
         onPress={() => setPageIndex(pageIndex - 1)}
       />
       <Button
-        label={t(isLastPage ? "onboarding.quickStart.done" : "common.next")}
+        label={t(isLastPage ? "common.done" : "common.next")}
+        isUnguarded={!isLastPage}
         style={styles.next}
         onPress={isLastPage ? closeGuide : showNextPage}
       />

@@ -9,12 +9,12 @@ import { StepView } from "../../components/protocols/StepView";
 import { useShowPosition } from "../../components/protocols/useProtocolNavigation";
 import { Button } from "../../components/ui/Button";
 import { IconButton } from "../../components/ui/IconButton";
+import { useGuardedView } from "../../components/ui/PressGuardProvider";
 import { Row } from "../../components/ui/Stack";
 import { TitleBar } from "../../components/ui/TitleBar";
 import { useAndroidBack } from "../../components/ui/useAndroidBack";
 import { useAnnouncement } from "../../components/ui/useAnnouncement";
 import { describeStep } from "../../src/format/describeStep";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { resolvePosition } from "../../src/protocols/currentStep";
 import { getStartPosition, rewindPosition } from "../../src/protocols/protocolPosition";
 import { getNode, PROTOCOLS } from "../../src/protocols/protocols";
@@ -45,6 +45,7 @@ function ProtocolStep({ position }: { position: ProtocolPosition }): ReactElemen
     else showPosition(rewindPosition(position, -1));
   }
 
+  useGuardedView(`${path.length}:${nodeId}`);
   useAndroidBack(isFocused ? returnOneStep : null);
   useAnnouncement(isFocused ? describeStep(nodeId, patient, t).title : null);
 
@@ -68,6 +69,7 @@ function ProtocolStep({ position }: { position: ProtocolPosition }): ReactElemen
         label={t("protocols.previousStep")}
         tone="neutral"
         variant="outlined"
+        isUnguarded
         style={styles.back}
         onPress={returnOneStep}
       />
@@ -77,7 +79,6 @@ function ProtocolStep({ position }: { position: ProtocolPosition }): ReactElemen
           icon="warning-outline"
           tone="danger"
           variant="tinted"
-          guardMs={LOG_GUARD_MS}
           style={styles.gettingWorse}
           onPress={() => navigation.navigate("Deterioration", position)}
         />

@@ -9,7 +9,6 @@ import { ChoiceChips } from "../../components/ui/ChoiceChips";
 import { Grid } from "../../components/ui/Grid";
 import { ListCard } from "../../components/ui/ListCard";
 import { SectionLabel } from "../../components/ui/SectionLabel";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import type { EventData, PayloadOf } from "../../src/record/eventData";
 import { AIRWAY_PLACED } from "../../src/record/eventFactories";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
@@ -50,19 +49,17 @@ export function AirwaySheet({ route }: RouteProps<"Airway">): ReactElement {
           label={t("sheets.airway.remove")}
           tone="neutral"
           variant="outlined"
-          guardMs={LOG_GUARD_MS}
           onPress={() => closeSheet(() => changeAirwayMode("standard"))}
         />
       )}
       <Button
         label={t("common.save")}
         disabled={details === initialDetails}
-        guardMs={LOG_GUARD_MS}
         onPress={() => submitChoice(detailsData)}
       />
     </Grid>
   ) : (
-    <Button label={t("sheets.airway.logPlaced")} guardMs={LOG_GUARD_MS} onPress={logPlacement} />
+    <Button label={t("sheets.airway.logPlaced")} onPress={logPlacement} />
   );
 
   return (

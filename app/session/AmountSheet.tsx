@@ -34,7 +34,7 @@ export function AmountSheet({ route }: RouteProps<"Amount">): ReactElement {
 
   return (
     <NumberEntrySheet
-      title={getGivenDrugName(dose.payload) || t("review.otherDrug")}
+      title={getGivenDrugName(dose.payload) || t("common.other")}
       describeValues={() =>
         joinTextParts([
           editedEvent && t("sheets.amount.logged"),

@@ -9,7 +9,6 @@ import { Card } from "../../components/ui/Card";
 import { Grid } from "../../components/ui/Grid";
 import { ListCard } from "../../components/ui/ListCard";
 import { describeLogAction } from "../../src/format/describeEvent";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import type { EventData } from "../../src/record/eventData";
 import { createFindingData, createProcedureData } from "../../src/record/eventFactories";
 import type { RouteProps } from "../navigation/routes";
@@ -22,13 +21,7 @@ export function CircumstanceSheet({ route }: RouteProps<"Circumstance">): ReactE
 
   function renderButton(data: EventData, label = describeLogAction(data, t)): ReactElement {
     return (
-      <Button
-        label={label}
-        variant="tinted"
-        size="medium"
-        guardMs={LOG_GUARD_MS}
-        onPress={() => submitChoice(data)}
-      />
+      <Button label={label} variant="tinted" size="medium" onPress={() => submitChoice(data)} />
     );
   }
 

@@ -10,7 +10,6 @@ import { Divider } from "../../components/ui/Divider";
 import { ListCard } from "../../components/ui/ListCard";
 import { MenuItem } from "../../components/ui/MenuItem";
 import { SegmentedChoice } from "../../components/ui/SegmentedChoice";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { partitionRegimens } from "../../src/session/fittingRegimens";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectPatient } from "../../src/store/selectors/sessionSelectors";
@@ -64,7 +63,6 @@ export function DrugPickerSheet({ navigation, route }: RouteProps<"DrugPicker">)
         </Disclosure>
         <MenuItem
           title={t("sheets.drug.other")}
-          guardMs={LOG_GUARD_MS}
           onPress={() => navigation.replace("CustomDose", nextParams)}
         />
       </ListCard>

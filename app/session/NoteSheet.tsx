@@ -38,7 +38,7 @@ export function NoteSheet({ navigation, route }: RouteProps<"Note">): ReactEleme
     else if (await logEntry(data)) setLoggedText(describeEvent(data, t));
   }
 
-  function openKeypad(routeName: "Vitals" | "Etco2" | "Pacing"): void {
+  function openKeypad(routeName: "Vitals" | "Etco2" | "Fluid" | "BloodResult" | "Pacing"): void {
     const params = { ...route.params, openedAtMs };
     if (hasDraft) navigation.push(routeName, params);
     else navigation.replace(routeName, params);
@@ -82,6 +82,16 @@ export function NoteSheet({ navigation, route }: RouteProps<"Note">): ReactEleme
         {renderFactTile("git-commit-outline", IO_ACCESS)}
         {renderFactTile("swap-horizontal", createProcedureData("compressorChange"))}
         {renderFactTile("cog-outline", createProcedureData("mechanicalCpr"))}
+        <EntryTile
+          icon="water-outline"
+          label={t("sheets.fluid.title")}
+          onPress={() => openKeypad("Fluid")}
+        />
+        <EntryTile
+          icon="flask-outline"
+          label={t("sheets.blood.title")}
+          onPress={() => openKeypad("BloodResult")}
+        />
         <EntryTile
           icon="hardware-chip-outline"
           label={t("session.pacing")}

@@ -4,7 +4,6 @@ import { NumberEntrySheet } from "../../components/entry/NumberEntrySheet";
 import { useSheetEntry } from "../../components/entry/useSheetEntry";
 import { Button } from "../../components/ui/Button";
 import { ChoiceChips } from "../../components/ui/ChoiceChips";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { createPacingData } from "../../src/record/eventFactories";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectPatient } from "../../src/store/selectors/sessionSelectors";
@@ -38,7 +37,6 @@ export function PacingSheet({ route }: RouteProps<"Pacing">): ReactElement {
             label={t("sheets.pacing.stop")}
             tone="neutral"
             variant="outlined"
-            guardMs={LOG_GUARD_MS}
             onPress={() => submitChoice(createPacingData({ action: "stop" }))}
           />
         )

@@ -1,30 +1,23 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { CorrectionPanel } from "../../components/session/CorrectionPanel";
 import { ProgressSummary } from "../../components/session/ProgressSummary";
 import { TimelineList } from "../../components/session/TimelineList";
 import { BottomSheet } from "../../components/ui/BottomSheet";
 import { Button } from "../../components/ui/Button";
 import { SegmentedChoice } from "../../components/ui/SegmentedChoice";
 import { createProgressFile } from "../../src/export/createExportFile";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { useAppSelector, useAppStore } from "../../src/store/hooks";
-import {
-  selectActiveRecord,
-  selectElapsedMs,
-  selectEvent,
-} from "../../src/store/selectors/sessionSelectors";
+import { selectActiveRecord, selectElapsedMs } from "../../src/store/selectors/sessionSelectors";
 import { shareExportFile } from "../../src/store/thunks/exportThunks";
 import type { RouteProps } from "../navigation/routes";
 
 /** The open session so far: as a handover, or as a timeline whose entries can be corrected. */
-export function ProgressSheet({ route }: RouteProps<"Progress">): ReactElement | null {
+export function ProgressSheet({ navigation, route }: RouteProps<"Progress">): ReactElement | null {
   const { t } = useTranslation();
   const store = useAppStore();
   const record = useAppSelector(selectActiveRecord);
   const [viewId, setViewId] = useState(route.params.viewId);
-  const [selectedId, setSelectedId] = useState("");
-  const selectedEvent = useAppSelector((state) => selectEvent(state, selectedId));
+
   if (!record) return null;
 
   const isSummary = viewId === "summary";
@@ -58,19 +51,20 @@ export function ProgressSheet({ route }: RouteProps<"Progress">): ReactElement |
             icon="share-outline"
             tone="neutral"
             variant="outlined"
-            guardMs={LOG_GUARD_MS}
             onPress={shareSummary}
           />
         ) : (
-          selectedEvent && <CorrectionPanel event={selectedEvent} />
+          <Button
+            label={t("sheets.missed.title")}
+            icon="add"
+            tone="neutral"
+            variant="outlined"
+            onPress={() => navigation.navigate("MissedEntry", { isReported: false })}
+          />
         )
       }
     >
-      {isSummary ? (
-        <ProgressSummary session={record.session} />
-      ) : (
-        <TimelineList session={record.session} onSelect={setSelectedId} />
-      )}
+      {isSummary ? <ProgressSummary session={record.session} /> : <TimelineList />}
     </BottomSheet>
   );
 }

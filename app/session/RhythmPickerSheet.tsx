@@ -10,7 +10,7 @@ import type { RhythmCode } from "../../src/clinical/rhythms";
 import { getNode } from "../../src/protocols/protocols";
 import { findTreatmentNodeId } from "../../src/protocols/pulseCare";
 import { getRhythmFacts } from "../../src/session/rhythmFacts";
-import { getPatientState } from "../../src/session/timeline";
+import { getPatientAt } from "../../src/session/timeline";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectTimeline } from "../../src/store/selectors/sessionSelectors";
 import { logEvents, logRhythm } from "../../src/store/thunks/eventThunks";
@@ -25,8 +25,9 @@ export function RhythmPickerSheet({ navigation, route }: RouteProps<"RhythmPicke
   const timeline = useAppSelector(selectTimeline);
   const { target } = route.params;
   const time = target?.kind === "past" ? target.time : editedEvent;
-  const patient = getPatientState(
-    time ? timeline.filter((event) => event.tMs < time.tMs) : timeline,
+  const patient = getPatientAt(
+    timeline.filter(({ id }) => id !== editedEvent?.id),
+    time?.tMs ?? Infinity,
   );
   const [hasPulse, setHasPulse] = useState(patient.phase === "pulse");
   const options = [

@@ -18,9 +18,8 @@ import { TitleBar } from "../../components/ui/TitleBar";
 import { useScrollAboveKeyboard } from "../../components/ui/useScrollAboveKeyboard";
 import { formatClockMinute, formatSessionDate } from "../../src/format/formatSessionTime";
 import { joinTextParts } from "../../src/format/joinTextParts";
-import { getRecordedMs, type SessionRecord } from "../../src/record/sessionRecord";
+import type { SessionRecord } from "../../src/record/sessionRecord";
 import { type EventRow, getEventRows } from "../../src/session/eventRows";
-import { buildTimeline } from "../../src/session/timeline";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { loadRecord } from "../../src/store/thunks/historyThunks";
 import { useTheme } from "../../src/ui/appearance";
@@ -95,7 +94,7 @@ function ReviewList({ record }: { record: SessionRecord }): ReactElement {
   const { session, events, corrections } = record;
   // The record changes on each keystroke in the notes, and its entries do not.
   const rows = useMemo(() => getEventRows({ events, corrections }), [events, corrections]);
-  const timeline = useMemo(() => buildTimeline({ events, corrections }), [events, corrections]);
+
   return (
     <FlatList<EventRow>
       ref={list}
@@ -108,11 +107,7 @@ function ReviewList({ record }: { record: SessionRecord }): ReactElement {
       ListHeaderComponent={
         <Column gap="md" style={styles.listHeader}>
           {session.kind === "megacode" && <ReviewScore entries={record} session={session} />}
-          <ReviewSummary
-            timeline={timeline}
-            durationMs={getRecordedMs(record)}
-            outcome={session.outcome}
-          />
+          <ReviewSummary record={record} />
           <Column onLayout={handleNotesLayout}>
             <SessionNotes session={session} />
           </Column>

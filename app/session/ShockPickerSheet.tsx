@@ -8,23 +8,25 @@ import { Button } from "../../components/ui/Button";
 import { Grid } from "../../components/ui/Grid";
 import { ENERGY_PRESETS_JOULES } from "../../src/clinical/shockEnergies";
 import { formatEnergy } from "../../src/format/describeEvent";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { createShockData } from "../../src/record/eventFactories";
-import { sortEvents } from "../../src/record/sessionEvent";
+import { getPatientState } from "../../src/session/timeline";
 import { useAppSelector } from "../../src/store/hooks";
-import { selectPatient } from "../../src/store/selectors/sessionSelectors";
+import { selectTimeline } from "../../src/store/selectors/sessionSelectors";
 import type { RouteProps } from "../navigation/routes";
 
 export function ShockPickerSheet({ navigation, route }: RouteProps<"ShockPicker">): ReactElement {
   const { t } = useTranslation();
-  const { submitChoice, openedAtMs } = useSheetEntry(route.params);
-  const { phase, defibrillations, cardioversions } = useAppSelector(selectPatient);
+  const { submitChoice, editedEvent, openedAtMs } = useSheetEntry(route.params);
+  const timeline = useAppSelector(selectTimeline);
+  const { phase } = getPatientState(timeline);
   const [isSynchronized, setIsSynchronized] = useState(
-    route.params.isSynchronized ?? phase === "pulse",
+    editedEvent?.type === "shock"
+      ? editedEvent.payload.isSynchronized
+      : (route.params.isSynchronized ?? phase === "pulse"),
   );
-  const lastJoules = sortEvents([...defibrillations, ...cardioversions]).findLast(
-    ({ payload }) => payload.isSynchronized === isSynchronized,
-  )?.payload.energyJoules;
+  const lastJoules = timeline
+    .filter((event) => event.type === "shock")
+    .findLast(({ payload }) => payload.isSynchronized === isSynchronized)?.payload.energyJoules;
 
   return (
     <BottomSheet
@@ -41,7 +43,6 @@ export function ShockPickerSheet({ navigation, route }: RouteProps<"ShockPicker"
             tone="warning"
             variant={energyJoules === lastJoules ? "solid" : "tinted"}
             size="large"
-            guardMs={LOG_GUARD_MS}
             style={styles.choice}
             onPress={() => submitChoice(createShockData(energyJoules, isSynchronized))}
           />
@@ -53,7 +54,6 @@ export function ShockPickerSheet({ navigation, route }: RouteProps<"ShockPicker"
           tone="neutral"
           variant="outlined"
           size="medium"
-          guardMs={LOG_GUARD_MS}
           style={styles.choice}
           onPress={() => submitChoice(createShockData(null, isSynchronized))}
         />
@@ -62,7 +62,6 @@ export function ShockPickerSheet({ navigation, route }: RouteProps<"ShockPicker"
           tone="neutral"
           variant="outlined"
           size="medium"
-          guardMs={LOG_GUARD_MS}
           style={styles.choice}
           onPress={() =>
             navigation.replace("Energy", { ...route.params, openedAtMs, isSynchronized })

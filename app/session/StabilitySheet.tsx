@@ -8,7 +8,6 @@ import { BulletList } from "../../components/ui/BulletList";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { Grid } from "../../components/ui/Grid";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectPatient } from "../../src/store/selectors/sessionSelectors";
 
@@ -35,14 +34,12 @@ export function StabilitySheet(): ReactElement {
           <Button
             label={t("answers.stable.label")}
             caption={t("answers.stable.hint")}
-            guardMs={LOG_GUARD_MS}
             onPress={() => chooseStability("stable")}
           />
           <Button
             label={t("answers.unstable.label")}
             caption={t("answers.unstable.hint")}
             tone="danger"
-            guardMs={LOG_GUARD_MS}
             onPress={() => chooseStability("unstable")}
           />
         </Grid>

@@ -14,7 +14,6 @@ import { ListCell } from "../../components/ui/ListCell";
 import { MessagePanel } from "../../components/ui/MessagePanel";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { Touchable } from "../../components/ui/Touchable";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { describeDay, groupByDay } from "../../src/review/historyDays";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
@@ -92,7 +91,7 @@ function OpenSessionSection(): ReactElement | null {
     <>
       <GroupLabel text={t("history.inProgress")} />
       <ListCard>
-        <Touchable guardMs={LOG_GUARD_MS} onPress={() => navigation.navigate("LiveSession")}>
+        <Touchable onPress={() => navigation.navigate("LiveSession")}>
           <OpenSessionItem session={session} />
         </Touchable>
       </ListCard>

@@ -15,16 +15,16 @@ import { ListCard } from "../../components/ui/ListCard";
 import { MenuItem } from "../../components/ui/MenuItem";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { Column, Row } from "../../components/ui/Stack";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { useAppSelector } from "../../src/store/hooks";
-import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
+import { selectIsInUse } from "../../src/store/selectors/sessionSelectors";
 import { SPACING } from "../../src/ui/tokens";
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startSession = useStartSession();
-  const hasOpenSession = useAppSelector(selectHasOpenSession);
+  // An idle session is more likely forgotten than running, so the main button starts a new one.
+  const hasOpenSession = useAppSelector(selectIsInUse);
 
   return (
     <ScreenLayout header={<BrandHeader />}>
@@ -55,7 +55,6 @@ export function HomeScreen(): ReactElement {
               tone="danger"
               title={t("home.start")}
               subtitle={t("home.startAnotherHint")}
-              guardMs={LOG_GUARD_MS}
               onPress={startSession}
             />
           )}

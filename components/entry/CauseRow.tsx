@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CAUSE_STATUSES, type CauseId } from "../../src/clinical/reversibleCauses";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import type { PayloadOf } from "../../src/record/eventData";
 import { getPatientState } from "../../src/session/timeline";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
@@ -51,7 +50,6 @@ export function CauseRow({ causeId }: { causeId: CauseId }): ReactElement {
         }))}
         value={currentStatus}
         tone={currentStatus && STATUS_TONES[currentStatus]}
-        guardMs={LOG_GUARD_MS}
         onChange={chooseStatus}
       />
     </Column>

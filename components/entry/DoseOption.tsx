@@ -16,7 +16,6 @@ import {
 } from "../../src/drugs/regimens";
 import { describeRoute } from "../../src/format/describeDose";
 import { joinTextParts } from "../../src/format/joinTextParts";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import type { DoseData } from "../../src/record/eventData";
 import { createDoseData, createInfusionData } from "../../src/record/eventFactories";
 import { findConflict } from "../../src/session/conflicts";
@@ -74,7 +73,6 @@ export function DoseOption({ regimenId, onLog }: Props): ReactElement {
         tone={isDiscouraged ? "neutral" : "drug"}
         variant={isDiscouraged ? "outlined" : encouragedVariant}
         size="medium"
-        guardMs={LOG_GUARD_MS}
         style={styles.button}
         onPress={() => onLog(dose)}
       />

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import type { Tone } from "../../src/ui/themes";
 import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
@@ -20,12 +19,7 @@ interface Props {
 export function EntryTile({ icon, tone, label, onPress }: Props): ReactElement {
   const surfaces = useSurfaceStyles();
   return (
-    <Touchable
-      aria-label={label}
-      guardMs={LOG_GUARD_MS}
-      style={[surfaces.tile, styles.tile]}
-      onPress={onPress}
-    >
+    <Touchable aria-label={label} style={[surfaces.tile, styles.tile]} onPress={onPress}>
       <IconBadge icon={icon} tone={tone} size={36} />
       <AppText variant="detail" weight="bold">
         {label}

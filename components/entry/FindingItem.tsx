@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type FindingId, isCircumstanceId } from "../../src/clinical/findings";
 import { describeFinding } from "../../src/format/describeEvent";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { createFindingData } from "../../src/record/eventFactories";
 import { hasFinding } from "../../src/session/patient/patientState";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
@@ -40,7 +39,6 @@ export function FindingItem({ findingId }: { findingId: FindingId }): ReactEleme
       title={describeFinding(findingId, t)}
       subtitle={circumstance?.clue}
       isChecked={isOnRecord}
-      guardMs={LOG_GUARD_MS}
       onPress={toggleFinding}
     />
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getGivenDrugName } from "../../src/format/describeDose";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import type { DoseData, DoseGiven } from "../../src/record/eventData";
 import { createInfusionData } from "../../src/record/eventFactories";
 import { AppText } from "../ui/AppText";
@@ -28,7 +27,6 @@ export function InfusionOption({ infusion, onChange, onStop }: Props): ReactElem
         tone="drug"
         variant="tinted"
         size="medium"
-        guardMs={LOG_GUARD_MS}
         onPress={() => onChange(createInfusionData(infusion, "change"))}
       />
       <Button
@@ -37,7 +35,6 @@ export function InfusionOption({ infusion, onChange, onStop }: Props): ReactElem
         tone="neutral"
         variant="outlined"
         size="medium"
-        guardMs={LOG_GUARD_MS}
         onPress={() => onStop(createInfusionData(infusion, "stop"))}
       />
     </Row>

@@ -55,7 +55,12 @@ function Key({ label, ...props }: TouchableProps & { label: string }): ReactElem
   const surfaces = useSurfaceStyles();
   const minHeight = useLiveLayout().isCompact ? TARGET_SIZES.standard : TARGET_SIZES.gloved;
   return (
-    <Touchable aria-label={label} style={[surfaces.tile, styles.key, { minHeight }]} {...props} />
+    <Touchable
+      isUnguarded
+      aria-label={label}
+      style={[surfaces.tile, styles.key, { minHeight }]}
+      {...props}
+    />
   );
 }
 

@@ -30,6 +30,7 @@ export function NumberBox({
 
   return (
     <Touchable
+      isUnguarded
       role="radio"
       aria-checked={isActive}
       aria-label={`${label}, ${text || NO_VALUE} ${unit}`}

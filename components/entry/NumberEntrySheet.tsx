@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { applyKey } from "../../src/input/keypad";
 import { NUMBER_RANGES, type NumberFieldId, type NumberRange } from "../../src/input/limits";
 import { getRangeError, type InputError } from "../../src/input/parseInput";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import type { Tone } from "../../src/ui/themes";
 import { BottomSheet, useCloseSheet } from "../ui/BottomSheet";
 import { Button } from "../ui/Button";
@@ -103,7 +102,7 @@ export function NumberEntrySheet<FieldId extends NumberFieldId>({
       footer={
         <Grid columnCount={2}>
           {secondaryButton}
-          <Button label={submitLabel} tone={tone} guardMs={LOG_GUARD_MS} onPress={submitValues} />
+          <Button label={submitLabel} tone={tone} onPress={submitValues} />
         </Grid>
       }
     >

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { RhythmCode } from "../../src/clinical/rhythms";
 import type { StripId } from "../../src/ecg/strips";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { Button } from "../ui/Button";
 import { Grid } from "../ui/Grid";
 import { SectionLabel } from "../ui/SectionLabel";
@@ -74,7 +73,6 @@ export function PulseRhythmOptions({
           tone="neutral"
           variant="outlined"
           size="medium"
-          guardMs={LOG_GUARD_MS}
           onPress={() => onPress("sinus")}
         />
         {!showsAll && (
@@ -83,7 +81,6 @@ export function PulseRhythmOptions({
             tone="neutral"
             variant="outlined"
             size="medium"
-            guardMs={LOG_GUARD_MS}
             onPress={() => setShowsAll(true)}
           />
         )}

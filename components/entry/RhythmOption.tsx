@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { RhythmCode } from "../../src/clinical/rhythms";
 import type { StripId } from "../../src/ecg/strips";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { createStylesHook } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
 import { useLiveLayout } from "../live/useLiveLayout";
@@ -29,7 +28,6 @@ export function RhythmOption({ rhythm, stripId, label, onPress }: Props): ReactE
 
   return (
     <Touchable
-      guardMs={LOG_GUARD_MS}
       style={[surfaces.tile, styles.option, rhythm === "organized" && styles.pulseOption]}
       onPress={() => onPress(rhythm)}
     >

@@ -1,6 +1,6 @@
 import { type EventData, isTreatment } from "../../src/record/eventData";
 import type { EventTime } from "../../src/record/sessionEvent";
-import { getTreatmentWarnings } from "../../src/session/treatmentWarnings";
+import { getTreatmentWarnings, isRepeatedDose } from "../../src/session/treatmentWarnings";
 import { useAppStore } from "../../src/store/hooks";
 import { selectElapsedMs, selectPatient } from "../../src/store/selectors/sessionSelectors";
 import { tickClock } from "../../src/store/thunks/clockThunks";
@@ -18,7 +18,7 @@ export interface LoggedEntry {
 type LogEntry = (data: EventData, tMs?: number) => Promise<LoggedEntry | null>;
 
 /**
- * Returns a function that logs an entry at `tMs`, or else at the tap. It asks once about a
+ * Returns a function that logs a typed entry at `tMs`, or any other at the tap. It asks once about a
  * treatment that contradicts the record, and resolves with `null` if nothing was logged.
  */
 export function useLogEntry(target?: EntryTarget): LogEntry {
@@ -31,10 +31,14 @@ export function useLogEntry(target?: EntryTarget): LogEntry {
 
     let data: EventData | null = requestedData;
     if (isTreatment(data)) {
+      const patient = selectPatient(store.getState());
       // The patient's present state says nothing about an earlier entry.
-      const warnings = getTreatmentWarnings(selectPatient(store.getState()), data).filter(
+      const warnings = getTreatmentWarnings(patient, data).filter(
         ({ kind }) => !target || kind === "unusualEnergy",
       );
+      const isOneTap = !target && tMs === undefined;
+      if (isOneTap && isRepeatedDose(patient, data, tapTime.tMs))
+        warnings.push({ kind: "repeatedDose" });
       if (warnings.length > 0) data = await confirmTreatment(data, warnings);
     }
     if (!data) return null;

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { RADII, SPACING } from "../../src/ui/tokens";
@@ -25,7 +24,7 @@ export function StartButton({ tone, icon, title, hint, onPress }: Props): ReactE
   const { solid, onSolid } = theme.tones[tone];
   const diameter = Math.min(useWindowDimensions().height * DIAMETER_TO_WINDOW_HEIGHT, MAX_DIAMETER);
   return (
-    <Touchable aria-label={title} guardMs={LOG_GUARD_MS} style={styles.button} onPress={onPress}>
+    <Touchable aria-label={title} style={styles.button} onPress={onPress}>
       <View
         style={[
           styles.ring,

@@ -3,9 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import type { ActionPrompt } from "../../src/session/actionPrompt";
+import type { RootState } from "../../src/store/createStore";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectActionPrompt, selectIsIdle } from "../../src/store/selectors/sessionSelectors";
 import { dismissReminder, logRhythm, setCprOn } from "../../src/store/thunks/eventThunks";
+import { TimedRegion } from "../session/TimedRegion";
 import { HintPrompt } from "./HintPrompt";
 import { IdlePrompt } from "./IdlePrompt";
 import { PromptButton } from "./PromptButton";
@@ -18,7 +20,22 @@ import { StoppedPrompt } from "./StoppedPrompt";
 /** Shows the one next action. A due dose has its own row, and never displaces it. */
 export function ActionRow(): ReactElement {
   const prompt = useAppSelector(selectActionPrompt, shallowEqual);
-  return useAppSelector(selectIsIdle) ? <IdlePrompt /> : <ActionPromptView prompt={prompt} />;
+  const isIdle = useAppSelector(selectIsIdle);
+
+  // The key gives each prompt its own controls, so the guard sees them as newly appeared.
+  return (
+    <TimedRegion selectActionKey={selectActionKey}>
+      {isIdle ? <IdlePrompt /> : <ActionPromptView key={getPromptKey(prompt)} prompt={prompt} />}
+    </TimedRegion>
+  );
+}
+
+function getPromptKey(prompt: ActionPrompt): string {
+  return prompt.kind === "hint" ? prompt.hintId : prompt.kind;
+}
+
+function selectActionKey(state: RootState): string {
+  return selectIsIdle(state) ? "idle" : getPromptKey(selectActionPrompt(state));
 }
 
 function ActionPromptView({ prompt }: { prompt: ActionPrompt }): ReactElement {

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectAirwayMode } from "../../src/store/selectors/sessionSelectors";
 import { setAirwayMode } from "../../src/store/thunks/eventThunks";
@@ -58,12 +57,7 @@ function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
   const theme = useTheme();
   const surfaces = useSurfaceStyles();
   return (
-    <Touchable
-      aria-label={label}
-      guardMs={LOG_GUARD_MS}
-      onPress={onPress}
-      style={[surfaces.tile, styles.tile]}
-    >
+    <Touchable aria-label={label} onPress={onPress} style={[surfaces.tile, styles.tile]}>
       <Icon name={icon} color={theme.tones.primary.text} size={22} />
       <AppText variant="detail" weight="bold">
         {label}

@@ -2,7 +2,6 @@ import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
 import type { RootState } from "../../src/store/createStore";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import {
@@ -42,7 +41,6 @@ export function CprButton(): ReactElement {
       tone={tone}
       variant={variant}
       size="large"
-      guardMs={TOGGLE_GUARD_MS}
       style={[styles.button, { borderColor: theme.tones[tone].solid }]}
       onPress={() => dispatch(setCprOn(action !== "pause"))}
     />

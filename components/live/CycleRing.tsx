@@ -5,7 +5,6 @@ import { shallowEqual } from "react-redux";
 import { DRUGS } from "../../src/drugs/drugs";
 import { getDrugName, getRegimen, type RegimenId } from "../../src/drugs/regimens";
 import { formatSpokenDuration } from "../../src/format/formatDuration";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { CYCLE_MS } from "../../src/session/cprCycle";
 import { isPendingReminder } from "../../src/session/drugReminders";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
@@ -69,7 +68,6 @@ function CountdownRing({ size }: { size: number }): ReactElement {
   return (
     <Touchable
       aria-label={`${label}. ${t("session.dismissRhythmCheck")}`}
-      guardMs={LOG_GUARD_MS}
       onPress={() => dispatch(dismissReminder("rhythmCheck"))}
     >
       {ring}
@@ -104,9 +102,13 @@ function DoseRing({ size, regimenId }: { size: number; regimenId: RegimenId }): 
 
 function PhaseRing({ size, onsetMs }: { size: number; onsetMs: number }): ReactElement {
   const { t } = useTranslation();
-  const { phase, episodeCount } = useAppSelector(selectPatient);
+  const { phase, phaseEvent, episodeCount } = useAppSelector(selectPatient);
   const durationMs = useAgeMs(onsetMs);
-  const pulseCaption = t(episodeCount > 0 ? "session.sinceRosc" : "session.withPulse");
+  const pulseCaption = t(
+    episodeCount > 0 && phaseEvent?.timing !== "untimed"
+      ? "session.sinceRosc"
+      : "session.withPulse",
+  );
   const caption = phase === "stopped" ? t("session.stopped") : pulseCaption;
 
   return (

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { RADII, TARGET_SIZES } from "../../src/ui/tokens";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
@@ -18,7 +17,6 @@ export function DismissButton({ subject, color, onPress }: Props): ReactElement 
   return (
     <Touchable
       aria-label={`${t("prompts.dismiss")}, ${subject}`}
-      guardMs={LOG_GUARD_MS}
       style={[styles.button, { backgroundColor: `${color}24` }]}
       onPress={onPress}
     >

@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { shallowEqual } from "react-redux";
-import type { RemindedRegimenId } from "../../src/drugs/regimens";
+import type { RegimenId, RemindedRegimenId } from "../../src/drugs/regimens";
+import type { RootState } from "../../src/store/createStore";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectDueRegimenIds } from "../../src/store/selectors/sessionSelectors";
+import { TimedRegion } from "../session/TimedRegion";
 import { DueDosePrompt } from "./DueDosePrompt";
 import { GivenDrugsPrompt } from "./GivenDrugsPrompt";
 
@@ -13,13 +15,23 @@ export function DrugRow(): ReactElement {
   if (chosenId && !dueIds.includes(chosenId)) setChosenId(undefined);
 
   const regimenId = chosenId ?? dueIds[0];
-  if (!regimenId) return <GivenDrugsPrompt />;
+  const index = dueIds.findIndex((dueId) => dueId === regimenId);
+  const pager =
+    dueIds.length > 1
+      ? { number: index + 1, count: dueIds.length, onNext: () => setChosenId(dueIds[index + 1]) }
+      : undefined;
 
-  const index = dueIds.indexOf(regimenId);
-  const pager = {
-    number: index + 1,
-    count: dueIds.length,
-    onNext: () => setChosenId(dueIds[index + 1]),
-  };
-  return <DueDosePrompt regimenId={regimenId} pager={dueIds.length > 1 ? pager : undefined} />;
+  return (
+    <TimedRegion selectActionKey={selectFirstDueId}>
+      {regimenId ? (
+        <DueDosePrompt key={regimenId} regimenId={regimenId} pager={pager} />
+      ) : (
+        <GivenDrugsPrompt />
+      )}
+    </TimedRegion>
+  );
+}
+
+function selectFirstDueId(state: RootState): RegimenId | undefined {
+  return selectDueRegimenIds(state)[0];
 }

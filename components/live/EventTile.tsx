@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from "react";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { createStylesHook, useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { SPACING } from "../../src/ui/tokens";
@@ -27,7 +26,7 @@ export function EventTile({ icon, tone, label, onPress, children }: Props): Reac
   const { isCompact, contentScale } = useLiveLayout();
 
   return (
-    <Touchable guardMs={LOG_GUARD_MS} onPress={onPress} style={[surfaces.tile, styles.tile]}>
+    <Touchable onPress={onPress} style={[surfaces.tile, styles.tile]}>
       <Row style={styles.heading}>
         {icon && !isCompact && (
           <Icon name={icon} color={theme.tones[tone].text} size={15 * contentScale} />

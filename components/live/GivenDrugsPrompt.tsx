@@ -56,7 +56,7 @@ function describeGivenDrug(patient: PatientState, t: TFunction): string {
     patient.doses.at(-1);
   if (!dose) return t("prompts.noDrugGiven");
 
-  const name = dose.payload.drugId ? getGivenDrugName(dose.payload) : t("review.otherDrug");
+  const name = dose.payload.drugId ? getGivenDrugName(dose.payload) : t("common.other");
   const isRunning = patient.infusions.some(
     ({ payload }) => getDrugKey(payload) === getDrugKey(dose.payload),
   );
@@ -81,5 +81,5 @@ function CareLine({ patient }: { patient: PatientState }): ReactNode {
 }
 
 function describeRunningInfusion({ drugId, doseText }: DoseGiven, t: TFunction): string {
-  return `${drugId ? DRUGS[drugId].abbreviation : t("review.otherDrug")} ${doseText ?? t("events.rateNotRecorded")}`;
+  return `${drugId ? DRUGS[drugId].abbreviation : t("common.other")} ${doseText ?? t("events.rateNotRecorded")}`;
 }

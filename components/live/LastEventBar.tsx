@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { describeEvent } from "../../src/format/describeEvent";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { getOffsetMs } from "../../src/session/eventRows";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectOriginMs, selectUndoableEvents } from "../../src/store/selectors/sessionSelectors";
@@ -32,7 +31,6 @@ export function LastEventBar(): ReactElement {
     <Row wraps={isLargeText}>
       <Touchable
         aria-label={`${offset} ${description}, ${t("sheets.timeline.title")}`.trim()}
-        guardMs={LOG_GUARD_MS}
         style={[styles.entry, isLargeText ? styles.fullWidth : styles.flexible]}
         onPress={() => navigation.navigate("Progress", { viewId: "timeline" })}
       >
@@ -58,7 +56,6 @@ export function LastEventBar(): ReactElement {
         variant="outlined"
         size="small"
         disabled={!event}
-        guardMs={LOG_GUARD_MS}
         onPress={() => dispatch(undoLastTap())}
       />
     </Row>

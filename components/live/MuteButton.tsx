@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectIsMetronomeOn } from "../../src/store/selectors/audioSelectors";
-import { metronomeOverridden } from "../../src/store/slices/liveSlice";
+import { metronomeOverridden } from "../../src/store/slices/activeRecordSlice";
 import { Button } from "../ui/Button";
 
 const ON_STYLE = { icon: "volume-high", tone: "primary", variant: "tinted" } as const;
@@ -27,7 +26,6 @@ export function MuteButton(): ReactElement {
       label={isOn ? String(rateBpm) : t("session.muted")}
       {...(isAudioStopped ? STOPPED_STYLE : switchStyle)}
       size="small"
-      guardMs={TOGGLE_GUARD_MS}
       style={styles.button}
       onPress={() => dispatch(metronomeOverridden(!isOn))}
     />

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { useAppearance } from "../../src/ui/appearance";
 import { RADII, TARGET_SIZES } from "../../src/ui/tokens";
 import { Button, type ButtonProps } from "../ui/Button";
@@ -9,12 +8,7 @@ import { Button, type ButtonProps } from "../ui/Button";
 export function PromptButton({ style, ...props }: ButtonProps): ReactElement {
   const { isLargeText } = useAppearance();
   return (
-    <Button
-      size="medium"
-      guardMs={LOG_GUARD_MS}
-      style={[styles.button, isLargeText && styles.wide, style]}
-      {...props}
-    />
+    <Button size="medium" style={[styles.button, isLargeText && styles.wide, style]} {...props} />
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { createStylesHook, useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { RADII, SPACING } from "../../src/ui/tokens";
@@ -103,7 +102,7 @@ export function PromptCard({
   return (
     <View style={[styles.card, fill, style]}>
       {onPress ? (
-        <Touchable guardMs={LOG_GUARD_MS} style={styles.text} onPress={onPress}>
+        <Touchable style={styles.text} onPress={onPress}>
           {content}
         </Touchable>
       ) : (

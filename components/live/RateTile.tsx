@@ -41,6 +41,7 @@ export function RateTile(): ReactElement {
 
   return (
     <Touchable
+      isUnguarded
       aria-label={[t("session.tapRate"), rateBpm !== null && `${rateBpm}/min`, describeReading()]
         .filter(Boolean)
         .join(", ")}

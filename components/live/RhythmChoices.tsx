@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { useAppDispatch } from "../../src/store/hooks";
 import { logRhythm } from "../../src/store/thunks/eventThunks";
 import { useAppearance } from "../../src/ui/appearance";
@@ -30,7 +29,6 @@ export function RhythmChoices(): ReactElement {
           label={t(labelKey)}
           tone={getRhythmTone(rhythm)}
           variant="tinted"
-          guardMs={LOG_GUARD_MS}
           style={[
             styles.choice,
             !isLargeText && styles.narrowChoice,

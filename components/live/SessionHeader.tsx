@@ -3,23 +3,30 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { formatClockMinute } from "../../src/format/formatSessionTime";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectProtocolPosition } from "../../src/store/selectors/protocolSelectors";
+import { selectIsIdle, selectOriginMs } from "../../src/store/selectors/sessionSelectors";
+import { useTheme } from "../../src/ui/appearance";
+import { TARGET_SIZES } from "../../src/ui/tokens";
 import { StageStrip } from "../megacode/StageStrip";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
+import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
-import { Column, Row } from "../ui/Stack";
+import { Row } from "../ui/Stack";
+import { Touchable } from "../ui/Touchable";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { MuteButton } from "./MuteButton";
 
 export function SessionHeader(): ReactElement {
   const { t } = useTranslation();
+  const theme = useTheme();
   const navigation = useNavigation();
   const session = useAppSelector((state) => state.activeRecord?.session);
   const protocolPosition = useAppSelector(selectProtocolPosition);
+  const originMs = useAppSelector(selectOriginMs);
+  const isIdle = useAppSelector(selectIsIdle);
   const faultText = useAppSelector(({ device }) => {
     if (device.isAudioStopped) return t("session.audioStopped");
     return device.hasUnsavedChanges ? t("session.notSaved") : null;
@@ -35,27 +42,27 @@ export function SessionHeader(): ReactElement {
   return (
     <FontScaleLimit maxScale={1}>
       <Row style={styles.header}>
-        <IconButton
-          icon="chevron-down"
-          label={t("session.minimize")}
-          guardMs={LOG_GUARD_MS}
-          onPress={navigation.goBack}
-        />
+        <IconButton icon="chevron-down" label={t("session.minimize")} onPress={navigation.goBack} />
         {session?.kind === "megacode" && <StageStrip faultText={faultText} />}
         {session?.kind === "live" && (
           <>
-            <Column grows>
-              <AppText variant="label" weight="heavy" role="heading">
+            <Touchable
+              disabled={isIdle}
+              style={styles.title}
+              onPress={() => navigation.navigate("LateStart")}
+            >
+              <AppText variant="label" weight="heavy">
                 {t("session.title")}
               </AppText>
-              <AppText
-                variant="caption"
-                weight={faultText ? "bold" : "medium"}
-                tone={faultText ? "danger" : "neutral"}
-              >
-                {faultText ?? t("session.startedAt", { time: formatClockMinute(session) })}
-              </AppText>
-            </Column>
+              <Row gap="xs">
+                <AppText variant="caption" weight="bold" tone={faultText ? "danger" : "primary"}>
+                  {faultText ?? t("session.from", { time: formatClockMinute(session, originMs) })}
+                </AppText>
+                {!faultText && (
+                  <Icon name="caret-down" color={theme.tones.primary.text} size={11} />
+                )}
+              </Row>
+            </Touchable>
             <IconButton
               icon="git-network-outline"
               label={t("common.tabs.protocols")}
@@ -69,12 +76,14 @@ export function SessionHeader(): ReactElement {
           tone="danger"
           variant="outlined"
           size="small"
-          guardMs={LOG_GUARD_MS}
-          onPress={() => navigation.navigate("EndSession", { endTime: "now" })}
+          onPress={() => navigation.navigate("EndSession")}
         />
       </Row>
     </FontScaleLimit>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: 6 } });
+const styles = StyleSheet.create({
+  header: { gap: 6 },
+  title: { flex: 1, justifyContent: "center", minHeight: TARGET_SIZES.standard },
+});

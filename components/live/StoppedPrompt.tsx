@@ -29,7 +29,7 @@ export function StoppedPrompt(): ReactElement | null {
           : t("prompts.stopped.complete")
       }
       linkLabel=""
-      onPress={() => navigation.navigate("EndSession", { endTime: "now" })}
+      onPress={() => navigation.navigate("EndSession")}
     />
   );
 }

@@ -16,6 +16,7 @@ import { formatOffset } from "../../src/time/formatTime";
 import { useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { SPACING } from "../../src/ui/tokens";
+import { TimedRegion } from "../session/TimedRegion";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
@@ -42,7 +43,9 @@ export function TimerCard(): ReactElement {
           <ElapsedReadout fontSize={Math.round((38 + 26 * heightRatio) * contentScale)} />
           <PhaseBadge />
         </Column>
-        <CycleRing size={Math.round((82 + 44 * heightRatio) * contentScale)} />
+        <TimedRegion selectActionKey={selectIsRhythmCheckDue}>
+          <CycleRing size={Math.round((82 + 44 * heightRatio) * contentScale)} />
+        </TimedRegion>
       </Card>
     </FontScaleLimit>
   );

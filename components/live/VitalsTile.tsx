@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeVitalFigures, type VitalRating } from "../../src/format/describeVitalFigures";
 import { formatApproximateDuration } from "../../src/format/formatDuration";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectPatient } from "../../src/store/selectors/sessionSelectors";
 import { MINUTE_MS } from "../../src/time/time";
@@ -34,7 +33,7 @@ export function VitalsTile(): ReactElement {
   return (
     <Row gap="xs" style={[surfaces.tile, styles.tile]}>
       {timesMs.length === 0 ? (
-        <Touchable guardMs={LOG_GUARD_MS} style={styles.content} onPress={openKeypad}>
+        <Touchable style={styles.content} onPress={openKeypad}>
           <IconBadge icon="add" size={34} />
           <Column grows>
             <AppText variant="label" tone="primary">
@@ -46,7 +45,7 @@ export function VitalsTile(): ReactElement {
           </Column>
         </Touchable>
       ) : (
-        <Touchable guardMs={LOG_GUARD_MS} style={styles.content} onPress={openKeypad}>
+        <Touchable style={styles.content} onPress={openKeypad}>
           {figures.map(({ label, value, rating }) => (
             <Column key={label}>
               <AppText variant="caption" weight="bold" tone="neutral">

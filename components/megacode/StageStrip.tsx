@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { SCENARIOS } from "../../src/megacode/scenarios";
 import { useAppSelector } from "../../src/store/hooks";
 import {
@@ -33,7 +32,6 @@ export function StageStrip({ faultText }: Props): ReactElement | null {
 
   return (
     <Touchable
-      guardMs={LOG_GUARD_MS}
       style={[styles.strip, { backgroundColor: solid }]}
       onPress={() => navigation.navigate("Instructor")}
     >

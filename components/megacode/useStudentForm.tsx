@@ -2,7 +2,6 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MAX_STUDENT_LABEL_LENGTH } from "../../src/input/limits";
 import { getLengthError } from "../../src/input/parseInput";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { opensWithPulse } from "../../src/megacode/scenarios";
 import type { ScenarioId } from "../../src/record/megacodeRecord";
 import { useStartSession } from "../session/useStartSession";
@@ -42,7 +41,6 @@ export function useStudentForm(
         label={t("megacode.start")}
         icon="play"
         disabled={error !== null}
-        guardMs={LOG_GUARD_MS}
         onPress={startMegacode}
       />
     ),

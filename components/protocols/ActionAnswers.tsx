@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { describeAnswer } from "../../src/format/describeStep";
 import type { StepText } from "../../src/i18n/translation";
-import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
 import { isLinkedReference, rewindPosition } from "../../src/protocols/protocolPosition";
 import { getNode } from "../../src/protocols/protocols";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
@@ -33,7 +32,6 @@ export function ActionAnswers({ position, onMove }: Props): ReactElement {
       <Button
         label={t("protocols.resumeSequence")}
         size="medium"
-        guardMs={TOGGLE_GUARD_MS}
         onPress={() => onMove(rewindPosition(position, -1))}
       />
     );
@@ -55,7 +53,6 @@ export function ActionAnswers({ position, onMove }: Props): ReactElement {
               caption={effect}
               tone={getAnswerTone(option.answerId) ?? "primary"}
               size="medium"
-              guardMs={TOGGLE_GUARD_MS}
               style={styles.answer}
               onPress={() => answerStep(position, option)}
             />

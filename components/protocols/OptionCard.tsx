@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { describeAnswer } from "../../src/format/describeStep";
-import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
 import type { NodeOption } from "../../src/protocols/protocolNode";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
 import { useAppSelector } from "../../src/store/hooks";
@@ -32,7 +31,7 @@ export function OptionCard({ position, option, onPress }: Props): ReactElement {
   const { answerId, stripId } = option;
   const tone = getAnswerTone(answerId);
   return (
-    <Touchable guardMs={TOGGLE_GUARD_MS} style={[surfaces.card, styles.card]} onPress={onPress}>
+    <Touchable style={[surfaces.card, styles.card]} onPress={onPress}>
       <Row>
         <Column grows>
           <AppText variant="heading" tone={tone}>

@@ -1,7 +1,6 @@
 import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { TOGGLE_GUARD_MS } from "../../src/input/pressGuard";
 import type { PathEntry } from "../../src/protocols/protocolPosition";
 import { getNode } from "../../src/protocols/protocols";
 import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
@@ -35,7 +34,6 @@ export function PathChips({ path, onSelect }: Props): ReactElement {
             <Touchable
               key={pathIndex}
               aria-label={t("protocols.returnToStep", { label, stepNumber: pathIndex + 1 })}
-              guardMs={TOGGLE_GUARD_MS}
               style={styles.chip}
               onPress={() => onSelect(pathIndex)}
             >

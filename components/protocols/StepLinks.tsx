@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DRUGS } from "../../src/drugs/drugs";
 import type { StepText } from "../../src/i18n/translation";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { advancePosition } from "../../src/protocols/protocolPosition";
 import { getNode } from "../../src/protocols/protocols";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
@@ -68,7 +67,6 @@ export function StepLinks({ position, onMove }: Props): ReactElement {
           tone="danger"
           title={t("protocols.startSession")}
           subtitle={t(hasPulse ? "protocols.startWithPulse" : "protocols.startWithoutPulse")}
-          guardMs={LOG_GUARD_MS}
           onPress={startSessionHere}
         />
       )}

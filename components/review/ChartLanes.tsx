@@ -92,7 +92,8 @@ export function MarkerLane({
   pointsPerMs,
 }: LaneProps & { events: EventTime[]; tone: "warning" | "drug" }): ReactElement[] {
   const { solid, onSolid } = useTheme().tones[tone];
-  return clusterEvents(events, (MARKER_SIZE + 1) / pointsPerMs).map(({ tMs, eventCount }) => (
+  const timedEvents = events.filter(({ timing }) => timing !== "untimed");
+  return clusterEvents(timedEvents, (MARKER_SIZE + 1) / pointsPerMs).map(({ tMs, eventCount }) => (
     <View
       key={tMs}
       style={[styles.marker, { backgroundColor: solid, left: tMs * pointsPerMs - MARKER_SIZE / 2 }]}

@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { createStylesHook, useTheme } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
@@ -39,7 +38,7 @@ export function DeletableRow({ sessionId, children }: Props): ReactElement {
     return (
       <View style={styles.actionArea}>
         {isSwiped && (
-          <Touchable guardMs={LOG_GUARD_MS} style={styles.action} onPress={requestDeletion}>
+          <Touchable style={styles.action} onPress={requestDeletion}>
             <Icon name="trash-outline" color={onSolid} />
             <FontScaleLimit maxScale={1.5}>
               <AppText variant="footnote" weight="bold" color={onSolid}>

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { createExportFile, type ExportFormat } from "../../src/export/createExportFile";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import type { SessionRecord } from "../../src/record/sessionRecord";
 import { useAppDispatch } from "../../src/store/hooks";
 import { shareExportFile } from "../../src/store/thunks/exportThunks";
@@ -30,7 +29,6 @@ export function ExportButtons({ record }: { record: SessionRecord }): ReactEleme
         variant="outlined"
         size="medium"
         isBusy={sharingFormat === "txt"}
-        guardMs={LOG_GUARD_MS}
         onPress={() => exportSession("txt")}
       />
       <Button
@@ -38,7 +36,6 @@ export function ExportButtons({ record }: { record: SessionRecord }): ReactEleme
         icon="share-outline"
         size="medium"
         isBusy={sharingFormat === "csv"}
-        guardMs={LOG_GUARD_MS}
         onPress={() => exportSession("csv")}
       />
     </Grid>

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { describeDrugsGiven } from "../../src/format/describeSummary";
+import { describeDrugsGiven, describeOutcome } from "../../src/format/describeSummary";
 import { formatSpokenDuration } from "../../src/format/formatDuration";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import type { Outcome } from "../../src/record/sessionRecord";
 import type { SessionSummary } from "../../src/session/sessionSummary";
-import { getPatientState, type Timeline } from "../../src/session/timeline";
+import type { Timeline } from "../../src/session/timeline";
 import { formatOffset } from "../../src/time/formatTime";
 import { OUTCOME_STYLES } from "../session/eventStyles";
 import { AppText } from "../ui/AppText";
@@ -25,19 +25,18 @@ interface Props {
 /** The duration, the outcome and the chart. */
 export function OverviewCard({ timeline, summary, outcome }: Props): ReactElement {
   const { t } = useTranslation();
-  const { durationMs, cycleCount, defibrillationCount, cardioversionCount } = summary;
-  const drugTexts = describeDrugsGiven(summary, t);
-  const outcomeKey = outcome ?? "none";
-  const { phase, doses } = getPatientState(timeline);
-  const roscMs = summary.roscTimesMs.at(-1);
+  const { durationMs, originMs, cycleCount, patient, episodes } = summary;
+  const { doses, defibrillations, cardioversions } = patient;
+  const drugTexts = describeDrugsGiven(patient, t);
+  const end = episodes.at(-1)?.end;
   const outcomeLabel =
-    outcome === "rosc" && phase === "pulse" && roscMs !== undefined
-      ? t("review.roscAt", { offset: formatOffset(roscMs) })
-      : t(`review.outcomes.${outcomeKey}`);
+    outcome === "rosc" && end?.kind === "rosc" && end.tMs !== null
+      ? t("review.roscAt", { offset: formatOffset(end.tMs - originMs) })
+      : describeOutcome(outcome, episodes.length > 0, t);
   const counts = joinTextParts([
     cycleCount !== null && t("review.cycleCount", { count: cycleCount }),
-    t("review.shockCount", { count: defibrillationCount }),
-    cardioversionCount > 0 && t("review.cardioversionCount", { count: cardioversionCount }),
+    t("review.shockCount", { count: defibrillations.length }),
+    cardioversions.length > 0 && t("review.cardioversionCount", { count: cardioversions.length }),
     t("review.doseCount", { count: doses.length }),
   ]);
 
@@ -53,13 +52,15 @@ export function OverviewCard({ timeline, summary, outcome }: Props): ReactElemen
           >
             <NumericReadout value={formatOffset(durationMs)} fontSize={40} />
           </View>
-          <Badge label={outcomeLabel} {...OUTCOME_STYLES[outcomeKey]} />
+          <Badge label={outcomeLabel} {...OUTCOME_STYLES[outcome ?? "none"]} />
         </Row>
         <AppText variant="footnote" tone="neutral">
           {counts}
         </AppText>
       </Column>
-      {timeline.length > 0 && <SessionChart timeline={timeline} durationMs={durationMs} />}
+      {timeline.length > 0 && (
+        <SessionChart timeline={timeline} durationMs={durationMs + originMs} />
+      )}
       {drugTexts.length > 0 && (
         <Row wraps gap="xs">
           {drugTexts.map((text) => (

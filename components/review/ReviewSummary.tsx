@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { describeSummary, type FigureId } from "../../src/format/describeSummary";
-import type { Outcome } from "../../src/record/sessionRecord";
+import { getRecordedMs, type SessionRecord } from "../../src/record/sessionRecord";
+import type { Delay } from "../../src/session/episodeSummary";
 import { summarizeSession } from "../../src/session/sessionSummary";
-import type { Timeline } from "../../src/session/timeline";
+import { buildRecordTimeline } from "../../src/session/timeline";
 import type { Tone } from "../../src/ui/themes";
 import { SPACING } from "../../src/ui/tokens";
 import { getCcfPresentation } from "../session/ccfPresentation";
@@ -16,28 +17,27 @@ import { Grid } from "../ui/Grid";
 import { NumericReadout } from "../ui/NumericReadout";
 import { OverviewCard } from "./OverviewCard";
 
-const LISTED_FIGURE_IDS: FigureId[] = ["firstRhythm", "rosc", "longestPause", "longPauses"];
+const LISTED_FIGURE_IDS: FigureId[] = [
+  "firstRhythm",
+  "rosc",
+  "stop",
+  "longestPause",
+  "longPauses",
+  "details",
+];
 
-interface Props {
-  timeline: Timeline;
-  durationMs: number;
-  outcome: Outcome | null;
-}
-
-/** Memoized, because its screen renders on each keystroke in the notes. */
-export const ReviewSummary = memo(function ReviewSummary({
-  timeline,
-  durationMs,
-  outcome,
-}: Props): ReactElement {
+export function ReviewSummary({ record }: { record: SessionRecord }): ReactElement {
   const { t } = useTranslation();
-  const summary = summarizeSession(timeline, durationMs);
-  const figures = describeSummary(summary, outcome, t);
+  const { outcome } = record.session;
+  const timeline = buildRecordTimeline(record);
+  const summary = summarizeSession(timeline, getRecordedMs(record));
+  const [firstEpisode] = summary.episodes;
+  const figures = describeSummary(summary, record.session, t);
   const longPauseCount = summary.longPauseCount ?? 0;
 
-  function describeDelay(delayMs: number | null): Pick<FigureTileProps, "caption" | "tone"> {
+  function getDelayCaption(delayMs: Delay = null): Pick<FigureTileProps, "caption" | "tone"> {
     if (delayMs === null) return { caption: t("review.noneLogged"), tone: "neutral" };
-    return { caption: t(summary.arrestOnsetMs === 0 ? "review.fromStart" : "review.fromArrest") };
+    return { caption: t(firstEpisode?.onsetMs === 0 ? "review.fromStart" : "review.fromArrest") };
   }
 
   return (
@@ -51,12 +51,12 @@ export const ReviewSummary = memo(function ReviewSummary({
         <FigureTile
           label={t("review.firstShock")}
           value={figures.firstShock}
-          {...describeDelay(summary.timeToFirstShockMs)}
+          {...getDelayCaption(firstEpisode?.firstShockDelayMs)}
         />
         <FigureTile
           label={t("review.firstEpinephrine")}
           value={figures.firstEpinephrine}
-          {...describeDelay(summary.timeToFirstEpinephrineMs)}
+          {...getDelayCaption(firstEpisode?.firstEpinephrineDelayMs)}
         />
       </Grid>
       {longPauseCount > 0 && (
@@ -80,7 +80,7 @@ export const ReviewSummary = memo(function ReviewSummary({
       </Card>
     </>
   );
-});
+}
 
 interface FigureTileProps {
   label: string;

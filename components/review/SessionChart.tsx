@@ -5,7 +5,7 @@ import { DRUGS } from "../../src/drugs/drugs";
 import { getAxisTicksMs, getRhythmSpans } from "../../src/review/chartLayout";
 import { describeChart } from "../../src/review/describeChart";
 import { getCprIntervals, isLongPause } from "../../src/session/compressionFraction";
-import { getPatientState, type Timeline } from "../../src/session/timeline";
+import { getOriginMs, getPatientState, type Timeline } from "../../src/session/timeline";
 import { formatDuration } from "../../src/time/formatTime";
 import { SECOND_MS } from "../../src/time/time";
 import { createStylesHook } from "../../src/ui/appearance";
@@ -27,7 +27,8 @@ export function SessionChart({ timeline, durationMs }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [plotWidth, setPlotWidth] = useState(0);
-  const axisMs = Math.max(durationMs, SECOND_MS);
+  const originMs = getOriginMs(timeline);
+  const axisMs = Math.max(durationMs - originMs, SECOND_MS);
   const pointsPerMs = plotWidth / axisMs;
   const cprIntervals = getCprIntervals(timeline, durationMs);
   const { doses } = getPatientState(timeline);
@@ -49,7 +50,7 @@ export function SessionChart({ timeline, durationMs }: Props): ReactElement {
       content: <MarkerLane events={shocks} tone="warning" pointsPerMs={pointsPerMs} />,
     },
     ...[...new Set(doses.map((dose) => dose.payload.drugId))].map((drugId) => ({
-      label: drugId ? DRUGS[drugId].abbreviation : t("review.otherDrug"),
+      label: drugId ? DRUGS[drugId].abbreviation : t("common.other"),
       content: (
         <MarkerLane
           events={doses.filter((dose) => dose.payload.drugId === drugId)}
@@ -94,7 +95,7 @@ export function SessionChart({ timeline, durationMs }: Props): ReactElement {
               </View>
             ))}
           {lanes.map(({ label, content }) => (
-            <View key={label} style={styles.lane}>
+            <View key={label} style={[styles.lane, { marginLeft: -originMs * pointsPerMs }]}>
               {plotWidth > 0 && content}
             </View>
           ))}

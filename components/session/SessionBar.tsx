@@ -7,8 +7,8 @@ import { getDrugName } from "../../src/drugs/regimens";
 import { describeBarStatus } from "../../src/format/describeBarStatus";
 import { describeEvent } from "../../src/format/describeEvent";
 import { formatSpokenDuration } from "../../src/format/formatDuration";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import type { BarStatus } from "../../src/session/barStatus";
+import type { RootState } from "../../src/store/createStore";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import {
   selectBarStatus,
@@ -34,6 +34,7 @@ import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
+import { TimedRegion } from "./TimedRegion";
 
 const ALERT_TONES: Partial<Record<BarStatus["kind"], Tone>> = {
   shock: "warning",
@@ -51,9 +52,17 @@ export function SessionBar(): ReactElement | null {
 
   return (
     <FontScaleLimit maxScale={1}>
-      <View style={styles.frame}>{isIdle ? <IdlePrompt /> : <StatusBarContent />}</View>
+      <View style={styles.frame}>
+        <TimedRegion selectActionKey={selectActionKey}>
+          {isIdle ? <IdlePrompt /> : <StatusBarContent />}
+        </TimedRegion>
+      </View>
     </FontScaleLimit>
   );
+}
+
+function selectActionKey(state: RootState): string | boolean {
+  return selectRecentEvent(state)?.id ?? selectDueRegimenIds(state)[0] ?? selectIsIdle(state);
 }
 
 /** The time, what is due, and what was just logged. The text leads back to the Live Session. */
@@ -79,7 +88,6 @@ function StatusBarContent(): ReactElement {
         aria-label={[t("session.barLink"), formatSpokenDuration(elapsedMs, t), ...alerts, detail]
           .filter(Boolean)
           .join(", ")}
-        guardMs={LOG_GUARD_MS}
         style={styles.link}
         onPress={() => navigation.navigate("LiveSession", undefined, { pop: true })}
       >
@@ -122,7 +130,7 @@ function StatusBarContent(): ReactElement {
         )}
         {!recentEvent && dueText && (
           <>
-            <LogDoseButton regimenId={dueRegimenId} />
+            <LogDoseButton key={dueRegimenId} regimenId={dueRegimenId} />
             <DismissButton
               subject={dueText}
               color={onSolid}

@@ -15,7 +15,8 @@ import { getEventStyle } from "./eventStyles";
 
 interface Props {
   row: EventRow;
-  session: SessionStart;
+  /** Adds the clock time. */
+  session?: SessionStart;
 }
 
 /** One event with its offset, clock time and corrections. */
@@ -32,7 +33,7 @@ export function TimelineRow({ row, session }: Props): ReactElement {
       {formatRowOffset(offsetMs)}
     </AppText>
   );
-  const clockTime = (
+  const clockTime = session && (
     <AppText variant="footnote" tone="neutral" isTabular>
       {offsetMs !== null && getLocalTimestamp(session, event.tMs).time}
     </AppText>

@@ -44,6 +44,8 @@ const EVENT_STYLES: Record<Exclude<EventData["type"], "rhythm">, IconStyle> = {
   procedure: { icon: "checkmark", tone: "primary" },
   etco2: { icon: "analytics-outline", tone: "neutral" },
   vitals: { icon: "speedometer-outline", tone: "neutral" },
+  blood_result: { icon: "flask-outline", tone: "neutral" },
+  fluid: { icon: "water-outline", tone: "primary" },
   observation: { icon: "eye-outline", tone: "neutral" },
   finding: { icon: "clipboard-outline", tone: "warning" },
   cause: { icon: "list-outline", tone: "neutral" },

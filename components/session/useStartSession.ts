@@ -7,9 +7,20 @@ import { useConfirmation } from "../ui/ConfirmationProvider";
 
 /** Returns a function that starts and shows a session, and first asks if one is open. */
 export function useStartSession(): (options?: SessionOptions) => Promise<void> {
+  const navigation = useNavigation();
+  const requestSession = useRequestSession();
+
+  return async (options) => {
+    if (!(await requestSession(options))) return;
+    navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+    navigation.navigate("LiveSession");
+  };
+}
+
+/** Like `useStartSession`, without leaving the screen. It resolves with whether one started. */
+export function useRequestSession(): (options?: SessionOptions) => Promise<boolean> {
   const { t } = useTranslation();
   const store = useAppStore();
-  const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
 
   return async (options) => {
@@ -21,10 +32,9 @@ export function useStartSession(): (options?: SessionOptions) => Promise<void> {
         message: t("confirmations.replaceSession.message"),
         confirmLabel: t("confirmations.replaceSession.confirm"),
       });
-      if (answer === "cancel") return;
+      if (answer === "cancel") return false;
     }
     store.dispatch(startSession(options));
-    navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
-    navigation.navigate("LiveSession");
+    return true;
   };
 }

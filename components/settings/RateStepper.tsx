@@ -23,6 +23,7 @@ export function RateStepper(): ReactElement {
   const stepper = (
     <Row>
       <IconButton
+        isUnguarded
         icon="remove"
         label={t("settings.slower")}
         disabled={rateBpm <= MIN_RATE_BPM}
@@ -32,6 +33,7 @@ export function RateStepper(): ReactElement {
         {rateBpm}
       </AppText>
       <IconButton
+        isUnguarded
         icon="add"
         label={t("settings.faster")}
         disabled={rateBpm >= MAX_RATE_BPM}

@@ -14,20 +14,11 @@ interface Props {
   title?: string;
   message?: string;
   onPress?: () => unknown;
-  guardMs?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A tinted notice. With `onPress` it is a button and shows a chevron. */
-export function Banner({
-  tone,
-  icon,
-  title,
-  message,
-  onPress,
-  guardMs,
-  style,
-}: Props): ReactElement {
+export function Banner({ tone, icon, title, message, onPress, style }: Props): ReactElement {
   const { theme, isLargeText } = useAppearance();
   const colors = theme.tones[tone];
   const bannerStyle = [
@@ -54,7 +45,7 @@ export function Banner({
   );
   if (!onPress) return <View style={bannerStyle}>{content}</View>;
   return (
-    <Touchable onPress={onPress} guardMs={guardMs} style={bannerStyle}>
+    <Touchable onPress={onPress} style={bannerStyle}>
       {content}
       <Icon name="chevron-forward" color={colors.text} size={18} />
     </Touchable>

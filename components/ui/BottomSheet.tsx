@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -9,13 +9,13 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { createStylesHook } from "../../src/ui/appearance";
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../../src/ui/tokens";
 import { AppText } from "./AppText";
 import { EntranceView } from "./EntranceView";
 import { FontScaleLimit } from "./FontScaleLimit";
 import { IconButton } from "./IconButton";
+import { useGuardedView } from "./PressGuardProvider";
 import { Column, Row } from "./Stack";
 import { Touchable } from "./Touchable";
 
@@ -57,6 +57,9 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const closeSheet = useCloseSheet();
+  // Only the top sheet dims the screen, so the timer stays legible under several.
+  const isFocused = useIsFocused();
+  useGuardedView();
   const bounds = {
     maxHeight: (height - insets.top) * (mayCoverTimer ? 1 : MAX_HEIGHT_RATIO),
     flexGrow: isFullHeight ? 1 : 0,
@@ -64,13 +67,15 @@ export function BottomSheet({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.overlay, isFocused && styles.scrim, { paddingTop: insets.top }]}
+    >
       <Touchable
         role="none"
         aria-hidden
         tabIndex={-1}
         onPress={closeSheet}
-        guardMs={LOG_GUARD_MS}
         style={StyleSheet.absoluteFill}
       />
       <EntranceView
@@ -93,12 +98,7 @@ export function BottomSheet({
                 </AppText>
               )}
             </Column>
-            <IconButton
-              icon="close"
-              label={t("common.close")}
-              onPress={closeSheet}
-              guardMs={LOG_GUARD_MS}
-            />
+            <IconButton icon="close" label={t("common.close")} onPress={closeSheet} />
           </Row>
         </FontScaleLimit>
         {toolbar && <View style={styles.section}>{toolbar}</View>}
@@ -138,8 +138,8 @@ export function useCloseSheet(): (commit?: () => unknown) => void {
 }
 
 const useStyles = createStylesHook(({ theme }) => ({
+  scrim: { backgroundColor: theme.sheetScrim },
   overlay: {
-    backgroundColor: theme.sheetScrim,
     flex: 1,
     justifyContent: "flex-end",
     overflow: "hidden",

@@ -7,7 +7,7 @@ import { Icon } from "./Icon";
 import { Column } from "./Stack";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-interface Props extends Pick<TouchableProps, "onPress" | "guardMs"> {
+interface Props extends Pick<TouchableProps, "onPress"> {
   title: string;
   subtitle?: string;
   isChecked: boolean;

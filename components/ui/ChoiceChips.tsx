@@ -13,7 +13,6 @@ interface Props<Value> {
   /** Follows each label in its accessible name, where several groups share a screen. */
   groupName?: string;
   tone?: Tone;
-  guardMs?: number;
 }
 
 /** A row of buttons of which at most one is selected. It wraps at large text sizes. */
@@ -23,7 +22,6 @@ export function ChoiceChips<Value>({
   onChange,
   groupName,
   tone = "primary",
-  guardMs,
 }: Props<Value>): ReactElement {
   const { isLargeText } = useAppearance();
 
@@ -47,7 +45,6 @@ export function ChoiceChips<Value>({
             tone={isSelected ? tone : "neutral"}
             variant={isSelected ? "solid" : "outlined"}
             size="medium"
-            guardMs={guardMs}
             style={[styles.chip, !isLargeText && styles.narrowChip]}
             onPress={() => onChange(option.value)}
           />

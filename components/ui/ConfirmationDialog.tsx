@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { createStylesHook } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { RADII, SPACING } from "../../src/ui/tokens";
@@ -10,6 +9,7 @@ import { Button } from "./Button";
 import { EntranceView } from "./EntranceView";
 import type { IconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
+import { useGuardedView } from "./PressGuardProvider";
 import { Column } from "./Stack";
 import { useAndroidBack } from "./useAndroidBack";
 import { useAnnouncement } from "./useAnnouncement";
@@ -39,6 +39,7 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
   const { icon, tone, title, message, confirmLabel, alternativeLabel, isRisky } = confirmation;
 
   useAnnouncement(`${title} ${message}`);
+  useGuardedView();
   useAndroidBack(() => onAnswer("cancel"));
 
   return (
@@ -65,14 +66,12 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
               label={confirmLabel}
               variant={isRisky ? "outlined" : "solid"}
               tone={tone}
-              guardMs={LOG_GUARD_MS}
               onPress={() => onAnswer("confirm")}
             />
             {alternativeLabel !== undefined && (
               <Button
                 label={alternativeLabel}
                 variant={isRisky ? "outlined" : "tinted"}
-                guardMs={LOG_GUARD_MS}
                 onPress={() => onAnswer("alternative")}
               />
             )}
@@ -80,7 +79,6 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
               label={t("common.cancel")}
               tone={isRisky ? "primary" : "neutral"}
               variant={isRisky ? "solid" : "outlined"}
-              guardMs={LOG_GUARD_MS}
               onPress={() => onAnswer("cancel")}
             />
           </Column>

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import type { TextInputProps } from "react-native";
 import type { InputError, ParseResult } from "../../src/input/parseInput";
-import { LOG_GUARD_MS } from "../../src/input/pressGuard";
 import { Button } from "./Button";
 import { TextField } from "./TextField";
 
@@ -45,13 +44,7 @@ export function EntryField<Value>({
       onChangeText={handleChange}
       onSubmitEditing={submitText}
       action={
-        <Button
-          label={submitLabel}
-          size="medium"
-          guardMs={LOG_GUARD_MS}
-          style={{ minWidth: 108 }}
-          onPress={submitText}
-        />
+        <Button label={submitLabel} size="medium" style={{ minWidth: 108 }} onPress={submitText} />
       }
     />
   );

@@ -4,10 +4,13 @@ import { Card } from "./Card";
 import { Divider } from "./Divider";
 
 /** A card of rows with a divider between each two. */
-export function ListCard({ children }: { children: ReactNode }): ReactElement {
+export function ListCard({ children }: { children: ReactNode }): ReactElement | null {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
+
   return (
     <Card style={styles.card}>
-      {Children.toArray(children).map((row, index) => (
+      {rows.map((row, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}
           {row}

@@ -2,42 +2,53 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
-  useCallback,
-  useId,
+  useLayoutEffect,
   useRef,
   useState,
 } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
-import { createPressGuard, type Press } from "../../src/input/pressGuard";
+import { createPressGuard, type PressGuard, type Touch } from "../../src/input/pressGuard";
 import { useServices } from "../../src/services/ServicesContext";
+import { SECOND_MS } from "../../src/time/time";
 import { useRequiredContext } from "../../src/ui/useRequiredContext";
 
-const PressGuardContext = createContext<((controlId: string, guardMs: number) => boolean) | null>(
-  null,
-);
+/** An older touch was a scroll or was canceled, and does not belong to the present press. */
+const MAX_TOUCH_MS = 5 * SECOND_MS;
 
-/** Observes where each touch begins, so one guard covers double taps across all screens. */
+interface PressGuardContextValue {
+  guard: PressGuard;
+  /** Returns the touch that led to the present press, once. */
+  takeTouch(): Touch;
+}
+
+const PressGuardContext = createContext<PressGuardContextValue | null>(null);
+
+/** Observes when and where each touch begins, so that one guard covers all screens. */
 export function PressGuardProvider({ children }: { children: ReactNode }): ReactElement {
   const { clock } = useServices();
-  const [acceptPress] = useState(createPressGuard);
-  const touchPosition = useRef<Press["position"]>(null);
-
-  const acceptControlPress = useCallback(
-    (controlId: string, guardMs: number) => {
-      const position = touchPosition.current;
-      touchPosition.current = null;
-      return acceptPress({ controlId, guardMs, position, timeMs: clock.getReading().monotonicMs });
+  const lastTouch = useRef<Touch | null>(null);
+  const [value] = useState<PressGuardContextValue>(() => ({
+    guard: createPressGuard(),
+    takeTouch() {
+      const touch = lastTouch.current;
+      const nowMs = clock.getReading().monotonicMs;
+      lastTouch.current = null;
+      return touch && nowMs - touch.startMs < MAX_TOUCH_MS
+        ? touch
+        : { startMs: nowMs, position: null };
     },
-    [acceptPress, clock],
-  );
+  }));
 
   function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
-    touchPosition.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+    lastTouch.current = {
+      startMs: clock.getReading().monotonicMs,
+      position: { x: nativeEvent.pageX, y: nativeEvent.pageY },
+    };
     return false;
   }
 
   return (
-    <PressGuardContext value={acceptControlPress}>
+    <PressGuardContext value={value}>
       <View style={styles.root} onStartShouldSetResponderCapture={recordTouch}>
         {children}
       </View>
@@ -45,11 +56,18 @@ export function PressGuardProvider({ children }: { children: ReactNode }): React
   );
 }
 
-/** Returns a function that registers a press of the calling control and tells if it counts. */
-export function usePressGuard(guardMs: number): () => boolean {
-  const acceptControlPress = useRequiredContext(PressGuardContext, "PressGuardContext");
-  const controlId = useId();
-  return () => acceptControlPress(controlId, guardMs);
+export function usePressGuard(): PressGuardContextValue {
+  return useRequiredContext(PressGuardContext, "PressGuardContext");
+}
+
+/** Tells the guard when the calling sheet, dialog or step opens, changes to `viewKey` or closes. */
+export function useGuardedView(viewKey?: string): void {
+  const { clock } = useServices();
+  const { guard } = usePressGuard();
+  useLayoutEffect(() => {
+    guard.noteViewOpened(clock.getReading().monotonicMs);
+    return () => guard.noteViewClosed(clock.getReading().monotonicMs);
+  }, [clock, guard, viewKey]);
 }
 
 const styles = StyleSheet.create({ root: { flex: 1 } });

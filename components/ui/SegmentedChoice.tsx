@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useAppearance } from "../../src/ui/appearance";
 import { RADII, TARGET_SIZES } from "../../src/ui/tokens";
-import { usePressGuard } from "./PressGuardProvider";
+import { useGuardedPress } from "./useGuardedPress";
 
 const FONT_SIZE = 14;
 /** The iOS control neither scales nor wraps its labels, so they grow only as far as they fit. */
@@ -26,7 +26,7 @@ export function SegmentedChoice<Value>({
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const { theme, fontFamilies, fontScale, isLargeText } = useAppearance();
-  const acceptPress = usePressGuard(0);
+  const runGuarded = useGuardedPress();
   const [lastRequest, setLastRequest] = useState<{ value: Value } | null>(null);
   const [refusalCount, setRefusalCount] = useState(0);
   if (lastRequest) {
@@ -51,7 +51,7 @@ export function SegmentedChoice<Value>({
   async function selectIndex(index: number): Promise<void> {
     const option = options[index];
     if (!option || option.value === value) return;
-    if (acceptPress()) await onChange(option.value);
+    await runGuarded(() => onChange(option.value), index);
     setLastRequest(option);
   }
 

@@ -6,32 +6,31 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
-import { usePressGuard } from "./PressGuardProvider";
+import { useGuardedPress } from "./useGuardedPress";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress" | "children"> {
   onPress: () => unknown;
-  /** How long a press suppresses the second tap of a double tap. */
-  guardMs?: number;
+  /** For a control that is meant to be tapped in quick succession, such as a key or a stepper. */
+  isUnguarded?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** The base of every control: a button role, a pressed state and the double-tap guard. */
+/** The base of every control: a button role, a pressed state and the press guard. */
 export function Touchable({
   onPress,
-  guardMs = 0,
+  isUnguarded,
   style,
   disabled,
   ...props
 }: TouchableProps): ReactElement {
-  const acceptPress = usePressGuard(guardMs);
+  const runGuarded = useGuardedPress(isUnguarded);
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => {
-        if (acceptPress()) onPress();
-      }}
+      onPress={() => runGuarded(onPress)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

@@ -65,6 +65,17 @@ const COMMANDS: Record<string, (...words: string[]) => [EventType, object]> = {
       spo2Percent: parseValue(spo2),
     },
   ],
+  blood: (ph, potassium) => [
+    "blood_result",
+    {
+      ph: parseValue(ph),
+      potassiumMmolL: parseValue(potassium),
+      glucose: null,
+      glucoseUnit: "mmol/L",
+      lactateMmolL: null,
+    },
+  ],
+  fluid: (volume) => ["fluid", { kind: "crystalloid", volumeMl: parseValue(volume) }],
   finding: (findingId) => ["finding", { findingId, isPresent: true }],
   withdraw: (findingId) => ["finding", { findingId, isPresent: false }],
   cause: (causeId, status = "suspected") => ["cause", { causeId, status }],

@@ -55,6 +55,16 @@ export const OBSERVATION_IDS = [
 ] as const;
 export type ObservationId = (typeof OBSERVATION_IDS)[number];
 
+export const OPPOSITE_OBSERVATIONS: ObservationId[][] = [
+  ["stable", "unstable"],
+  ["narrowQrs", "wideQrs"],
+  ["converted", "notConverted"],
+  ["improved", "notImproved"],
+  ["rateControlled", "stillFast"],
+  ["adequatePressure", "lowPressure"],
+  ["followsCommands", "noCommands"],
+];
+
 export const PROCEDURE_IDS = [
   "twelveLeadEcg",
   "vagalManeuver",

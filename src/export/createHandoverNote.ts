@@ -13,10 +13,9 @@ import { joinTextParts } from "../format/joinTextParts";
 import { MAX_DIMENSION_POINTS } from "../megacode/verdict";
 import { DIMENSION_IDS, type MegacodeScore } from "../record/megacodeRecord";
 import type { Entries } from "../record/sessionEvent";
-import { getRecordedMs, type SessionRecord } from "../record/sessionRecord";
+import type { SessionRecord } from "../record/sessionRecord";
 import { getEventRows } from "../session/eventRows";
-import { summarizeSession } from "../session/sessionSummary";
-import { buildTimeline } from "../session/timeline";
+import { summarizeRecord } from "../session/sessionSummary";
 import { formatOffset } from "../time/formatTime";
 
 /** Returns the session as plain text that can be pasted into a chart. */
@@ -60,9 +59,9 @@ function getSessionLines({ session }: SessionRecord, t: TFunction): string[] {
 }
 
 function getSummaryLines(record: SessionRecord, t: TFunction): string[] {
-  const summary = summarizeSession(buildTimeline(record), getRecordedMs(record));
-  return Object.entries(describeSummary(summary, record.session.outcome, t)).map(
-    ([figureId, value]) => formatField(t(`review.figures.${figureId as FigureId}`), value, t),
+  const summary = summarizeRecord(record);
+  return Object.entries(describeSummary(summary, record.session, t)).map(([figureId, value]) =>
+    formatField(t(`review.figures.${figureId as FigureId}`), value, t),
   );
 }
 

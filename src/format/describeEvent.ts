@@ -46,6 +46,18 @@ export function describeEvent({ type, payload }: EventData, t: TFunction): strin
       return `${t("measurements.etco2MmHg")} ${payload.etco2MmHg} mmHg`;
     case "vitals":
       return describeVitals(payload, t);
+    case "blood_result":
+      return joinTextParts([
+        payload.ph !== null && `pH ${payload.ph}`,
+        payload.potassiumMmolL !== null &&
+          `${t("measurements.potassiumMmolL")} ${payload.potassiumMmolL} mmol/L`,
+        payload.glucose !== null &&
+          `${t("measurements.glucose")} ${payload.glucose} ${payload.glucoseUnit}`,
+        payload.lactateMmolL !== null &&
+          `${t("measurements.lactateMmolL")} ${payload.lactateMmolL} mmol/L`,
+      ]);
+    case "fluid":
+      return `${t(`events.fluids.${payload.kind}`)} ${payload.volumeMl === null ? t("events.amountNotRecorded") : `${payload.volumeMl} mL`}`;
     case "observation":
       return t(`findings.observations.${payload.observationId}`);
     case "finding": {

@@ -1,10 +1,12 @@
 import type { TFunction } from "i18next";
 import { CAUSE_IDS, CAUSE_STATUSES } from "../clinical/reversibleCauses";
+import type { EventType, PayloadOf } from "../record/eventData";
 import type { EventOf, EventTime } from "../record/sessionEvent";
 import { getDrugTotals } from "../session/drugTotals";
 import { getEpisodes } from "../session/episodes";
+import { summarizeEpisode } from "../session/episodeSummary";
 import type { PatientState } from "../session/patient/patientState";
-import { getLoggedRhythms, getPatientState, isRosc, type Timeline } from "../session/timeline";
+import { getLoggedRhythms, getPatientState, type Timeline } from "../session/timeline";
 import { describeDrugTotal, getGivenDrugName } from "./describeDose";
 import {
   describeAirway,
@@ -48,21 +50,23 @@ export function describeProgress(
     return t("summary.shocks", { shockCount: shocks.length, energy, age: describeAge(lastShock) });
   }
 
-  const vitals = timeline.findLast((event) => event.type === "vitals");
+  function describeLastEvent(type: EventType): string {
+    const event = timeline.findLast((candidate) => candidate.type === type);
+    return event ? joinTextParts([describeEvent(event, t), describeAge(event)]) : "";
+  }
   return [
     ...describeCirculation(session, timeline, elapsedMs, t),
     { label: t("session.rhythm"), value: describeRhythmSequence(timeline, t) },
     { label: t("review.figures.shocks"), value: describeShocks(patient.defibrillations) },
     { label: t("review.figures.cardioversions"), value: describeShocks(patient.cardioversions) },
     ...getDrugTotals(patient).map((total) => ({
-      label: getGivenDrugName(total.lastDose.payload) || t("review.otherDrug"),
+      label: getGivenDrugName(total.lastDose.payload) || t("common.other"),
       value: joinTextParts([describeDrugTotal(total, t), describeAge(total.lastDose)]),
     })),
     ...describeSupport(patient, t),
-    {
-      label: t("measurements.vitals"),
-      value: vitals ? joinTextParts([describeEvent(vitals, t), describeAge(vitals)]) : "",
-    },
+    { label: t("sheets.fluid.title"), value: describeFluids(timeline, t) },
+    { label: t("measurements.vitals"), value: describeLastEvent("vitals") },
+    { label: t("sheets.blood.title"), value: describeLastEvent("blood_result") },
     ...describeCauses(patient, t),
   ].filter(({ value }) => value !== "");
 }
@@ -73,7 +77,7 @@ function describeCirculation(
   elapsedMs: number,
   t: TFunction,
 ): LabeledValue[] {
-  const episodes = getEpisodes(timeline);
+  const episodes = getEpisodes(timeline).map(summarizeEpisode);
   if (episodes.length === 0) {
     const { phaseEvent, phase } = getPatientState(timeline);
     const value =
@@ -83,18 +87,18 @@ function describeCirculation(
     return [{ label: t("summary.pulse"), value }];
   }
 
-  return episodes.map(({ onsetMs, endEvent }) => {
+  return episodes.map(({ onsetMs, end }) => {
     const duration =
       onsetMs === null
         ? t("summary.durationUnknown")
-        : formatWordedDuration((endEvent?.tMs ?? elapsedMs) - onsetMs, t);
-    if (endEvent) {
+        : formatWordedDuration((end?.tMs ?? elapsedMs) - onsetMs, t);
+    if (end) {
       return {
-        label: t(isRosc(endEvent) ? "events.rosc" : "events.efforts_stopped"),
-        value: t("summary.endedAfter", {
-          time: formatClockMinute(session, endEvent.tMs),
-          duration,
-        }),
+        label: t(end.kind === "rosc" ? "events.rosc" : "events.efforts_stopped"),
+        value:
+          end.tMs === null
+            ? t("events.timings.untimed")
+            : t("summary.endedAfter", { time: formatClockMinute(session, end.tMs), duration }),
       };
     }
     const time = formatClockMinute(session, onsetMs ?? 0);
@@ -163,4 +167,21 @@ function describeCauses({ causes, findingIds }: PatientState, t: TFunction): Lab
       value: findingIds.map((id) => describeFinding(id, t)).join(separator),
     },
   ];
+}
+
+/** Totals each kind of fluid. One entry with no volume makes its total unknown. */
+function describeFluids(timeline: Timeline, t: TFunction): string {
+  const volumesMl = new Map<PayloadOf<"fluid">["kind"], number | null>();
+  for (const { payload } of timeline.filter((event) => event.type === "fluid")) {
+    const earlierMl = volumesMl.get(payload.kind);
+    volumesMl.set(
+      payload.kind,
+      earlierMl === null || payload.volumeMl === null ? null : (earlierMl ?? 0) + payload.volumeMl,
+    );
+  }
+  return joinTextParts(
+    [...volumesMl].map(([kind, volumeMl]) =>
+      describeEvent({ type: "fluid", payload: { kind, volumeMl } }, t),
+    ),
+  );
 }

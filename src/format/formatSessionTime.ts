@@ -3,7 +3,7 @@ import { addMinutes } from "date-fns/addMinutes";
 import type { TFunction } from "i18next";
 import type { Session } from "../record/sessionRecord";
 import { formatFullOffset } from "../time/formatTime";
-import { MINUTE_MS } from "../time/time";
+import { getPeriodOffsetMs, MINUTE_MS } from "../time/time";
 
 export type SessionStart = Pick<Session, "startedAt" | "utcOffsetMinutes">;
 
@@ -42,4 +42,9 @@ export function formatSessionDate(session: SessionStart, t: TFunction): string {
   const [year, monthNumber, day] = getLocalTimestamp(session).date.split("-");
   const month = t("common.monthNames").split(" ")[Number(monthNumber) - 1];
   return t("common.date", { day: Number(day), month, year });
+}
+
+/** Returns the `tMs` at which the clock minute that contains `tMs` began. */
+export function floorToClockMinute(session: SessionStart, tMs: number): number {
+  return tMs - getPeriodOffsetMs(0, Date.parse(session.startedAt) + tMs, MINUTE_MS);
 }

@@ -25,7 +25,14 @@ export const NUMBER_RANGES = {
   spo2Percent: { min: 10, max: 100, unit: "%" },
   rateBpm: { min: 30, max: 200, unit: "/min" },
   currentMa: { min: 0, max: 250, unit: "mA" },
+  volumeMl: { min: 1, max: 10_000, unit: "mL" },
+  ph: { min: 6, max: 8, unit: "", allowsDecimals: true },
+  potassiumMmolL: { min: 0.5, max: 20, unit: "mmol/L", allowsDecimals: true },
+  glucose: { min: 0.1, max: 99, unit: "mmol/L", allowsDecimals: true },
+  lactateMmolL: { min: 0.1, max: 40, unit: "mmol/L", allowsDecimals: true },
   amount: { min: 0.001, max: 99_999, unit: "", allowsDecimals: true },
 } satisfies Record<string, NumberRange>;
+
+export const GLUCOSE_MG_DL_RANGE: NumberRange = { min: 2, max: 2000, unit: "mg/dL" };
 
 export type NumberFieldId = keyof typeof NUMBER_RANGES;

@@ -1,42 +1,84 @@
-/** A control that logs in one tap ignores a second press for this long. */
-export const LOG_GUARD_MS = 700;
-/** The same, for the CPR toggle and for controls that only replace what is on screen. */
-export const TOGGLE_GUARD_MS = 300;
+/** A control ignores the second tap of a double tap for this long. */
+const DOUBLE_TAP_MS = 700;
+
+/** Whatever appears near a tap that logged ignores touches for this long. */
+export const AFTER_ENTRY_MS = 1000;
+
+/** A touch this soon after a sheet, dialog or step opened was aimed at what was there before. */
+const VIEW_OPENING_MS = 400;
+
+/** The same, after a timer changed what a control does. Nobody expects that, so it lasts longer. */
+const TIMER_CHANGE_MS = 600;
 
 /** Two touches closer than this many points can be one double tap. */
-const DOUBLE_TAP_RADIUS = 24;
+const DOUBLE_TAP_RADIUS = 48;
 
-export interface Press {
-  controlId: string;
-  timeMs: number;
-  /** How long this press suppresses its own repetition. */
-  guardMs: number;
+export interface Touch {
+  startMs: number;
   /** `null` for a press that has no touch, as from a screen reader. */
   position: { x: number; y: number } | null;
 }
 
-/**
- * Returns a function that accepts or rejects each press. It rejects a repeat of the same control,
- * and also a press on whichever control has appeared under the finger in the meantime.
- */
-export function createPressGuard(): (press: Press) => boolean {
-  let guardedPresses: Press[] = [];
-  return function acceptPress(press) {
-    guardedPresses = guardedPresses.filter(
-      (earlier) => press.timeMs - earlier.timeMs < earlier.guardMs,
-    );
-    if (guardedPresses.some((earlier) => isRepetition(earlier, press))) return false;
-    guardedPresses.push(press);
-    return true;
+interface Press extends Touch {
+  controlId: string;
+  endMs: number;
+  mountedAtMs: number;
+  /** When a timer last changed what the control does. */
+  timerChangeMs: number;
+}
+
+export interface PressGuard {
+  /** Tells whether `press` was aimed at its control. If so, it guards the presses that follow. */
+  acceptPress(press: Press): boolean;
+  noteViewOpened(timeMs: number): void;
+  noteViewClosed(timeMs: number): void;
+  /** Marks the last accepted press as one that logged. */
+  noteEntryLogged(): void;
+}
+
+export function createPressGuard(): PressGuard {
+  let recentPresses: (Press & { hasLogged: boolean })[] = [];
+  let viewOpenedMs = -Infinity;
+  let viewClosedMs = -Infinity;
+
+  function isSecondTap(earlier: (typeof recentPresses)[number], press: Press): boolean {
+    const gapMs = press.startMs - earlier.endMs;
+    if (earlier.controlId === press.controlId && gapMs < DOUBLE_TAP_MS) return true;
+
+    const hasAppeared = Math.max(press.mountedAtMs, viewOpenedMs, viewClosedMs) >= earlier.endMs;
+    if (!hasAppeared || !isNear(earlier, press)) return false;
+    if (earlier.hasLogged) return gapMs < AFTER_ENTRY_MS;
+    // A view that the earlier tap opened has its own, shorter guard.
+    return viewOpenedMs < earlier.endMs && gapMs < DOUBLE_TAP_MS;
+  }
+
+  return {
+    acceptPress(press) {
+      recentPresses = recentPresses.filter(({ endMs }) => press.startMs - endMs < AFTER_ENTRY_MS);
+      const isTooEarly =
+        press.startMs - viewOpenedMs < VIEW_OPENING_MS ||
+        press.startMs - press.timerChangeMs < TIMER_CHANGE_MS;
+      if (isTooEarly || recentPresses.some((earlier) => isSecondTap(earlier, press))) return false;
+      recentPresses.push({ ...press, hasLogged: false });
+      return true;
+    },
+    noteViewOpened(timeMs) {
+      viewOpenedMs = timeMs;
+    },
+    noteViewClosed(timeMs) {
+      viewClosedMs = timeMs;
+    },
+    noteEntryLogged() {
+      const lastPress = recentPresses.at(-1);
+      if (lastPress) lastPress.hasLogged = true;
+    },
   };
 }
 
-function isRepetition(earlier: Press, press: Press): boolean {
-  if (earlier.controlId === press.controlId) return true;
-  if (!earlier.position || !press.position) return false;
-  const distance = Math.hypot(
-    press.position.x - earlier.position.x,
-    press.position.y - earlier.position.y,
+function isNear({ position: first }: Touch, { position: second }: Touch): boolean {
+  return (
+    first !== null &&
+    second !== null &&
+    Math.hypot(first.x - second.x, first.y - second.y) < DOUBLE_TAP_RADIUS
   );
-  return distance < DOUBLE_TAP_RADIUS;
 }

@@ -6,7 +6,7 @@ import {
 } from "../record/megacodeRecord";
 import type { SessionRecord } from "../record/sessionRecord";
 import { getAirwayMode } from "../session/patient/patientState";
-import { buildTimeline, getPatientState } from "../session/timeline";
+import { buildRecordTimeline, getPatientState } from "../session/timeline";
 import type { Evidence } from "./evidence/evidence";
 import { EVIDENCE_RULES, getRubric } from "./rubric";
 import { MAX_DIMENSION_POINTS } from "./verdict";
@@ -30,7 +30,7 @@ export interface Grading {
 export function gradeMegacode(record: SessionRecord, endMs: number): Grading | null {
   const { session } = record;
   if (session.kind !== "megacode") return null;
-  const timeline = buildTimeline(record);
+  const timeline = buildRecordTimeline(record);
   const standard = getAirwayMode(getPatientState(timeline));
   const rubric = getRubric(session.scenarioId, standard);
 

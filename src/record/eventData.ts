@@ -95,6 +95,14 @@ export const eventDataSchema = z.discriminatedUnion("type", [
     heartRateBpm: measurementSchema,
     spo2Percent: measurementSchema,
   }),
+  defineEvent("blood_result", {
+    ph: measurementSchema,
+    potassiumMmolL: measurementSchema,
+    glucose: measurementSchema,
+    glucoseUnit: z.enum(["mmol/L", "mg/dL"]),
+    lactateMmolL: measurementSchema,
+  }),
+  defineEvent("fluid", { kind: z.enum(["crystalloid", "blood"]), volumeMl: measurementSchema }),
   defineEvent("observation", { observationId: z.enum(OBSERVATION_IDS) }),
   defineEvent("finding", { findingId: z.enum(FINDING_IDS), isPresent: z.boolean() }),
   // `considered` is the only status that format 1 had.

@@ -8,6 +8,7 @@ import type { DataOf, DoseData, DoseGiven, EventData, PayloadOf, TreatmentData }
 export const CPR_START: EventData = { type: "cpr_start", payload: {} };
 export const CPR_STOP: EventData = { type: "cpr_stop", payload: {} };
 export const ARREST: EventData = { type: "arrest", payload: {} };
+export const EFFORTS_STOPPED: EventData = { type: "efforts_stopped", payload: {} };
 export const ROSC: EventData = { type: "rosc", payload: {} };
 
 export function createRhythmData(rhythm: RhythmCode): EventData {

@@ -10,6 +10,8 @@ const eventTimeSchema = z.object({
 
 export type EventTime = z.infer<typeof eventTimeSchema>;
 
+export const UNKNOWN_TIME: EventTime = { tMs: 0, timing: "untimed" };
+
 /** When the entry was made. The entries of one tap share it. */
 const enteredAtMsSchema = z.int().nonnegative();
 
@@ -81,10 +83,23 @@ function applyChange(event: CorrectedEvent, change: EventChange): CorrectedEvent
 }
 
 /** Orders by time, then reported before live, then by entry. `events` must be in entry order. */
-export function sortEvents<Timed extends EventTime>(events: Timed[]): Timed[] {
+export function sortEvents(events: CorrectedEvent[]): CorrectedEvent[] {
+  // An untimed event belongs to the reported arrest, so it goes before a reported ROSC.
+  const untimedMs =
+    events.findLast((event) => event.type === "rosc" && !isLive(event) && !event.isVoided)?.tMs ??
+    0;
+  const getSortMs = (event: EventTime): number =>
+    event.timing === "untimed" ? untimedMs : event.tMs;
   return [...events].sort(
-    (first, second) => first.tMs - second.tMs || Number(isLive(first)) - Number(isLive(second)),
+    (first, second) =>
+      getSortMs(first) - getSortMs(second) || getTieRank(first) - getTieRank(second),
   );
+}
+
+function getTieRank(event: SessionEvent): number {
+  if (isLive(event)) return 3;
+  if (event.type === "arrest") return 0;
+  return event.type === "rosc" ? 2 : 1;
 }
 
 /** Returns what Undo voids: the events of the last tap. A rate sample is not a tap. */

@@ -12,6 +12,21 @@ const IDLE_TIMEOUT_MS = HOUR_MS;
 export const OUTCOMES = ["rosc", "terminated", "transferred"] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
+export const LOCATION_IDS = [
+  "ward",
+  "emergency",
+  "criticalCare",
+  "procedureRoom",
+  "outOfHospital",
+  "other",
+] as const;
+
+/** Optional facts about the arrest. None identifies the patient. */
+const arrestDetailsSchema = z
+  .object({ isWitnessed: z.boolean(), isMonitored: z.boolean(), locationId: z.enum(LOCATION_IDS) })
+  .partial();
+export type ArrestDetails = z.infer<typeof arrestDetailsSchema>;
+
 export const baseSessionSchema = z.object({
   id: z.string(),
   startedAt: z.iso.datetime(),
@@ -20,6 +35,9 @@ export const baseSessionSchema = z.object({
   /** `startedAt` plus the elapsed time at End, so it is immune to wall-clock changes. */
   endedAt: z.iso.datetime().nullable(),
   outcome: z.enum(OUTCOMES).nullable(),
+  /** The time of the ROSC or the stop, if the session was ended with no entry for it. */
+  arrestEndMs: z.int().nonnegative().nullable().default(null),
+  details: arrestDetailsSchema.default({}),
   notes: z.string(),
 });
 
@@ -73,6 +91,8 @@ export const sessionRecordSchema = z.object({
   }),
   /** The elapsed time at which an idle session was last resumed; 0 if it never was. */
   resumedAtMs: z.int().nonnegative(),
+  /** The mute button overrides the metronome setting for this session only. */
+  metronomeOverride: z.boolean().nullable().default(null),
   /**
    * The position is current while the phase that `phaseEventId` began lasts. A step that a later
    * release has dropped loses the position, and never the record.
@@ -98,6 +118,8 @@ export function createSessionRecord(
     startedAt: new Date(reading.wallClockMs).toISOString(),
     endedAt: null,
     outcome: null,
+    arrestEndMs: null,
+    details: {},
     notes: "",
   };
   return {
@@ -108,6 +130,7 @@ export function createSessionRecord(
     corrections: [],
     clockAnchor: { ...reading, elapsedMs: 0 },
     resumedAtMs: 0,
+    metronomeOverride: null,
     protocol: null,
   };
 }

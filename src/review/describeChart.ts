@@ -11,13 +11,13 @@ export function describeChart(timeline: Timeline, durationMs: number, t: TFuncti
   const joinList = (items: string[]): string =>
     items.join(t("common.listSeparator")) || t("review.noneLogged");
   return t("review.chart.description", {
-    duration: formatSpokenDuration(durationMs, t),
+    duration: formatSpokenDuration(summary.durationMs, t),
     runCount: timeline.filter((event) => event.type === "cpr_start").length,
     longPauseCount: summary.longPauseCount ?? 0,
     rhythms: joinList(
       getRhythmSpans(timeline, durationMs).map(({ rhythm }) => t(`rhythms.${rhythm}.name`)),
     ),
-    shockCount: summary.defibrillationCount + summary.cardioversionCount,
-    drugs: joinList(describeDrugsGiven(summary, t)),
+    shockCount: timeline.filter((event) => event.type === "shock").length,
+    drugs: joinList(describeDrugsGiven(summary.patient, t)),
   });
 }

@@ -1,8 +1,7 @@
 import { z } from "zod";
 import { isPassingScore } from "../megacode/verdict";
-import { baseSessionSchema, getRecordedMs, type SessionRecord } from "../record/sessionRecord";
-import { summarizeSession } from "../session/sessionSummary";
-import { buildTimeline } from "../session/timeline";
+import { baseSessionSchema, type SessionRecord } from "../record/sessionRecord";
+import { summarizeRecord } from "../session/sessionSummary";
 
 /** What a History row shows of an ended session. */
 export const historyEntrySchema = baseSessionSchema
@@ -20,7 +19,7 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 export function createHistoryEntry(record: SessionRecord): HistoryEntry {
   const { session } = record;
   const { id, kind, startedAt, utcOffsetMinutes, outcome, studentLabel } = session;
-  const { durationMs, ccfPercent } = summarizeSession(buildTimeline(record), getRecordedMs(record));
+  const { durationMs, ccfPercent } = summarizeRecord(record);
   const score = session.kind === "megacode" ? session.score : null;
   const result = score && { total: score.total, isPassed: isPassingScore(score) };
   return {

@@ -2,7 +2,7 @@ import { getEventRhythm } from "../record/eventData";
 import { isLive } from "../record/sessionEvent";
 import { MINUTE_MS, SECOND_MS } from "../time/time";
 import { isDefibrillation } from "./patient/applyArrestRhythm";
-import type { Timeline, TimelineEvent } from "./timeline";
+import { getPatientState, type Timeline, type TimelineEvent } from "./timeline";
 
 export const CYCLE_MS = 2 * MINUTE_MS;
 
@@ -28,15 +28,35 @@ const FIRST_CYCLE: CprCycle = {
   rhythmCheckAtMs: null,
 };
 
+/** The time from one live event to the next, with the cycle as that event left it. */
+interface CycleSpan {
+  eventId: string | null;
+  cycle: CprCycle;
+  startMs: number;
+  durationMs: number;
+  isCprOn: boolean;
+}
+
 /** Returns the cycle at `elapsedMs`. It covers only the recorded part of a session. */
 export function getCprCycle(timeline: Timeline, elapsedMs: number): CprCycle {
+  const { cycle = FIRST_CYCLE, startMs = 0 } = getCycleSpans(timeline, elapsedMs).at(-1) ?? {};
+  return advanceCycle(cycle, startMs, elapsedMs);
+}
+
+/** Partitions the recording up to `endMs`. The first span has no event, and starts at 0. */
+function getCycleSpans(timeline: Timeline, endMs: number): CycleSpan[] {
   const liveEvents = timeline.filter(isLive);
   const firstCprStart = liveEvents.find((event) => event.type === "cpr_start");
-  let cycle = FIRST_CYCLE;
+  const startPhase = (liveEvents[0]?.before ?? getPatientState(timeline)).phase;
+  let cycle: CprCycle = { ...FIRST_CYCLE, isRunning: startPhase !== "pulse" };
   let previousMs = 0;
   let resumeDeadlineMs = -Infinity;
 
-  for (const event of liveEvents) {
+  const spans: CycleSpan[] = [
+    { eventId: null, cycle, startMs: 0, durationMs: liveEvents[0]?.tMs ?? endMs, isCprOn: false },
+  ];
+
+  for (const [index, event] of liveEvents.entries()) {
     cycle = advanceCycle(cycle, previousMs, event.tMs);
     previousMs = event.tMs;
 
@@ -55,8 +75,17 @@ export function getCprCycle(timeline: Timeline, elapsedMs: number): CprCycle {
     if (getEventRhythm(event) || event.type === "shock") {
       resumeDeadlineMs = event.tMs + RESUME_WINDOW_MS;
     }
+
+    const durationMs = (liveEvents[index + 1]?.tMs ?? endMs) - event.tMs;
+    spans.push({
+      eventId: event.id,
+      cycle,
+      startMs: event.tMs,
+      durationMs,
+      isCprOn: event.after.isCprOn,
+    });
   }
-  return advanceCycle(cycle, previousMs, elapsedMs);
+  return spans;
 }
 
 /** Runs the cycle from `fromMs` to `toMs`, between which no event lies. */
@@ -83,4 +112,24 @@ function clearsRhythmCheck(event: TimelineEvent): boolean {
     getEventRhythm(event) !== undefined ||
     (event.type === "reminder_dismissed" && event.payload.reminderId === "rhythmCheck")
   );
+}
+
+/** Counts the cycles with a minute or more of compressions. Any CPR at all counts as one. */
+export function countCprCycles(timeline: Timeline, endMs: number): number {
+  const compressionMsByCycle = new Map<number, number>();
+  for (const { cycle, startMs, durationMs, isCprOn } of getCycleSpans(timeline, endMs)) {
+    if (!isCprOn) continue;
+    for (let offsetMs = 0; offsetMs <= durationMs;) {
+      const { number, remainingMs } = advanceCycle(cycle, startMs, startMs + offsetMs);
+      compressionMsByCycle.set(
+        number,
+        (compressionMsByCycle.get(number) ?? 0) + Math.min(remainingMs, durationMs - offsetMs),
+      );
+      offsetMs += remainingMs;
+    }
+  }
+  const fullCycleCount = [...compressionMsByCycle.values()].filter(
+    (compressionMs) => compressionMs >= MIN_COUNTED_CYCLE_MS,
+  ).length;
+  return compressionMsByCycle.size === 0 ? 0 : Math.max(fullCycleCount, 1);
 }

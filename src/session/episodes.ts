@@ -2,7 +2,7 @@ import { isLive } from "../record/sessionEvent";
 import { isArrestOnset, type Timeline, type TimelineEvent } from "./timeline";
 
 /** One arrest, from its onset to a pulse or a stop. */
-interface Episode {
+export interface Episode {
   /** `null` if it began before the recording, at an unknown time. */
   onsetMs: number | null;
   events: Timeline;

@@ -2,7 +2,8 @@ import { getEventRhythm, lacksAmount } from "../record/eventData";
 import type { EventOf } from "../record/sessionEvent";
 import { getArrestEvents, type Timeline } from "./timeline";
 
-type RecordGap = { kind: "amount"; event: EventOf<"drug" | "infusion"> } | { kind: "rhythm" };
+export type RecordGap =
+  { kind: "amount"; event: EventOf<"drug" | "infusion"> } | { kind: "rhythm" };
 
 /** Returns what the record lacks and the recorder could still add. */
 export function getRecordGaps(timeline: Timeline): RecordGap[] {

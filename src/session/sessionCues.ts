@@ -1,5 +1,5 @@
 import type { RemindedRegimenId } from "../drugs/regimens";
-import { MINUTE_MS, SECOND_MS } from "../time/time";
+import { getPeriodOffsetMs, MINUTE_MS, SECOND_MS } from "../time/time";
 import { MAX_PAUSE_MS } from "./compressionFraction";
 import { getDueReminders, type SessionSnapshot } from "./sessionSnapshot";
 import { getTimeSinceBreathMs } from "./ventilation";
@@ -39,8 +39,9 @@ export function getDueCues(previous: SessionSnapshot, current: SessionSnapshot):
   for (const { regimenId, doseCount } of getDueReminders(current)) {
     if (!isReminderDue(previous, regimenId)) cues.push({ kind: "reminder", regimenId, doseCount });
   }
-  const lastMinuteMs = elapsedMs - (elapsedMs % MINUTE_MS);
-  if (isInWindow(lastMinuteMs)) cues.push({ kind: "elapsedTime", elapsedMs: lastMinuteMs });
+  const lastMinuteMs = elapsedMs - getPeriodOffsetMs(current.originMs, elapsedMs, MINUTE_MS);
+  if (isInWindow(lastMinuteMs))
+    cues.push({ kind: "elapsedTime", elapsedMs: lastMinuteMs - current.originMs });
   return cues;
 }
 
@@ -65,7 +66,7 @@ export function isCueCurrent(cue: SessionCue, snapshot: SessionSnapshot): boolea
     case "reminder":
       return isReminderDue(snapshot, cue.regimenId);
     case "elapsedTime":
-      return snapshot.elapsedMs - cue.elapsedMs <= MAX_CUE_DELAY_MS;
+      return snapshot.elapsedMs - snapshot.originMs - cue.elapsedMs <= MAX_CUE_DELAY_MS;
   }
 }
 

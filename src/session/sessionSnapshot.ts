@@ -9,7 +9,7 @@ import {
 import { advanceCycle, type CprCycle, getCprCycle } from "./cprCycle";
 import { type DrugReminder, getDrugReminders } from "./drugReminders";
 import type { PatientState } from "./patient/patientState";
-import { getPatientState, type Timeline } from "./timeline";
+import { getOriginMs, getPatientState, type Timeline } from "./timeline";
 
 /** A rhythm logged in the present pause answers a rhythm check for this long. */
 const RHYTHM_VALIDITY_MS = 30 * SECOND_MS;
@@ -20,6 +20,7 @@ interface DerivedSession {
   reminders: DrugReminder[];
   /** The time of the last event, at which `cycle` and `cprTotals` stand. */
   lastEventMs: number;
+  originMs: number;
   cycle: CprCycle;
   cprTotals: CprTotals | null;
 }
@@ -27,6 +28,8 @@ interface DerivedSession {
 /** The state of a session at one instant. */
 export interface SessionSnapshot {
   elapsedMs: number;
+  /** The elapsed time is shown and spoken from here. It is negative after a late start. */
+  originMs: number;
   patient: PatientState;
   cycle: CprCycle;
   /** When the rhythm check that is now due was called; `null` if none is due. */
@@ -42,6 +45,7 @@ export function deriveSession(timeline: Timeline): DerivedSession {
     patient: getPatientState(timeline),
     reminders: getDrugReminders(timeline),
     lastEventMs,
+    originMs: getOriginMs(timeline),
     cycle: getCprCycle(timeline, lastEventMs),
     cprTotals: sumCprIntervals(getCprIntervals(timeline, lastEventMs)),
   };
@@ -54,6 +58,7 @@ export function getSessionSnapshot(session: DerivedSession, elapsedMs: number): 
   const rhythmCheckMs = getRhythmCheckCallMs(patient, cycle.rhythmCheckAtMs ?? Infinity);
   return {
     elapsedMs,
+    originMs: session.originMs,
     patient,
     cycle,
     rhythmCheckMs: rhythmCheckMs <= elapsedMs ? rhythmCheckMs : null,

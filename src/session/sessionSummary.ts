@@ -1,70 +1,53 @@
 import type { RhythmCode } from "../clinical/rhythms";
-import { getEventRhythm } from "../record/eventData";
+import { getRecordedMs, type SessionRecord } from "../record/sessionRecord";
 import {
   calculateCcfPercent,
   type CprInterval,
   getPauses,
   isLongPause,
 } from "./compressionFraction";
-import { getCprCycle } from "./cprCycle";
-import { type DrugTotal, getDrugTotals } from "./drugTotals";
-import { getArrestOnsetMs } from "./episodes";
-import type { GivenDose } from "./patient/patientState";
-import {
-  getArrestEvents,
-  getDefibrillations,
-  getDoseEvents,
-  getPatientState,
-  isRosc,
-  type Timeline,
-} from "./timeline";
+import { countCprCycles } from "./cprCycle";
+import { getEpisodes } from "./episodes";
+import { type EpisodeSummary, summarizeEpisode } from "./episodeSummary";
+import type { PatientState } from "./patient/patientState";
+import { buildRecordTimeline, getOriginMs, getPatientState, type Timeline } from "./timeline";
 
 /** A `null` figure does not apply to the session. */
 export interface SessionSummary {
+  /** The `tMs` that the duration and all offsets count from. */
+  originMs: number;
   durationMs: number;
-  cycleCount: number | null;
-  defibrillationCount: number;
-  cardioversionCount: number;
-  drugTotals: DrugTotal[];
-  infusionStarts: GivenDose[];
-  ccfPercent: number | null;
-  arrestOnsetMs: number | null;
-  /** Measured from `arrestOnsetMs`, like `timeToFirstEpinephrineMs`. */
-  timeToFirstShockMs: number | null;
-  timeToFirstEpinephrineMs: number | null;
-  /** The first rhythm of the arrest, or the first rhythm if there was no arrest. */
+  patient: PatientState;
+  episodes: EpisodeSummary[];
+  /** The first rhythm of the first arrest, or the first one named if there was no arrest. */
   firstRhythm: RhythmCode | null;
-  roscTimesMs: number[];
+  cycleCount: number | null;
+  ccfPercent: number | null;
   longestPause: CprInterval | null;
   longPauseCount: number | null;
 }
 
-export function summarizeSession(timeline: Timeline, durationMs: number): SessionSummary {
-  const arrestOnsetMs = getArrestOnsetMs(timeline);
-  const arrestEvents = getArrestEvents(timeline);
-  const ccfPercent = calculateCcfPercent(timeline, durationMs);
-  const pauses = getPauses(timeline, durationMs);
-  const getTimeToFirstMs = ([firstEvent]: Timeline): number | null =>
-    firstEvent && arrestOnsetMs !== null ? firstEvent.tMs - arrestOnsetMs : null;
+export function summarizeSession(timeline: Timeline, recordedMs: number): SessionSummary {
+  const originMs = getOriginMs(timeline);
+  const episodes = getEpisodes(timeline).map(summarizeEpisode);
+  const ccfPercent = calculateCcfPercent(timeline, recordedMs);
+  const pauses = getPauses(timeline, recordedMs);
+  const firstNamedRhythm = timeline.find((event) => event.after.rhythm)?.after.rhythm?.code ?? null;
 
   return {
-    durationMs,
-    cycleCount: arrestOnsetMs === null ? null : getCprCycle(timeline, durationMs).number,
-    defibrillationCount: getDefibrillations(timeline).length,
-    cardioversionCount: getPatientState(timeline).cardioversions.length,
-    drugTotals: getDrugTotals(getPatientState(timeline)),
-    infusionStarts: getPatientState(timeline).doses.filter((dose) => dose.type === "infusion"),
+    originMs,
+    durationMs: recordedMs - originMs,
+    patient: getPatientState(timeline),
+    episodes,
+    firstRhythm: episodes[0] ? episodes[0].firstRhythm : firstNamedRhythm,
+    cycleCount: episodes.length === 0 ? null : countCprCycles(timeline, recordedMs),
     ccfPercent,
-    arrestOnsetMs,
-    timeToFirstShockMs: getTimeToFirstMs(getDefibrillations(arrestEvents)),
-    timeToFirstEpinephrineMs: getTimeToFirstMs(getDoseEvents(arrestEvents, "epinephrineArrest")),
-    firstRhythm:
-      (arrestEvents.length === 0 ? timeline : arrestEvents)
-        .map((event) => getEventRhythm(event) ?? event.after.rhythm?.code)
-        .find(Boolean) ?? null,
-    roscTimesMs: timeline.filter(isRosc).map((event) => event.tMs),
     longestPause:
       [...pauses].sort((first, second) => second.durationMs - first.durationMs)[0] ?? null,
     longPauseCount: ccfPercent === null ? null : pauses.filter(isLongPause).length,
   };
+}
+
+export function summarizeRecord(record: SessionRecord): SessionSummary {
+  return summarizeSession(buildRecordTimeline(record), getRecordedMs(record));
 }

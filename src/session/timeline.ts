@@ -1,11 +1,13 @@
 import type { RegimenId } from "../drugs/regimens";
 import { getEventRhythm } from "../record/eventData";
+import { EFFORTS_STOPPED, ROSC } from "../record/eventFactories";
 import {
   applyCorrections,
   type Entries,
   type SessionEvent,
   sortEvents,
 } from "../record/sessionEvent";
+import type { SessionRecord } from "../record/sessionRecord";
 import { applyArrestRhythm, isDefibrillation } from "./patient/applyArrestRhythm";
 import { applyCirculation } from "./patient/applyCirculation";
 import { applyFindings } from "./patient/applyFindings";
@@ -45,13 +47,32 @@ export function buildTimeline(entries: Entries): Timeline {
   return timeline;
 }
 
+/** Like `buildTimeline`, with the ROSC or the stop that End stored on the session. */
+export function buildRecordTimeline({ session, events, corrections }: SessionRecord): Timeline {
+  const { id, outcome, arrestEndMs } = session;
+  if (arrestEndMs === null) return buildTimeline({ events, corrections });
+  const arrestEnd: SessionEvent = {
+    ...(outcome === "rosc" ? ROSC : EFFORTS_STOPPED),
+    id: `${id}:end`,
+    sessionId: id,
+    tMs: arrestEndMs,
+    timing: "live",
+    enteredAtMs: arrestEndMs,
+  };
+  return buildTimeline({ events: [...events, arrestEnd], corrections });
+}
+
+export function getPatientAt(timeline: Timeline, tMs: number): PatientState {
+  return timeline.findLast((event) => event.tMs <= tMs)?.after ?? INITIAL_PATIENT_STATE;
+}
+
 export function getPatientState(timeline: Timeline): PatientState {
   return timeline.at(-1)?.after ?? INITIAL_PATIENT_STATE;
 }
 
 /** Returns the time that offsets count from: the earliest reported event, or else the start. */
 export function getOriginMs(timeline: Timeline): number {
-  return Math.min(timeline[0]?.tMs ?? 0, 0);
+  return Math.min(timeline.find(({ timing }) => timing !== "untimed")?.tMs ?? 0, 0);
 }
 
 export function getArrestEvents(timeline: Timeline): Timeline {

@@ -2,6 +2,8 @@ import { DEFIBRILLATION_RANGE_JOULES, MIN_PLAUSIBLE_JOULES } from "../clinical/s
 import { convertAmount } from "../drugs/doseAmounts";
 import { hasReachedMaxDoses } from "../drugs/regimens";
 import type { DoseData, DoseGiven, PayloadOf, TreatmentData } from "../record/eventData";
+import { isLive } from "../record/sessionEvent";
+import { SECOND_MS } from "../time/time";
 import { type ConflictId, getConflicts } from "./conflicts";
 import { isArrestTreatment } from "./patient/applyCirculation";
 import { getRegimenDoses, type PatientState } from "./patient/patientState";
@@ -9,10 +11,14 @@ import { getRegimenDoses, type PatientState } from "./patient/patientState";
 /** The most that the advice for local anesthetic toxicity allows: 1 mcg/kg at 100 kg. */
 const MAX_REDUCED_EPINEPHRINE_MCG = 100;
 
+/** The same dose within this time is more likely a second tap than a second dose. */
+const REPEATED_DOSE_MS = 10 * SECOND_MS;
+
 export type TreatmentWarning =
   | { kind: "pulseOnRecord" }
   | { kind: "conflict"; conflictId: ConflictId }
   | { kind: "maxDoses" }
+  | { kind: "repeatedDose" }
   | { kind: "unusualEnergy" };
 
 /** Returns every reason to ask before logging `treatment`. None is a reason to refuse it. */
@@ -27,6 +33,24 @@ export function getTreatmentWarnings(
   return patient.phase === "pulse" && isArrestTreatment(treatment)
     ? [{ kind: "pulseOnRecord" }, ...warnings]
     : warnings;
+}
+
+/** Tells whether logging `treatment` at `tMs` would repeat a dose that was only just logged. */
+export function isRepeatedDose(
+  patient: PatientState,
+  treatment: TreatmentData,
+  tMs: number,
+): boolean {
+  return (
+    treatment.type === "drug" &&
+    patient.doses.some(
+      (dose) =>
+        isLive(dose) &&
+        tMs - dose.tMs < REPEATED_DOSE_MS &&
+        dose.payload.regimenId === treatment.payload.regimenId &&
+        [dose.payload.doseText, null].includes(treatment.payload.doseText),
+    )
+  );
 }
 
 function getShockWarnings({

@@ -5,6 +5,7 @@ import { createFakeDevice } from "../support/fakeDevice";
 import {
   advanceMs,
   advanceTime,
+  endSessionAs,
   getSelectedSegment,
   launchApp,
   launchIntoReview,
@@ -172,7 +173,7 @@ describe('acceptance check 9: an advanced-standard Megacode that fails "pauses f
       scenarioId: "refractoryVf",
       marks,
     });
-    await pressControls("End", "Terminated");
+    await endSessionAs("Terminated");
   });
 
   it("starts from a full CPR dimension", () => {

@@ -12,7 +12,7 @@ const BEFORE_RELOAD = [
   "Epinephrine",
 ];
 const AFTER_RELOAD = ["Airway", "Drug", "300 mg", "Pause CPR", "ROSC"];
-const ARREST_TAP_SEQUENCE = [...BEFORE_RELOAD, ...AFTER_RELOAD, "End", "ROSC"];
+const ARREST_TAP_SEQUENCE = [...BEFORE_RELOAD, ...AFTER_RELOAD, "End", "End session"];
 
 const FIXED_CONTROLS = [
   /^Minimise/,

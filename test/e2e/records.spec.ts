@@ -1,16 +1,7 @@
-import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 import { parse } from "csv-parse/sync";
 import { test } from "./support/previewTest";
 import { swipeRowLeft } from "./support/screenCatalog";
-
-async function downloadExport(app, buttonName) {
-  const [download] = await Promise.all([
-    app.page.waitForEvent("download"),
-    app.tapControl(buttonName),
-  ]);
-  return readFile(await download.path(), "utf8");
-}
 
 test("a History row can be swiped away", async ({ app, page }) => {
   await app.openApp({ query: "samples" });
@@ -24,7 +15,7 @@ test("a History row can be swiped away", async ({ app, page }) => {
 test("an exported CSV downloads and parses", async ({ app }) => {
   await app.openApp({ query: "samples" });
   await app.tapControl("Today");
-  const rows = parse(await downloadExport(app, "Export CSV"), { bom: true, columns: true });
+  const rows = parse(await app.downloadExport("Export CSV"), { bom: true, columns: true });
   expect(rows[3]).toEqual({
     offset: "00:00:46",
     clock_time: expect.stringMatching(/^2027-01-09T13:3\d:\d\d\+08:00$/),
@@ -52,10 +43,12 @@ test("a Megacode can be run, scored and exported", async ({ app, page }) => {
     await app.tapControl(name);
   }
   await app.tapControl("Gives everyone a role", "checkbox");
-  for (const name of ["Close", "End", "Terminated"]) await app.tapControl(name);
+  for (const name of ["Close", "End"]) await app.tapControl(name);
+  await app.tapControl("Terminated", "radio");
+  await app.tapControl("End session");
   await app.tapControl("Has each order read back", "checkbox");
   await app.tapControl("Save score");
-  expect(await downloadExport(app, "Export text")).toMatch(
+  expect(await app.downloadExport("Export text")).toMatch(
     /TRAINING.*Student: Student 8.*Not passed.*Leadership: 10\/20/s,
   );
 });

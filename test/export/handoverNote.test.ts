@@ -21,6 +21,7 @@ Outcome: ROSC
 Duration: 03:00
 First rhythm: VF
 Time of ROSC (elapsed): 02:00
+Efforts stopped (elapsed): —
 Cycles: 1
 Shocks: 1
 Cardioversions: 0
@@ -31,6 +32,7 @@ Time to first shock: 0:46
 Time to first epinephrine: 1:00
 Longest pause: 12 s at 00:40
 Pauses over 10 s: 1
+Setting: —
 
 NOTES
 To ICU

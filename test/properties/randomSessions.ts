@@ -81,8 +81,8 @@ const STEP_RUNNERS = {
     correctEntry(run, index, { kind: isVoided ? "void" : "restore" }, { isVoided }),
   async move(run, { index, durationMs }) {
     const entry = run.entries[index];
-    // A CPR entry stops at its neighbor, which has its own tests.
-    if (!entry || ["on", "off"].includes(entry.fact)) return;
+    // An entry that switches CPR stops at its neighbor, which has its own tests.
+    if (!entry || ["on", "off", "stop", "pulse"].includes(entry.fact)) return;
     const tMs = Math.max(entry.tMs - durationMs, 0);
     await correctEntry(run, index, { kind: "move", time: { tMs, timing: "live" } }, { tMs });
   },

@@ -42,7 +42,7 @@ describe("a run", () => {
   let device;
   beforeEach(async () => {
     device = await launchIntoSession("", "0:10", { scenarioId: "refractoryVf" });
-    await pressControl("Stage 1 of 3");
+    await pressControls("Stage 1 of 3");
   });
 
   it("logs the change of stage", async () => {

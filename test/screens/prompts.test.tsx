@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import {
+  advanceMs,
   launchIntoSession,
   pressControl,
   pressControls,
@@ -90,6 +91,7 @@ describe("a core temperature under 30 °C in PEA", () => {
     await pressControls("Causes");
     await selectSegment("cause-list", "Special");
     await pressControl("Core temperature under 30 °C", "checkbox");
+    await advanceMs(400);
     await pressControls(answer, "Close");
   }
 

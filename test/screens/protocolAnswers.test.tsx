@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { describeEvent } from "../../src/format/describeEvent";
-import { summarizeSession } from "../../src/session/sessionSummary";
-import { buildTimeline } from "../../src/session/timeline";
+import { summarizeRecord } from "../../src/session/sessionSummary";
 import {
   advanceTime,
   expectStep,
@@ -78,8 +77,8 @@ describe('"Pulse lost" from the tachycardia protocol', () => {
     await advanceTime("1:38");
     await pressControls("Shock", "200 J");
 
-    expect(summarizeSession(buildTimeline(device.getStoredRecords()[0]), 140_000)).toMatchObject({
-      timeToFirstShockMs: 100_000,
+    expect(summarizeRecord(device.getStoredRecords()[0]).episodes[0]).toMatchObject({
+      firstShockDelayMs: 100_000,
       firstRhythm: "shockable",
     });
   });

@@ -1,6 +1,6 @@
 import { getTimeSinceBreathMs } from "../../src/session/ventilation";
 import { selectBreathOriginMs } from "../../src/store/selectors/audioSelectors";
-import { metronomeOverridden } from "../../src/store/slices/liveSlice";
+import { metronomeOverridden } from "../../src/store/slices/activeRecordSlice";
 import { settingsChanged } from "../../src/store/slices/settingsSlice";
 import { endSession, startSession } from "../../src/store/thunks/sessionThunks";
 import { createFakeDevice, rejectCall } from "../support/fakeDevice";

@@ -100,3 +100,9 @@ export function openStepByTitle(title) {
 export function expectStep(title) {
   expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
 }
+
+export async function endSessionAs(outcomeName) {
+  await pressControls("End");
+  await pressControl(outcomeName, "radio");
+  await pressControls("End session");
+}

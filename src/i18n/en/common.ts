@@ -48,9 +48,13 @@ export const common = {
       title: "Could not open the link",
       message: "Search for the DOI in a browser instead.",
     },
-    eventLimit: {
+    entryLimit: {
       title: "Not logged: this session is full",
       message: "It holds {{maxEventCount}} entries, all kept. End it and start another.",
+    },
+    sessionIdle: {
+      title: "Not logged: this session is idle",
+      message: "Resume it, or start a new one.",
     },
   },
   recovery: {
@@ -62,4 +66,6 @@ export const common = {
   save: "Save",
   change: "Change",
   hours: "{{value}} h",
+  other: "Other",
+  done: "Done",
 };

@@ -21,6 +21,14 @@ export const confirmations = {
     pulseOnRecord: "A pulse is on record, and {{treatment}} is an arrest treatment.",
     maxDoses: "Max doses reached",
     unusualEnergy: "That energy is outside the usual range for an adult.",
+    repeatedDose: "The same dose was logged less than 10 s ago.",
   },
   circumstance: { title: "{{circumstance}}?", confirm: "Confirm" },
+  idle: {
+    title: "Is this a new patient?",
+    message:
+      "This session has had no entry for 60 min or more. A new one ends it at its last entry.",
+    confirm: "Start a new session",
+    alternative: "Resume this session",
+  },
 };

@@ -60,4 +60,5 @@ export const events = {
   timings: { reported: "Reported", untimed: "Reported, time unknown" },
   enteredAs: "Entered as {{value}}",
   enteredAt: "Entered at {{offset}}",
+  fluids: { crystalloid: "Crystalloid", blood: "Blood" },
 };

@@ -11,11 +11,13 @@ import { common } from "./common";
 import { confirmations } from "./confirmations";
 import { cues } from "./cues";
 import { drugs } from "./drugs";
+import { end } from "./end";
 import { events } from "./events";
 import { findings } from "./findings";
 import { history } from "./history";
 import { holdReasons } from "./holdReasons";
 import { home } from "./home";
+import { lateStart } from "./lateStart";
 import { measurements } from "./measurements";
 import { megacode } from "./megacode";
 import { onboarding } from "./onboarding";
@@ -43,11 +45,13 @@ export const en = {
   confirmations,
   cues,
   drugs,
+  end,
   events,
   findings,
   history,
   holdReasons,
   home,
+  lateStart,
   measurements,
   megacode,
   onboarding,

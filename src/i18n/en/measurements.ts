@@ -10,4 +10,9 @@ export const measurements = {
   rateBpm: "Rate",
   currentMa: "Current",
   amount: "Amount",
+  volumeMl: "Volume",
+  ph: "pH",
+  potassiumMmolL: "Potassium",
+  glucose: "Glucose",
+  lactateMmolL: "Lactate",
 };

@@ -26,7 +26,6 @@ export const onboarding = {
     position: "Quick Start · {{pageNumber}} of {{pageCount}}",
     skip: "Skip",
     practiceOnly: "Nothing in this guide is recorded",
-    done: "Done",
     soundCheck: "Play a sound check",
     breathCheck: "Hear the breath tone",
     pages: {

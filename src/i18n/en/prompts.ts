@@ -24,7 +24,13 @@ export const prompts = {
   resumeCpr: { title: "Resume CPR now", message: "Keep pauses to 10 s or less" },
   firstRhythm: { title: "Check the rhythm", message: "Attach the defibrillator" },
   continueCpr: { title: "Continue CPR", message: "Change compressor at each check" },
-  idle: { title: "Cues stopped", message: "No entry for 60 min", resume: "Resume", end: "End…" },
+  idle: {
+    title: "Idle",
+    message: "For 60 min or more",
+    startNew: "New",
+    resume: "Resume",
+    end: "End…",
+  },
   stopped: {
     title: "Stopped at {{time}}",
     gapCount_one: "{{count}} detail is missing from the record",

@@ -6,7 +6,8 @@ export const review = {
     rosc: "ROSC",
     terminated: "Terminated",
     transferred: "Transferred",
-    none: "No outcome",
+    none: "No arrest",
+    unrecorded: "Not recorded",
   },
   roscAt: "ROSC at {{offset}}",
   cycleCount_one: "{{count}} cycle",
@@ -22,7 +23,6 @@ export const review = {
   noneLogged: "None logged",
   firstShock: "First shock",
   firstEpinephrine: "First epi",
-  otherDrug: "Other",
   pauseAt: "{{duration}} at {{offset}}",
   longPauses_one: "{{count}} pause over 10 s: {{longestPause}}",
   longPauses_other: "{{count}} pauses over 10 s; the longest was {{longestPause}}",
@@ -42,6 +42,8 @@ export const review = {
     firstEpinephrine: "Time to first epinephrine",
     longestPause: "Longest pause",
     longPauses: "Pauses over 10 s",
+    stop: "Efforts stopped (elapsed)",
+    details: "Setting",
   },
   chart: {
     cpr: "CPR",
@@ -65,4 +67,5 @@ export const review = {
     started: "Started",
     ended: "Ended",
   },
+  unknown: "Unknown",
 };

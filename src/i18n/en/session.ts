@@ -72,4 +72,5 @@ export const session = {
   roscTargets: "Aim for MAP ≥ 65, SpO₂ 90–98%",
   justNow: "just now",
   logged: "Logged: {{entry}}",
+  from: "From {{time}}",
 };

@@ -41,10 +41,11 @@ export const common: Translation<typeof source> = {
     },
     exportFailed: { title: "匯出失敗", message: "請確認手機仍有儲存空間後再試一次。" },
     linkFailed: { title: "無法開啟連結", message: "請改用瀏覽器搜尋此 DOI。" },
-    eventLimit: {
+    entryLimit: {
       title: "未記錄：這份紀錄已滿",
       message: "已有的 {{maxEventCount}} 筆均已保留。請結束後另開新紀錄。",
     },
+    sessionIdle: { title: "未記錄：這份紀錄已閒置", message: "請先繼續這份紀錄，或另開新紀錄。" },
   },
   recovery: {
     title: "此畫面發生錯誤",
@@ -55,4 +56,6 @@ export const common: Translation<typeof source> = {
   save: "儲存",
   change: "更改",
   hours: "{{value}} 小時",
+  other: "其他",
+  done: "完成",
 };

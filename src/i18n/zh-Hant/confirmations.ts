@@ -23,6 +23,13 @@ export const confirmations: Translation<typeof source> = {
     pulseOnRecord: "目前記錄為有脈搏，而「{{treatment}}」是心跳停止時的處置。",
     maxDoses: "已達給藥次數上限",
     unusualEnergy: "此能量不在成人的常用範圍內。",
+    repeatedDose: "10 秒內才記錄過相同的劑量。",
   },
   circumstance: { title: "確定是{{circumstance}}嗎？", confirm: "確認" },
+  idle: {
+    title: "這是新的病人嗎？",
+    message: "這份紀錄已超過 60 分鐘沒有任何記錄。開始新紀錄時，它會結束於最後一筆。",
+    confirm: "開始新紀錄",
+    alternative: "繼續這份紀錄",
+  },
 };

@@ -59,4 +59,5 @@ export const events: Translation<typeof source> = {
   timings: { reported: "口述補記", untimed: "口述補記，時間不明" },
   enteredAs: "原記錄為 {{value}}",
   enteredAt: "於 {{offset}} 補記",
+  fluids: { crystalloid: "晶體輸液", blood: "輸血" },
 };

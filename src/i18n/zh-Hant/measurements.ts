@@ -13,4 +13,9 @@ export const measurements: Translation<typeof source> = {
   rateBpm: "速率",
   currentMa: "電流",
   amount: "劑量",
+  volumeMl: "容量",
+  ph: "pH",
+  potassiumMmolL: "血鉀",
+  glucose: "血糖",
+  lactateMmolL: "乳酸",
 };

@@ -23,7 +23,6 @@ export const onboarding: Translation<typeof source> = {
     position: "快速入門 · {{pageNumber}}／{{pageCount}}",
     skip: "略過",
     practiceOnly: "導覽中的操作不會留下紀錄",
-    done: "完成",
     soundCheck: "試聽節拍聲",
     breathCheck: "試聽給氣提示音",
     pages: {

@@ -27,7 +27,13 @@ export const prompts: Translation<typeof source> = {
   resumeCpr: { title: "立即繼續 CPR", message: "中斷不超過 10 秒" },
   firstRhythm: { title: "請分析心律", message: "接上去顫器" },
   continueCpr: { title: "持續 CPR", message: "每次分析心律時換手" },
-  idle: { title: "提示已停止", message: "60 分鐘未記錄", resume: "繼續", end: "結束…" },
+  idle: {
+    title: "已閒置",
+    message: "超過 60 分鐘",
+    startNew: "新紀錄",
+    resume: "繼續",
+    end: "結束…",
+  },
   stopped: {
     title: "{{time}} 停止急救",
     gapCount_other: "紀錄尚缺 {{count}} 項資料",

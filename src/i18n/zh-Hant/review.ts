@@ -5,7 +5,13 @@ export const review: Translation<typeof source> = {
   title: "紀錄回顧",
   loading: "正在開啟紀錄",
   kinds: { live: "即時急救", megacode: "Megacode" },
-  outcomes: { rosc: "ROSC", terminated: "終止急救", transferred: "轉送", none: "未記錄結果" },
+  outcomes: {
+    rosc: "ROSC",
+    terminated: "終止急救",
+    transferred: "轉送",
+    none: "未心跳停止",
+    unrecorded: "未記錄結果",
+  },
   roscAt: "{{offset}} ROSC",
   cycleCount_other: "{{count}} 輪",
   shockCount_other: "電擊 {{count}} 次",
@@ -16,7 +22,6 @@ export const review: Translation<typeof source> = {
   noneLogged: "沒有紀錄",
   firstShock: "首次電擊",
   firstEpinephrine: "首劑 Epi",
-  otherDrug: "其他",
   pauseAt: "{{duration}}（{{offset}}）",
   longPauses_other: "{{count}} 次中斷超過 10 秒，最長 {{longestPause}}",
   summary: "摘要",
@@ -35,6 +40,8 @@ export const review: Translation<typeof source> = {
     firstEpinephrine: "至首劑 Epinephrine",
     longestPause: "最長中斷",
     longPauses: "超過 10 秒的中斷",
+    stop: "停止急救（經過時間）",
+    details: "發生情境",
   },
   chart: {
     cpr: "CPR",
@@ -55,4 +62,5 @@ export const review: Translation<typeof source> = {
     started: "開始",
     ended: "結束",
   },
+  unknown: "不明",
 };

@@ -75,4 +75,5 @@ export const session: Translation<typeof source> = {
   roscTargets: "目標 MAP ≥ 65、SpO2 90–98%",
   justNow: "剛才",
   logged: "已記錄：{{entry}}",
+  from: "自 {{time}} 起",
 };

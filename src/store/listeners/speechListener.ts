@@ -4,6 +4,7 @@ import { isCueCurrent, type SessionCue } from "../../session/sessionCues";
 import type { Runtime } from "../runtime";
 import {
   selectAreCuesEnabled,
+  selectDisplayedElapsedMs,
   selectElapsedMs,
   selectSnapshot,
 } from "../selectors/sessionSelectors";
@@ -73,7 +74,7 @@ export function startSpeechListener(runtime: Runtime): void {
     runtime,
     (state) => state.live.timeReadoutRequestId,
     () => {
-      enqueueCues([{ kind: "elapsedTime", elapsedMs: selectElapsedMs(store.getState()) }]);
+      enqueueCues([{ kind: "elapsedTime", elapsedMs: selectDisplayedElapsedMs(store.getState()) }]);
     },
   );
 }

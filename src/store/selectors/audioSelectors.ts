@@ -4,7 +4,7 @@ import { createSelector } from "./createSelector";
 import { selectAdvancedAirwayMs, selectAreCuesEnabled, selectPatient } from "./sessionSelectors";
 
 export function selectIsMetronomeOn(state: RootState): boolean {
-  return state.live.metronomeOverride ?? state.settings.metronomeOn;
+  return state.activeRecord?.metronomeOverride ?? state.settings.metronomeOn;
 }
 
 /** Returns the time of one breath: as last heard from the player, or else the airway placement. */

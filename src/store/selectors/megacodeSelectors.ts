@@ -1,13 +1,14 @@
 import { getStageIndex } from "../../megacode/scenarios";
 import { gradeMegacode } from "../../megacode/scoring";
 import type { MegacodeSession } from "../../record/sessionRecord";
+import { floorToSecond } from "../../time/time";
 import type { RootState } from "../createStore";
 import { createSelector } from "./createSelector";
-import { selectActiveRecord, selectDisplayedElapsedMs, selectTimeline } from "./sessionSelectors";
+import { selectActiveRecord, selectElapsedMs, selectTimeline } from "./sessionSelectors";
 
 /** Grades the open Megacode once a second and after each change to its record. */
 export const selectRunningGrading = createSelector(
-  [selectActiveRecord, selectDisplayedElapsedMs],
+  [selectActiveRecord, (state: RootState) => floorToSecond(selectElapsedMs(state))],
   (record, elapsedMs) =>
     record && gradeMegacode(record, Math.max(elapsedMs, record.clockAnchor.elapsedMs)),
 );

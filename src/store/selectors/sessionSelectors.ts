@@ -6,9 +6,10 @@ import {
   type Correction,
   type Entries,
   getUndoableEvents,
+  isLive,
   type SessionEvent,
 } from "../../record/sessionEvent";
-import { getIdleAtMs, type SessionRecord } from "../../record/sessionRecord";
+import { getIdleAtMs, getLastEntryMs, type SessionRecord } from "../../record/sessionRecord";
 import { getActionPrompt } from "../../session/actionPrompt";
 import { getBarStatus } from "../../session/barStatus";
 import type { DrugReminder } from "../../session/drugReminders";
@@ -25,7 +26,12 @@ import {
   getSessionSnapshot,
   isInLongPause,
 } from "../../session/sessionSnapshot";
-import { buildTimeline, getOriginMs, getPatientState } from "../../session/timeline";
+import {
+  buildTimeline,
+  getOriginMs,
+  getPatientState,
+  type TimelineEvent,
+} from "../../session/timeline";
 import { ceilToSecond, floorToSecond, SECOND_MS } from "../../time/time";
 import type { RootState } from "../createStore";
 import { createSelector } from "./createSelector";
@@ -50,7 +56,7 @@ const selectEntries = createSelector([selectEvents, selectCorrections], (events,
 }));
 export const selectEventRows = createSelector([selectEntries], getEventRows);
 export const selectTimeline = createSelector([selectEntries], buildTimeline);
-const selectCorrectedEvents = createSelector([selectEntries], applyCorrections);
+export const selectCorrectedEvents = createSelector([selectEntries], applyCorrections);
 export const selectUndoableEvents = createSelector([selectCorrectedEvents], getUndoableEvents);
 const selectDerivedSession = createSelector([selectTimeline], deriveSession);
 
@@ -87,7 +93,7 @@ export function selectAdvancedAirwayMs(state: RootState): number | null {
 }
 
 export function selectIsRhythmCheckDue(state: RootState): boolean {
-  return selectSnapshot(state).rhythmCheckMs !== null;
+  return selectSnapshot(state).rhythmCheckMs !== null && !selectIsIdle(state);
 }
 
 export function selectIsIdle(state: RootState): boolean {
@@ -145,4 +151,18 @@ export function selectRecentEvent(state: RootState): CorrectedEvent | undefined 
   return event && !event.isVoided && selectElapsedMs(state) - event.enteredAtMs < UNDO_OFFER_MS
     ? event
     : undefined;
+}
+
+export function selectEntryCount(state: RootState): number {
+  return selectEvents(state).length + selectCorrections(state).length;
+}
+
+/** Returns the time at which the session would end: now, or for an idle one its last entry. */
+export function selectSessionEndMs(state: RootState): number {
+  return selectIsIdle(state) ? getLastEntryMs(selectEntries(state)) : selectElapsedMs(state);
+}
+
+/** Returns the event that says when the arrest was recognized, after a late start. */
+export function selectReportedArrest(state: RootState): TimelineEvent | undefined {
+  return selectTimeline(state).find((event) => event.type === "arrest" && !isLive(event));
 }

@@ -1,9 +1,10 @@
-import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createAction, createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import { findEntryRefusal } from "../../record/entryRules";
 import type { RubricItemId } from "../../record/megacodeRecord";
 import { type Entry, isCorrection } from "../../record/sessionEvent";
-import type { Session, SessionRecord } from "../../record/sessionRecord";
+import type { ArrestDetails, Session, SessionRecord } from "../../record/sessionRecord";
 import type { ClockAnchor } from "../../time/sessionClock";
+import { settingsChanged } from "./settingsSlice";
 
 /** Applies to the open session and to an ended one, until its score is saved. */
 export const rubricItemMarked = createAction<{
@@ -21,7 +22,7 @@ export const activeRecordSlice = createSlice({
     /** The only way in for events and corrections. An entry that breaks an invariant is dropped. */
     entryAppended(record, action: PayloadAction<{ entries: Entry[]; clockAnchor: ClockAnchor }>) {
       const { entries, clockAnchor } = action.payload;
-      if (!record || entries.some((entry) => findEntryRefusal(record, entry))) return;
+      if (!record || entries.some((entry) => findEntryRefusal(current(record), entry))) return;
       for (const entry of entries) {
         if (isCorrection(entry)) record.corrections.push(entry);
         else record.events.push(entry);
@@ -37,10 +38,20 @@ export const activeRecordSlice = createSlice({
     protocolPositionSaved(record, action: PayloadAction<SessionRecord["protocol"]>) {
       if (record) record.protocol = action.payload;
     },
+    metronomeOverridden(record, action: PayloadAction<boolean>) {
+      if (record) record.metronomeOverride = action.payload;
+    },
+    arrestDetailsChanged(record, action: PayloadAction<ArrestDetails>) {
+      if (record) Object.assign(record.session.details, action.payload);
+    },
     sessionEnded: (_record, _action: PayloadAction<SessionRecord>) => null,
   },
   extraReducers: (builder) =>
-    builder.addCase(rubricItemMarked, (record, action) => applyRubricMark(record?.session, action)),
+    builder
+      .addCase(settingsChanged, (record, action) => {
+        if (record && action.payload.metronomeOn !== undefined) record.metronomeOverride = null;
+      })
+      .addCase(rubricItemMarked, (record, action) => applyRubricMark(record?.session, action)),
 });
 
 export const {
@@ -49,6 +60,8 @@ export const {
   clockAnchored,
   idleSessionResumed,
   protocolPositionSaved,
+  metronomeOverridden,
+  arrestDetailsChanged,
   sessionEnded,
 } = activeRecordSlice.actions;
 

@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { sessionEnded, sessionOpened } from "./activeRecordSlice";
-import { settingsChanged } from "./settingsSlice";
 
 interface AudibleBreath {
   /** Identifies the airway placement that this measurement belongs to. */
@@ -15,8 +14,7 @@ interface LiveState {
   audibleBreath: AudibleBreath | null;
   /** The time of one click, as last heard from the player. */
   beatOriginMs: number;
-  /** The mute button overrides the metronome setting for this session only. */
-  metronomeOverride: boolean | null;
+
   /** Each request to speak the elapsed time has a new id. */
   timeReadoutRequestId: number;
 }
@@ -26,7 +24,6 @@ const initialState: LiveState = {
   rateTapTimesMs: [],
   audibleBreath: null,
   beatOriginMs: 0,
-  metronomeOverride: null,
   timeReadoutRequestId: 0,
 };
 
@@ -47,9 +44,6 @@ export const liveSlice = createSlice({
     audibleBeatMeasured(state, action: PayloadAction<number>) {
       state.beatOriginMs = action.payload;
     },
-    metronomeOverridden(state, action: PayloadAction<boolean>) {
-      state.metronomeOverride = action.payload;
-    },
     timeReadoutRequested(state) {
       state.timeReadoutRequestId += 1;
     },
@@ -60,10 +54,7 @@ export const liveSlice = createSlice({
         ...initialState,
         elapsedMs: action.payload.clockAnchor.elapsedMs,
       }))
-      .addCase(sessionEnded, () => initialState)
-      .addCase(settingsChanged, (state, action) => {
-        if (action.payload.metronomeOn !== undefined) state.metronomeOverride = null;
-      }),
+      .addCase(sessionEnded, () => initialState),
 });
 
 export const {
@@ -71,6 +62,5 @@ export const {
   rateRunChanged,
   audibleBreathMeasured,
   audibleBeatMeasured,
-  metronomeOverridden,
   timeReadoutRequested,
 } = liveSlice.actions;

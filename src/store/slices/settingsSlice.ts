@@ -5,10 +5,11 @@ export const settingsSlice = createSlice({
   name: "settings",
   initialState: DEFAULT_SETTINGS,
   reducers: {
+    settingsRestored: (_state, action: PayloadAction<Settings>) => action.payload,
     settingsChanged(state, action: PayloadAction<Partial<Settings>>) {
       Object.assign(state, action.payload);
     },
   },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { settingsRestored, settingsChanged } = settingsSlice.actions;

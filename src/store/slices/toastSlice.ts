@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-type ToastId = "saveFailed" | "loadFailed" | "exportFailed" | "linkFailed" | "eventLimit";
+type ToastId =
+  "saveFailed" | "loadFailed" | "exportFailed" | "linkFailed" | "entryLimit" | "sessionIdle";
 
 /** The toast that is waiting to be shown. */
 export const toastSlice = createSlice({

@@ -39,7 +39,7 @@ function appendEntries(
 
     const entries = createEntries(clockAnchor.elapsedMs, record.session.id);
     const refusal = entries.map((entry) => findEntryRefusal(record, entry)).find(Boolean);
-    if (refusal === "entryLimit") dispatch(toastRequested("eventLimit"));
+    if (refusal === "entryLimit" || refusal === "sessionIdle") dispatch(toastRequested(refusal));
     if (refusal || entries.length === 0) return false;
     dispatch(entryAppended({ entries, clockAnchor }));
     return true;
@@ -48,10 +48,17 @@ function appendEntries(
 
 /** Logs the facts of one tap, now or at `time`. Returns the last id, or `null` if none is logged. */
 export function logEvents(facts: EventData[], time?: EventTime): AppThunk<string | null> {
+  return logTimedEvents(facts.map((data) => ({ data, time })));
+}
+
+/** Like `logEvents`, with a time for each fact. */
+export function logTimedEvents(
+  facts: { data: EventData; time?: EventTime }[],
+): AppThunk<string | null> {
   return (dispatch, getState, { services }) => {
     const isLogged = dispatch(
       appendEntries((enteredAtMs, sessionId) =>
-        facts.map((data) => ({
+        facts.map(({ data, time }) => ({
           ...eventDataSchema.parse(data),
           id: services.createId(),
           sessionId,

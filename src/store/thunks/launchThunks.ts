@@ -1,18 +1,21 @@
 import { getRecordedMs, type SessionRecord } from "../../record/sessionRecord";
+import { DEFAULT_SETTINGS } from "../../settings/settings";
 import { readSessions, readSettings } from "../../storage/storageReader";
 import { calculateElapsedMs } from "../../time/sessionClock";
 import type { AppThunk } from "../createStore";
 import { sessionOpened } from "../slices/activeRecordSlice";
 import { historyLoaded } from "../slices/historySlice";
-import { settingsChanged } from "../slices/settingsSlice";
+import { settingsRestored } from "../slices/settingsSlice";
 import { toastRequested } from "../slices/toastSlice";
-import { closeRecord } from "./sessionThunks";
+import { closeRecord, NO_OUTCOME } from "./sessionThunks";
 
 /** With nothing stored, the language follows the device. */
 export function restoreSettings(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     const settings = await readSettings(services);
-    dispatch(settingsChanged(settings ?? { language: services.getDeviceLanguage() }));
+    dispatch(
+      settingsRestored(settings ?? { ...DEFAULT_SETTINGS, language: services.getDeviceLanguage() }),
+    );
   };
 }
 
@@ -24,7 +27,7 @@ export function restoreSessions(): AppThunk<Promise<void>> {
       const [activeRecord, ...replacedRecords] = openRecords;
       dispatch(historyLoaded({ entries, unreadableIds }));
       for (const record of replacedRecords) {
-        dispatch(closeRecord(record, getRecordedMs(record), null));
+        dispatch(closeRecord(record, getRecordedMs(record), NO_OUTCOME));
       }
       if (activeRecord) dispatch(resumeRecord(activeRecord));
     } catch (error) {

@@ -1,13 +1,16 @@
 import {
   createSessionRecord,
   getEndedAt,
-  getLastEntryMs,
   type MegacodeSetup,
   type Outcome,
+  type Session,
   type SessionRecord,
 } from "../../record/sessionRecord";
+import { clampTimeMs } from "../../record/timeLimits";
+import { getArrestEndRange, needsArrestEnd, suggestArrestEndMs } from "../../session/arrestEnd";
+import { getPatientState } from "../../session/timeline";
 import type { AppThunk } from "../createStore";
-import { selectIsIdle } from "../selectors/sessionSelectors";
+import { selectSessionEndMs, selectTimeline } from "../selectors/sessionSelectors";
 import { idleSessionResumed, sessionEnded, sessionOpened } from "../slices/activeRecordSlice";
 import { tickClock } from "./clockThunks";
 import { logRhythm } from "./eventThunks";
@@ -19,11 +22,10 @@ export interface SessionOptions {
   hasPulse?: boolean;
 }
 
-/** Starts a session. An open one is first ended with no outcome; an idle one at its last event. */
+/** Starts a session. An open one is first ended with no outcome. */
 export function startSession({ megacode, hasPulse }: SessionOptions = {}): AppThunk {
   return (dispatch, getState, { services }) => {
-    dispatch(tickClock());
-    dispatch(endSession(null, selectIsIdle(getState()) ? "lastEvent" : "now"));
+    dispatch(endSession(null));
     const identity = {
       id: services.createId(),
       utcOffsetMinutes: services.clock.getUtcOffsetMinutes(),
@@ -33,28 +35,41 @@ export function startSession({ megacode, hasPulse }: SessionOptions = {}): AppTh
   };
 }
 
-export type EndTime = "now" | "lastEvent";
+type SessionResult = Pick<Session, "outcome" | "arrestEndMs">;
 
-export function endSession(outcome: Outcome | null, endTime: EndTime = "now"): AppThunk {
+export const NO_OUTCOME: SessionResult = { outcome: null, arrestEndMs: null };
+
+/**
+ * Ends the session now, or an idle one at its last entry. If the outcome closes an arrest that has
+ * no entry for it, that is timed at `requestedEndMs`, or else at the time that the record suggests.
+ */
+export function endSession(outcome: Outcome | null, requestedEndMs?: number): AppThunk {
   return (dispatch, getState) => {
     dispatch(tickClock());
     dispatch(finishRateRun());
-    const { activeRecord, live } = getState();
+    const { activeRecord } = getState();
     if (!activeRecord) return;
-    const durationMs = endTime === "now" ? live.elapsedMs : getLastEntryMs(activeRecord);
-    dispatch(closeRecord(activeRecord, durationMs, outcome));
+
+    const recordedMs = selectSessionEndMs(getState());
+    const timeline = selectTimeline(getState());
+    const endMs = clampTimeMs(
+      requestedEndMs ?? suggestArrestEndMs(timeline, recordedMs),
+      getArrestEndRange(timeline, recordedMs),
+    );
+    const arrestEndMs = needsArrestEnd(getPatientState(timeline), outcome) ? endMs : null;
+    dispatch(closeRecord(activeRecord, recordedMs, { outcome, arrestEndMs }));
   };
 }
 
 export function closeRecord(
   record: SessionRecord,
-  durationMs: number,
-  outcome: Outcome | null,
+  recordedMs: number,
+  result: SessionResult,
 ): ReturnType<typeof sessionEnded> {
-  const endedAt = getEndedAt(record.session, durationMs);
+  const endedAt = getEndedAt(record.session, recordedMs);
   return sessionEnded({
     ...record,
-    session: { ...record.session, endedAt, outcome },
+    session: { ...record.session, ...result, endedAt },
     protocol: null,
   });
 }

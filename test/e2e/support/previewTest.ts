@@ -1,13 +1,14 @@
+import { readFile } from "node:fs/promises";
 import { test as baseTest } from "@playwright/test";
 import { buildRecord } from "../../../dev/samples/buildRecord";
 import { parseTime } from "../../../dev/samples/eventScript";
 import { ONBOARDED_SETTINGS } from "../../../dev/samples/sampleRecords";
 import { createI18n } from "../../../src/i18n/createI18n";
-import { LOG_GUARD_MS } from "../../../src/input/pressGuard";
+import { AFTER_ENTRY_MS } from "../../../src/input/pressGuard";
 import { getRecordKey, SETTINGS_KEY } from "../../../src/storage/keys";
 import { serializeRecord } from "../../../src/storage/recordFormat";
 
-const NOW_MS = Date.parse("2027-01-09T14:06:00+08:00");
+export const NOW_MS = Date.parse("2027-01-09T14:06:00+08:00");
 
 function createPreviewDriver(page, language, fontScale) {
   const { t } = createI18n(language);
@@ -52,11 +53,21 @@ function createPreviewDriver(page, language, fontScale) {
 
   /** Taps as a person would: late enough not to be the second half of a double tap. */
   async function tapControl(name, role) {
-    await page.clock.fastForward(LOG_GUARD_MS);
+    await getControl(name, role).waitFor();
+    await page.clock.fastForward(AFTER_ENTRY_MS);
     await getControl(name, role).click();
   }
 
-  return { page, t, getControl, openApp, tapControl };
+  async function pressKeys(keys) {
+    for (const key of keys) await page.getByRole("button", { name: key, exact: true }).click();
+  }
+
+  async function downloadExport(buttonName) {
+    const [download] = await Promise.all([page.waitForEvent("download"), tapControl(buttonName)]);
+    return readFile(await download.path(), "utf8");
+  }
+
+  return { page, t, getControl, openApp, tapControl, pressKeys, downloadExport };
 }
 
 export const test = baseTest.extend({

@@ -19,6 +19,10 @@ const STOPPED = createSession(
   `${LATER_VF}, 4:00 lidocaine, 4:57 off, 5:00 asystole, 5:10 stop`,
   "8:22",
 );
+const LATE_START = createSession(
+  "-4:00 arrest, -4:00 on, -2:00 shock ?, ? epinephrine, 0:02 on",
+  "2:00",
+);
 const PACED = createSession(
   "0:10 pulse, 0:20 completeBlock, 0:22 wideQrs, 0:25 unstable, 2:00 pacing 70 80 mechanical, 3:00 dopamineBradycardia 5 mcg/kg/min",
   "3:40",
@@ -49,9 +53,7 @@ function createSession(script, duration) {
 }
 
 function pressKeys(keys) {
-  return async (app) => {
-    for (const key of keys) await app.page.getByRole("button", { name: key, exact: true }).click();
-  };
+  return (app) => app.pressKeys(keys);
 }
 
 function tapText(text, role) {
@@ -211,7 +213,23 @@ export const SCREEN_CATALOG = {
   "sheet-note": [RUNNING, "session.note"],
   "sheet-timeline-empty": [{}, "home.start", "session.nothingLogged"],
   "sheet-timeline": [RUNNING, tapText("03:20"), tapText("03:20"), "events.enteredInError"],
-  "sheet-end": [WITH_PULSE, "session.end"],
+  "sheet-end": [createSession(`${LATER_VF}, 4:00 lidocaine, 4:57 off`, "8:22"), "session.end"],
+  "sheet-end-time": [
+    RUNNING,
+    "session.end",
+    (app) => app.tapControl("ROSC", "radio"),
+    (app) => app.page.getByText(app.t("end.now")).click(),
+  ],
+  "sheet-end-no-arrest": [WITH_PULSE, "session.end"],
+  "sheet-end-details": [STOPPED, "session.end", "end.details.title"],
+  "sheet-correction": [RUNNING, tapText("03:20"), tapText("02:55")],
+  "sheet-correction-reported": [LATE_START, "session.title", tapText("Epinephrine")],
+  "sheet-missed": [RUNNING, tapText("03:20"), "sheets.missed.title"],
+  "sheet-late-start-empty": [RUNNING, "session.title"],
+  "sheet-late-start": [LATE_START, "session.title"],
+  "sheet-blood": [RUNNING, "session.note", "sheets.blood.title", pressKeys("7.12")],
+  "sheet-fluid": [RUNNING, "session.note", "sheets.fluid.title"],
+  "dialog-idle": [createSession(EARLY_VF, "75:00"), "session.drug"],
   "sheet-stage": [
     MEGACODE_RUN,
     (app) => app.tapControl(app.t("megacode.stagePosition", { stageNumber: 1, stageCount: 4 })),
