@@ -16,8 +16,8 @@ import { MegacodeSetupScreen } from "../megacode/MegacodeSetupScreen";
 import { NextStudentSheet } from "../megacode/NextStudentSheet";
 import { FirstLaunchScreen } from "../onboarding/FirstLaunchScreen";
 import { QuickStartScreen } from "../onboarding/QuickStartScreen";
+import { AlgorithmScreen } from "../protocols/AlgorithmScreen";
 import { DeteriorationSheet } from "../protocols/DeteriorationSheet";
-import { ProtocolOverviewScreen } from "../protocols/ProtocolOverviewScreen";
 import { ProtocolScreen } from "../protocols/ProtocolScreen";
 import { AirwaySheet } from "../session/AirwaySheet";
 import { AmountSheet } from "../session/AmountSheet";
@@ -106,7 +106,7 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
             <Stack.Screen name="Protocol" component={ProtocolScreen} />
-            <Stack.Screen name="ProtocolOverview" component={ProtocolOverviewScreen} />
+            <Stack.Screen name="Algorithm" component={AlgorithmScreen} />
             <Stack.Screen name="DrugDetail" component={DrugDetailScreen} />
             <Stack.Screen name="MegacodeSetup" component={MegacodeSetupScreen} />
             <Stack.Screen name="MegacodeScore" component={MegacodeScoreScreen} />

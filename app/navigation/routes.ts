@@ -4,6 +4,7 @@ import type { EntryParams } from "../../components/entry/useSheetEntry";
 import type { CircumstanceId } from "../../src/clinical/findings";
 import type { DrugId } from "../../src/drugs/drugs";
 import type { RegimenId } from "../../src/drugs/regimens";
+import type { AlgorithmId } from "../../src/protocols/algorithms";
 import type { ProtocolId } from "../../src/protocols/protocols";
 import type { DoseData } from "../../src/record/eventData";
 import type { ScenarioId } from "../../src/record/megacodeRecord";
@@ -19,7 +20,7 @@ export type StackRoutes = {
   SessionReview: { sessionId: string };
   /** With no `position`, it shows the one in the open session's record. */
   Protocol: { position?: ProtocolPosition };
-  ProtocolOverview: ProtocolPosition;
+  Algorithm: { algorithmId: AlgorithmId; position?: ProtocolPosition };
   DrugDetail: { drugId: DrugId; regimenId?: RegimenId };
   MegacodeSetup: undefined;
   MegacodeScore: { sessionId: string };

@@ -21,7 +21,7 @@ export function FirstLaunchScreen(): ReactElement {
     </>
   );
   return (
-    <ScreenLayout footer={footer}>
+    <ScreenLayout hasCircles footer={footer}>
       <DisclaimerContent />
     </ScreenLayout>
   );

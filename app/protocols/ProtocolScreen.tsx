@@ -1,23 +1,22 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
 import { PathChips } from "../../components/protocols/PathChips";
 import { PhaseNotice } from "../../components/protocols/PhaseNotice";
+import { StepFooter } from "../../components/protocols/StepFooter";
 import { StepView } from "../../components/protocols/StepView";
 import { useShowPosition } from "../../components/protocols/useProtocolNavigation";
-import { Button } from "../../components/ui/Button";
+import { HeaderButton } from "../../components/ui/HeaderButton";
 import { IconButton } from "../../components/ui/IconButton";
 import { useGuardedView } from "../../components/ui/PressGuardProvider";
-import { Row } from "../../components/ui/Stack";
 import { TitleBar } from "../../components/ui/TitleBar";
 import { useAndroidBack } from "../../components/ui/useAndroidBack";
 import { useAnnouncement } from "../../components/ui/useAnnouncement";
 import { describeStep } from "../../src/format/describeStep";
 import { resolvePosition } from "../../src/protocols/currentStep";
 import { getStartPosition, rewindPosition } from "../../src/protocols/protocolPosition";
-import { getNode, PROTOCOLS } from "../../src/protocols/protocols";
+import { getNode } from "../../src/protocols/protocols";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectProtocolPatient } from "../../src/store/selectors/protocolSelectors";
@@ -55,39 +54,23 @@ function ProtocolStep({ position }: { position: ProtocolPosition }): ReactElemen
       title={t(`protocols.names.${protocolId}`)}
       leading={<IconButton icon="close" label={t("protocols.leave")} onPress={navigation.goBack} />}
       trailing={
-        <IconButton
-          icon="map-outline"
-          label={t("protocols.overview")}
-          onPress={() => navigation.navigate("ProtocolOverview", position)}
-        />
+        protocolId !== "assessment" && (
+          <HeaderButton
+            icon="git-network-outline"
+            label={t("algorithms.name")}
+            onPress={() => navigation.navigate("Algorithm", { algorithmId: protocolId, position })}
+          />
+        )
       }
     />
   );
-  const footer = (
-    <Row align="stretch">
-      <Button
-        label={t("protocols.previousStep")}
-        tone="neutral"
-        variant="outlined"
-        isUnguarded
-        style={styles.back}
-        onPress={returnOneStep}
-      />
-      {PROTOCOLS[protocolId].deteriorations.length > 0 && (
-        <Button
-          label={t("protocols.gettingWorse")}
-          icon="warning-outline"
-          tone="danger"
-          variant="tinted"
-          style={styles.gettingWorse}
-          onPress={() => navigation.navigate("Deterioration", position)}
-        />
-      )}
-    </Row>
-  );
 
   return (
-    <ScreenLayout header={header} footer={footer} scrollResetKey={`${path.length}:${nodeId}`}>
+    <ScreenLayout
+      header={header}
+      footer={<StepFooter position={position} onBack={returnOneStep} />}
+      scrollResetKey={`${path.length}:${nodeId}`}
+    >
       <PhaseNotice position={position} />
       {path.length > 0 && (
         <PathChips
@@ -99,8 +82,3 @@ function ProtocolStep({ position }: { position: ProtocolPosition }): ReactElemen
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  back: { flexGrow: 1 },
-  gettingWorse: { flexGrow: 1.2, flexShrink: 1 },
-});

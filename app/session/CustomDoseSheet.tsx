@@ -5,7 +5,7 @@ import { EntryField } from "../../components/ui/EntryField";
 import { ListCard } from "../../components/ui/ListCard";
 import { MenuItem } from "../../components/ui/MenuItem";
 import { useDiscardConfirmation } from "../../components/ui/useDiscardConfirmation";
-import { getDrugName, type RegimenId } from "../../src/drugs/regimens";
+import { getDrugName, getRegimen, type RegimenId } from "../../src/drugs/regimens";
 import { describeRoute } from "../../src/format/describeDose";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import { MAX_DRUG_TEXT_LENGTH } from "../../src/input/limits";
@@ -24,8 +24,8 @@ export function CustomDoseSheet({ navigation, route }: RouteProps<"CustomDose">)
   const patient = useAppSelector(selectPatient);
   const [nameText, setNameText] = useState("");
   const markDraftSaved = useDiscardConfirmation(nameText.trim() !== "");
-  const matchingIds = searchDrugs(nameText).flatMap((drugId) =>
-    rankRegimensOfDrug(patient, drugId),
+  const matchingIds = searchDrugs(nameText).flatMap((regimenId) =>
+    rankRegimensOfDrug(patient, getRegimen(regimenId).drugId),
   );
 
   function askForAmount(dose: DoseData): void {

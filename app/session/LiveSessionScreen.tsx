@@ -21,7 +21,7 @@ export function LiveSessionScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { isScrolling } = useLiveLayout();
   return (
-    <PageBackground isPlain>
+    <PageBackground>
       <View style={[styles.screen, { marginBottom: insets.bottom }]}>
         {isScrolling ? <ScrollingRows /> : <FixedRows />}
       </View>

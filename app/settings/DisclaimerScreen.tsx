@@ -8,6 +8,7 @@ export function DisclaimerScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenLayout
+      hasCircles
       header={<TitleBar overline={t("settings.about")} title={t("onboarding.disclaimer.name")} />}
     >
       <DisclaimerContent />

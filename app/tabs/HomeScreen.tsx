@@ -27,7 +27,7 @@ export function HomeScreen(): ReactElement {
   const hasOpenSession = useAppSelector(selectIsInUse);
 
   return (
-    <ScreenLayout header={<BrandHeader />}>
+    <ScreenLayout hasCircles header={<BrandHeader />}>
       <View style={styles.mainAction}>
         {hasOpenSession ? (
           <StartButton

@@ -1,67 +1,90 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type DrugClass, type DrugId, DRUGS } from "../../src/drugs/drugs";
-import { getRegimenIdsOfDrug, hasReachedMaxDoses } from "../../src/drugs/regimens";
+import { StyleSheet } from "react-native";
+import {
+  getDrugName,
+  getNextDoseText,
+  getRegimen,
+  getRegimenIdsOfDrug,
+  hasReachedMaxDoses,
+  type RegimenId,
+} from "../../src/drugs/regimens";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import { findConflict } from "../../src/session/conflicts";
 import { getRegimenDoses } from "../../src/session/patient/patientState";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectPatient } from "../../src/store/selectors/sessionSelectors";
+import { useTheme } from "../../src/ui/appearance";
+import { SPACING } from "../../src/ui/tokens";
+import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
-import type { IconName } from "../ui/Icon";
-import { MenuItem } from "../ui/MenuItem";
-import { Column } from "../ui/Stack";
+import { FontScaleLimit } from "../ui/FontScaleLimit";
+import { Icon } from "../ui/Icon";
+import { Column, Row } from "../ui/Stack";
+import { Touchable } from "../ui/Touchable";
 import { ConflictNotice } from "./ConflictNotice";
 
-const CLASS_ICONS: Record<DrugClass, IconName> = {
-  vasopressor: "needle",
-  antiarrhythmic: "pulse",
-  anticholinergic: "trending-up",
-  calciumChannelBlocker: "trending-down",
-  betaBlocker: "trending-down",
-  electrolyte: "water-outline",
-  fibrinolytic: "git-merge-outline",
-  antidote: "shield-checkmark-outline",
-};
-
-export function DrugListItem({ drugId }: { drugId: DrugId }): ReactElement {
+/** A drug, with the indication and first dose of one of its regimens. */
+export function DrugListItem({ regimenId }: { regimenId: RegimenId }): ReactElement {
   const { t } = useTranslation();
+  const theme = useTheme();
   const navigation = useNavigation();
   const patient = useAppSelector(selectPatient);
-  const { name, drugClass } = DRUGS[drugId];
+  const { drugId } = getRegimen(regimenId);
   const regimenIds = getRegimenIdsOfDrug(drugId);
-  const [mainIndication, ...otherIndications] = regimenIds.map((regimenId) =>
-    t(`regimens.${regimenId}.indication`),
-  );
   const doseCount = patient.doses.filter((dose) => dose.payload.drugId === drugId).length;
-  const isMaxed = regimenIds.some((regimenId) =>
-    hasReachedMaxDoses(regimenId, getRegimenDoses(patient, regimenId).length),
+  const isMaxed = regimenIds.some((id) =>
+    hasReachedMaxDoses(id, getRegimenDoses(patient, id).length),
   );
-  const conflictingId = regimenIds.find((regimenId) => findConflict(patient, regimenId));
-  const badgeLabel = joinTextParts([
-    t("drugs.given", { doseCount }),
-    isMaxed && t("drugs.maxDosesReached"),
-  ]);
+  const conflictingId = regimenIds.find((id) => findConflict(patient, id));
 
   return (
-    <MenuItem
-      icon={CLASS_ICONS[drugClass]}
-      tone="drug"
-      title={name}
-      subtitle={joinTextParts([
-        mainIndication,
-        otherIndications.length > 0 && t("drugs.moreUses", { useCount: otherIndications.length }),
-      ])}
-      footnote={
-        (doseCount > 0 || conflictingId) && (
-          <Column grows gap="xs" align="flex-start">
-            {conflictingId && <ConflictNotice regimenId={conflictingId} />}
-            {doseCount > 0 && <Badge label={badgeLabel} tone={isMaxed ? "danger" : "drug"} />}
-          </Column>
-        )
-      }
-      onPress={() => navigation.navigate("DrugDetail", { drugId })}
-    />
+    <Touchable
+      style={styles.item}
+      onPress={() => navigation.navigate("DrugDetail", { drugId, regimenId })}
+    >
+      <Column grows style={styles.text}>
+        <Row wraps justify="space-between" style={styles.heading}>
+          <AppText variant="label">{getDrugName(regimenId)}</AppText>
+          <FontScaleLimit maxScale={1.6}>
+            <AppText variant="label" tone="drug">
+              {getNextDoseText(regimenId, 0)}
+            </AppText>
+          </FontScaleLimit>
+        </Row>
+        <AppText variant="footnote" tone="neutral">
+          {joinTextParts([
+            t(`regimens.${regimenId}.indication`),
+            regimenIds.length > 1 && t("drugs.moreUses", { count: regimenIds.length - 1 }),
+          ])}
+        </AppText>
+        {conflictingId && <ConflictNotice regimenId={conflictingId} />}
+        {doseCount > 0 && (
+          <Row>
+            <Badge
+              label={joinTextParts([
+                t("drugs.given", { doseCount }),
+                isMaxed && t("drugs.maxDosesReached"),
+              ])}
+              tone={isMaxed ? "danger" : "drug"}
+            />
+          </Row>
+        )}
+      </Column>
+      <Icon name="chevron-forward" color={theme.secondaryText} size={18} />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  item: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: SPACING.sm,
+    minHeight: 60,
+    paddingVertical: 10,
+  },
+  text: { gap: 2 },
+  heading: { rowGap: 0 },
+});

@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { type DoseOrder, formatDoseOrder } from "../../src/drugs/doseAmounts";
 import { getRegimen, isArrestRegimen, type RegimenId } from "../../src/drugs/regimens";
+import { getWeightTable } from "../../src/drugs/weightTable";
 import {
   describeMaximum,
   describeRepeat,
@@ -18,15 +19,18 @@ import { BulletList } from "../ui/BulletList";
 import { Card } from "../ui/Card";
 import { FactRow } from "../ui/FactRow";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
+import { SectionLabel } from "../ui/SectionLabel";
 import { Column, Row } from "../ui/Stack";
 import { ConflictNotice } from "./ConflictNotice";
 import { DoseHistory } from "./DoseHistory";
+import { ProhibitionList } from "./ProhibitionList";
+import { WeightTable } from "./WeightTable";
 
 export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactElement {
   const { t } = useTranslation();
   const { doses, maintenance } = getRegimen(regimenId);
   const [firstDose, secondDose] = doses;
-  const { indication, caution, instruction, notes } = getRegimenText(regimenId, t);
+  const { indication, avoidIn, caution, instruction, notes } = getRegimenText(regimenId, t);
   return (
     <Card>
       <Row>
@@ -47,6 +51,14 @@ export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactEleme
           <DoseTile label={t("drugs.maintenance")} order={maintenance} />
         )}
       </Row>
+      {doses.map((order, index) => (
+        <Fragment key={index}>
+          {secondDose && getWeightTable(regimenId, order).length > 0 && (
+            <SectionLabel>{t(index === 0 ? "drugs.firstDose" : "drugs.secondDose")}</SectionLabel>
+          )}
+          <WeightTable regimenId={regimenId} order={order} />
+        </Fragment>
+      ))}
       {instruction !== undefined && <AppText variant="label">{instruction}</AppText>}
       <DoseHistory regimenId={regimenId} />
       <Column gap="sm">
@@ -60,7 +72,8 @@ export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactEleme
           value={describeMaximum(regimenId, t) ?? t("drugs.notStated")}
         />
       </Column>
-      <Banner tone="warning" icon="warning-outline" message={caution} />
+      {avoidIn && <ProhibitionList title={t("drugs.avoidIn")} items={avoidIn} />}
+      {caution !== undefined && <Banner tone="warning" icon="warning-outline" message={caution} />}
       {notes && <BulletList items={notes} variant="detail" bulletTone="drug" />}
     </Card>
   );

@@ -19,7 +19,7 @@ import { joinTextParts } from "../../src/format/joinTextParts";
 import type { DoseData } from "../../src/record/eventData";
 import { createDoseData, createInfusionData } from "../../src/record/eventFactories";
 import { findConflict } from "../../src/session/conflicts";
-import { getRegimenDoses } from "../../src/session/patient/patientState";
+import { findInfusion, getRegimenDoses } from "../../src/session/patient/patientState";
 import { useAppSelector } from "../../src/store/hooks";
 import {
   selectOriginMs,
@@ -56,10 +56,7 @@ export function DoseOption({ regimenId, onLog }: Props): ReactElement {
   const otherRegimenDose = patient.doses.findLast(
     ({ payload }) => payload.drugId === drugId && payload.regimenId !== regimenId,
   );
-  const canStartInfusion =
-    maintenance &&
-    doseCount > 0 &&
-    !patient.infusions.some(({ payload }) => payload.drugId === drugId);
+  const canStartInfusion = maintenance && doseCount > 0 && !findInfusion(patient, drugId);
   const createDose = (amount: Amount | null): DoseData =>
     createDoseData(regimenId, amount, patient.accessRoute);
   const encouragedVariant = isDue ? "solid" : "tinted";

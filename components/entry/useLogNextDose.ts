@@ -1,19 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
+import type { Amount } from "../../src/drugs/doseAmounts";
 import type { RegimenId } from "../../src/drugs/regimens";
 import { type DoseData, lacksAmount } from "../../src/record/eventData";
+import { setDoseAmount } from "../../src/record/eventFactories";
 import { createNextDoseData } from "../../src/session/doseIndications";
 import { useAppStore } from "../../src/store/hooks";
 import { selectPatient } from "../../src/store/selectors/sessionSelectors";
 import { type EntryTarget, type LoggedEntry, useLogEntry } from "./useLogEntry";
 
 /** Returns a function that logs a regimen's next dose at once, and then asks for a missing amount. */
-export function useLogNextDose(): (regimenId: RegimenId) => Promise<void> {
+export function useLogNextDose(): (regimenId: RegimenId, amount?: Amount) => Promise<void> {
   const store = useAppStore();
   const navigation = useNavigation();
   const logEntry = useLogEntry();
 
-  return async (regimenId) => {
-    const entry = await logEntry(createNextDoseData(selectPatient(store.getState()), regimenId));
+  return async (regimenId, amount) => {
+    const dose = createNextDoseData(selectPatient(store.getState()), regimenId);
+    const entry = await logEntry(amount ? setDoseAmount(dose, amount) : dose);
     const amountParams = getAmountParams(entry);
     if (amountParams) navigation.navigate("Amount", amountParams);
   };

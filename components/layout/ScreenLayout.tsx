@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useContext } from "react";
+import { type ReactElement, type ReactNode, useContext, useState } from "react";
 import { ScrollView, StyleSheet, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../src/ui/appearance";
@@ -10,8 +10,11 @@ import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { PageBackground } from "../ui/PageBackground";
 import { Column } from "../ui/Stack";
 
+const SCROLL_THROTTLE_MS = 100;
+
 interface Props {
   header?: ReactNode;
+  hasCircles?: boolean;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
   /** Set when `children` is a virtualized list, which scrolls by itself. */
@@ -24,6 +27,7 @@ interface Props {
 /** The frame of every screen but the Live Session: header, session bar, content and footer. */
 export function ScreenLayout({
   header,
+  hasCircles,
   footer,
   hasOwnScrolling,
   scrollResetKey,
@@ -35,9 +39,15 @@ export function ScreenLayout({
   // Visited tabs stay mounted, and their session bars would otherwise all render each second.
   const isHiddenTab = useContext(BottomTabBarHeightContext) !== undefined && !isFocused;
   const contentPadding = useContentPadding(Boolean(footer));
+  const [scrolledKey, setScrolledKey] = useState<Props["scrollResetKey"] | null>(null);
+  const isScrolled = scrolledKey === scrollResetKey;
+
   return (
-    <PageBackground>
-      <Column gap="md" style={styles.header}>
+    <PageBackground hasCircles={hasCircles}>
+      <Column
+        gap="md"
+        style={[styles.header, { borderColor: isScrolled ? theme.border : "transparent" }]}
+      >
         {header}
         {!isHiddenTab && <SessionBar />}
       </Column>
@@ -48,6 +58,10 @@ export function ScreenLayout({
           key={scrollResetKey}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
+          scrollEventThrottle={SCROLL_THROTTLE_MS}
+          onScroll={({ nativeEvent }) =>
+            setScrolledKey(nativeEvent.contentOffset.y > 0 ? scrollResetKey : null)
+          }
           contentContainerStyle={[styles.content, contentPadding]}
         >
           {children}
@@ -58,7 +72,11 @@ export function ScreenLayout({
           gap="sm"
           style={[
             styles.footer,
-            { borderColor: theme.border, paddingBottom: insets.bottom + SPACING.md },
+            {
+              backgroundColor: theme.surface,
+              borderColor: theme.border,
+              paddingBottom: insets.bottom + SPACING.md,
+            },
           ]}
         >
           <FontScaleLimit maxScale={1.3}>{footer}</FontScaleLimit>
@@ -80,7 +98,12 @@ export function useContentPadding(hasFooter: boolean): ViewStyle {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  header: {
+    borderBottomWidth: 1,
+    paddingBottom: SPACING.sm - 1,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
   content: { flexGrow: 1, gap: SPACING.md },
   footer: { borderTopWidth: 1, paddingHorizontal: SPACING.lg, paddingTop: 10 },
 });

@@ -1,26 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { formatDoseOrder } from "../../src/drugs/doseAmounts";
 import {
   getDrugName,
-  getNextDoseText,
+  getNextDoseOrder,
   getRegimen,
-  hasReachedMaxDoses,
   type RegimenId,
 } from "../../src/drugs/regimens";
-import { describeSchedule } from "../../src/format/describeDose";
+import { describeSchedule, getRegimenText } from "../../src/format/describeDose";
+import { describeEvent } from "../../src/format/describeEvent";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
-import { findConflict } from "../../src/session/conflicts";
-import { isDoseEarly } from "../../src/session/drugReminders";
-import { getRegimenDoses } from "../../src/session/patient/patientState";
+import { findInfusion, getRegimenDoses } from "../../src/session/patient/patientState";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectProtocolPatient } from "../../src/store/selectors/protocolSelectors";
-import { selectReminder } from "../../src/store/selectors/sessionSelectors";
 import { DoseHistory } from "../drugs/DoseHistory";
-import { useLogNextDose } from "../entry/useLogNextDose";
+import { ProhibitionList } from "../drugs/ProhibitionList";
+import { WeightTable } from "../drugs/WeightTable";
 import { AppText } from "../ui/AppText";
-import { Banner } from "../ui/Banner";
-import { StepLogButton } from "./StepLogButton";
+import { FactRow } from "../ui/FactRow";
+import { Column } from "../ui/Stack";
+import { DoseButtons } from "./DoseButtons";
 import { TreatmentCard } from "./TreatmentCard";
 
 interface Props {
@@ -28,55 +28,41 @@ interface Props {
   regimenId: RegimenId;
 }
 
-/** Shows a regimen's next dose, links to the drug, and logs the dose. A conflict replaces all that. */
+/** Shows a regimen's next dose, links to the drug, and logs the dose. */
 export function DoseCard({ position, regimenId }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const logNextDose = useLogNextDose();
   const patient = useAppSelector(selectProtocolPatient);
-  const isEarly = useAppSelector(
-    (state) =>
-      patient !== null && isDoseEarly(patient, regimenId, selectReminder(state, regimenId)),
+  const { drugId } = getRegimen(regimenId);
+  const { instruction, avoidIn } = getRegimenText(regimenId, t);
+  const order = getNextDoseOrder(
+    regimenId,
+    patient ? getRegimenDoses(patient, regimenId).length : 0,
   );
-  const doseCount = patient ? getRegimenDoses(patient, regimenId).length : 0;
-  const conflictId = patient && findConflict(patient, regimenId);
-  const name = getDrugName(regimenId);
-  const doseText = getNextDoseText(regimenId, doseCount);
-
-  if (conflictId)
-    return (
-      <Banner tone="danger" icon="ban" title={name} message={t(`holdReasons.${conflictId}`)} />
-    );
+  const infusion = patient && findInfusion(patient, drugId);
 
   return (
     <TreatmentCard
       tone="drug"
-      name={name}
-      amount={doseText}
-      logButton={
-        <StepLogButton
-          position={position}
-          label={t("prompts.logDose")}
-          aria-label={`${t("prompts.logDose")}, ${name} ${doseText}`}
-          tone="drug"
-          variant={isEarly ? "outlined" : "solid"}
-          onLog={() => logNextDose(regimenId)}
-        />
-      }
-      onOpen={() =>
-        navigation.navigate("DrugDetail", { drugId: getRegimen(regimenId).drugId, regimenId })
-      }
+      name={getDrugName(regimenId)}
+      amount={formatDoseOrder(order)}
+      buttons={<DoseButtons position={position} regimenId={regimenId} />}
+      onOpen={() => navigation.navigate("DrugDetail", { drugId, regimenId })}
     >
-      {isEarly && !hasReachedMaxDoses(regimenId, doseCount) && (
-        <AppText variant="label">{t("protocols.notDueYet")}</AppText>
-      )}
-      <AppText variant="footnote" weight="semibold">
-        {t(`regimens.${regimenId}.indication`)}
-      </AppText>
-      <AppText variant="footnote" tone="neutral">
-        {describeSchedule(regimenId, t)}
-      </AppText>
       {patient && <DoseHistory regimenId={regimenId} />}
+      {infusion && (
+        <AppText variant="footnote" weight="bold" tone="drug">
+          {describeEvent(infusion, t)}
+        </AppText>
+      )}
+      <WeightTable regimenId={regimenId} order={order} />
+      <Column gap="xs">
+        {describeSchedule(regimenId, t).map((fact) => (
+          <FactRow key={fact.label} {...fact} />
+        ))}
+      </Column>
+      {instruction !== undefined && <AppText variant="label">{instruction}</AppText>}
+      {avoidIn && <ProhibitionList title={t("drugs.avoidIn")} items={avoidIn} />}
     </TreatmentCard>
   );
 }

@@ -7,7 +7,7 @@ import type { ProtocolPosition } from "../../src/record/sessionRecord";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectProtocolPatient } from "../../src/store/selectors/protocolSelectors";
 import { useTheme } from "../../src/ui/appearance";
-import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
+import { RADII, SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
 import { useSurfaceStyles } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -19,11 +19,13 @@ import { EcgStrip } from "./EcgStrip";
 interface Props {
   position: ProtocolPosition;
   option: NodeOption;
+  /** For a card of half the width. */
+  isCompact?: boolean;
   onPress: () => void;
 }
 
 /** One answer to a question, with the rhythm that it describes. */
-export function OptionCard({ position, option, onPress }: Props): ReactElement {
+export function OptionCard({ position, option, isCompact, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const surfaces = useSurfaceStyles();
@@ -31,10 +33,10 @@ export function OptionCard({ position, option, onPress }: Props): ReactElement {
   const { answerId, stripId } = option;
   const tone = getAnswerTone(answerId);
   return (
-    <Touchable style={[surfaces.card, styles.card]} onPress={onPress}>
+    <Touchable style={[surfaces.card, styles.card, isCompact && styles.compact]} onPress={onPress}>
       <Row>
         <Column grows>
-          <AppText variant="heading" tone={tone}>
+          <AppText variant={isCompact ? "label" : "heading"} tone={tone}>
             {answer.label}
           </AppText>
           {answer.hint !== undefined && (
@@ -48,11 +50,21 @@ export function OptionCard({ position, option, onPress }: Props): ReactElement {
             </AppText>
           )}
         </Column>
-        <Icon name="chevron-forward" color={theme.secondaryText} size={18} />
+        {!isCompact && <Icon name="chevron-forward" color={theme.secondaryText} size={18} />}
       </Row>
-      {stripId && <EcgStrip stripId={stripId} tone={tone} />}
+      {stripId && <EcgStrip stripId={stripId} tone={tone} height={isCompact ? 36 : undefined} />}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm, minHeight: TARGET_SIZES.gloved } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, minHeight: TARGET_SIZES.gloved },
+  compact: {
+    borderRadius: RADII.tile,
+    flexGrow: 1,
+    gap: 2,
+    justifyContent: "center",
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.sm,
+  },
+});

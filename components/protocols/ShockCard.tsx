@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { describeEvent, formatEnergy } from "../../src/format/describeEvent";
 import { isReadingOnly } from "../../src/protocols/currentStep";
 import type { ShockOrder } from "../../src/protocols/protocolNode";
+import { isStepTreated } from "../../src/protocols/pulseCare";
 import { createShockData } from "../../src/record/eventFactories";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
 import { findOwedShock } from "../../src/session/shocks";
@@ -57,33 +58,46 @@ export function ShockCard({ position, order }: Props): ReactElement {
   const isFixed = typeof energy === "number";
   const kindName = t(isSynchronized ? "events.cardioversion" : "protocols.unsynchronizedShock");
 
-  function logShock(): void {
-    if (isFixed) void logEntry(createShockData(energy, isSynchronized));
-    else navigation.navigate("ShockPicker", { isSynchronized });
-  }
+  // A retry follows a logged shock by definition, so only a first attempt is shown as logged.
+  const isLogged =
+    !followsArrest && isFixed && patient !== null && isStepTreated(patient, position.nodeId);
+  const openPicker = (): void => navigation.navigate("ShockPicker", { isSynchronized });
 
   return (
     <TreatmentCard
       tone="warning"
       name={owedShock ? t("session.shockNumber", { shockNumber: owedShock.shockNumber }) : kindName}
       amount={isFixed ? formatEnergy(energy) : t(`protocols.energies.${energy}`)}
-      logButton={
-        <StepLogButton
-          position={position}
-          label={t("prompts.logShock")}
-          tone="warning"
-          onLog={logShock}
-        />
+      buttons={
+        <>
+          <StepLogButton
+            position={position}
+            label={t(isLogged ? "protocols.logAgain" : "prompts.logShock")}
+            icon={isLogged ? "checkmark" : undefined}
+            tone="warning"
+            variant={isLogged ? "outlined" : "solid"}
+            onLog={isFixed ? () => logEntry(createShockData(energy, isSynchronized)) : openPicker}
+          />
+          {isFixed && (
+            <StepLogButton
+              position={position}
+              label={t("sheets.shock.otherEnergy")}
+              tone="neutral"
+              variant="outlined"
+              onLog={openPicker}
+            />
+          )}
+        </>
       }
     >
-      <AppText variant="footnote" tone="neutral">
-        {t(`protocols.energyHints.${isFixed ? "fixed" : energy}`)}
-      </AppText>
       {history !== undefined && (
-        <AppText variant="footnote" weight="bold" tone="warning">
+        <AppText variant="label" tone="warning">
           {history}
         </AppText>
       )}
+      <AppText variant="footnote" tone="neutral">
+        {t(`protocols.energyHints.${isFixed ? "fixed" : energy}`)}
+      </AppText>
     </TreatmentCard>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { isReadingOnly } from "../../src/protocols/currentStep";
 import { getNode } from "../../src/protocols/protocols";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
@@ -9,7 +10,10 @@ import { useRequestSession } from "../session/useStartSession";
 import { Button, type ButtonProps } from "../ui/Button";
 import { useShowPosition } from "./useProtocolNavigation";
 
-interface Props extends Pick<ButtonProps, "label" | "aria-label" | "icon" | "tone" | "variant"> {
+interface Props extends Pick<
+  ButtonProps,
+  "label" | "aria-label" | "caption" | "icon" | "tone" | "variant"
+> {
   position: ProtocolPosition;
   onLog: () => unknown;
 }
@@ -32,9 +36,12 @@ export function StepLogButton({ position, onLog, ...button }: Props): ReactEleme
   return (
     <Button
       {...button}
-      caption={patient ? undefined : t("protocols.startsSession")}
+      caption={patient ? button.caption : t("protocols.startsSession")}
+      style={styles.button}
       size="medium"
       onPress={handlePress}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 104 } });

@@ -1,59 +1,77 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { describeStep } from "../../src/format/describeStep";
 import { getNode } from "../../src/protocols/protocols";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectProtocolPatient } from "../../src/store/selectors/protocolSelectors";
 import { SPACING } from "../../src/ui/tokens";
+import { ProhibitionList } from "../drugs/ProhibitionList";
 import { AppText } from "../ui/AppText";
+import { Banner } from "../ui/Banner";
+import { BulletList } from "../ui/BulletList";
 import { Card } from "../ui/Card";
 import { EntranceView } from "../ui/EntranceView";
-import { ActionAnswers } from "./ActionAnswers";
-import { OptionCard } from "./OptionCard";
-import { StepContent } from "./StepContent";
+import { Column } from "../ui/Stack";
+import { AssessmentEntry } from "./AssessmentEntry";
+import { EcgStrip } from "./EcgStrip";
+import { QuestionOptions } from "./QuestionOptions";
+import { RecordedFindings } from "./RecordedFindings";
+import { StepEntries } from "./StepEntries";
 import { StepLinks } from "./StepLinks";
-import { useAnswerStep } from "./useProtocolNavigation";
+import { StepTreatments } from "./StepTreatments";
+import { TreatmentList } from "./TreatmentList";
 
 interface Props {
   position: ProtocolPosition;
   onMove: (position: ProtocolPosition) => void;
 }
 
+/** What a step asks, says and orders. A prohibition comes before the doses that it qualifies. */
 export function StepView({ position, onMove }: Props): ReactElement {
   const { t } = useTranslation();
-  const answerStep = useAnswerStep();
   const node = getNode(position.nodeId);
-  const hasStrips = node.stripId !== undefined || node.options.some((option) => option.stripId);
+  const text = describeStep(node.id, useAppSelector(selectProtocolPatient), t);
 
   return (
     <EntranceView style={styles.step}>
-      {node.kind === "question" ? (
-        <>
-          <View style={styles.inset}>
-            <StepContent position={position} />
-          </View>
-          {node.options.map((option) => (
-            <OptionCard
-              key={option.answerId}
-              position={position}
-              option={option}
-              onPress={() => answerStep(position, option)}
-            />
-          ))}
-        </>
-      ) : (
-        <>
-          <Card>
-            <StepContent position={position} />
-          </Card>
-          <ActionAnswers position={position} onMove={onMove} />
-        </>
-      )}
-      {hasStrips && (
-        <AppText variant="caption" tone="neutral" align="center">
-          {t("protocols.schematic")}
+      <Column gap="xs" style={styles.heading}>
+        <AppText variant="title" role="heading">
+          {text.title}
         </AppText>
+        {text.body !== undefined && (
+          <AppText variant={node.kind === "question" ? "detail" : "body"} tone="neutral">
+            {text.body}
+          </AppText>
+        )}
+      </Column>
+      {text.doNotGive && (
+        <ProhibitionList title={t("protocols.doNotGive")} items={text.doNotGive} />
       )}
-      <View style={styles.extras}>
+      {text.warning !== undefined && (
+        <Banner tone="warning" icon="warning-outline" message={text.warning} />
+      )}
+      {node.kind === "question" && <QuestionOptions position={position} />}
+      <RecordedFindings />
+      {node.stripId && (
+        <Card style={styles.strip}>
+          <EcgStrip stripId={node.stripId} height={60} />
+          <AppText variant="caption" tone="neutral" align="center">
+            {t("protocols.schematic")}
+          </AppText>
+        </Card>
+      )}
+      <StepTreatments position={position} />
+      {text.points && (
+        <Card>
+          <BulletList items={text.points} />
+        </Card>
+      )}
+      {node.list && <TreatmentList list={node.list} />}
+      <AssessmentEntry position={position} />
+      <StepEntries position={position} />
+      <View style={styles.links}>
         <StepLinks position={position} onMove={onMove} />
       </View>
     </EntranceView>
@@ -62,6 +80,7 @@ export function StepView({ position, onMove }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   step: { flexGrow: 1, gap: 10 },
-  inset: { padding: SPACING.xs },
-  extras: { marginTop: "auto", paddingTop: SPACING.md },
+  heading: { paddingHorizontal: SPACING.xs },
+  strip: { gap: 0, paddingVertical: SPACING.sm },
+  links: { marginTop: "auto" },
 });

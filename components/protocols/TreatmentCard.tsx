@@ -2,12 +2,16 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
-import { RADII, SPACING, TARGET_SIZES } from "../../src/ui/tokens";
+import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Icon } from "../ui/Icon";
-import { Column, Row } from "../ui/Stack";
+import { Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
+
+/** A longer amount takes a smaller size, to leave its button room beside it. */
+const MAX_LARGE_AMOUNT_LENGTH = 10;
 
 interface Props {
   tone: Tone;
@@ -15,7 +19,7 @@ interface Props {
   amount: string;
   /** Makes the name and the amount a link. */
   onOpen?: () => void;
-  logButton: ReactNode;
+  buttons: ReactNode;
   /** The lines under the amount. */
   children: ReactNode;
 }
@@ -26,28 +30,31 @@ export function TreatmentCard({
   name,
   amount,
   onOpen,
-  logButton,
+  buttons,
   children,
 }: Props): ReactElement {
-  const colors = useTheme().tones[tone];
+  const theme = useTheme();
+
   const heading = (
     <>
       <Row gap="xs">
-        <AppText variant="label" tone={tone}>
-          {name}
-        </AppText>
-        {onOpen && <Icon name="chevron-forward" color={colors.text} size={14} />}
+        <AppText variant="label">{name}</AppText>
+        {onOpen && <Icon name="chevron-forward" color={theme.secondaryText} size={14} />}
       </Row>
       <FontScaleLimit maxScale={1.25}>
-        <AppText variant={amount.length > 10 ? "title" : "display"} tone={tone}>
+        <AppText
+          variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? "title" : "display"}
+          tone={tone}
+        >
           {amount}
         </AppText>
       </FontScaleLimit>
     </>
   );
+
   return (
-    <Column gap="xs" style={[styles.card, { backgroundColor: colors.tint }]}>
-      <Row wraps justify="space-between">
+    <Card style={styles.card}>
+      <Row wraps>
         {onOpen ? (
           <Touchable role="link" style={styles.heading} onPress={onOpen}>
             {heading}
@@ -55,14 +62,18 @@ export function TreatmentCard({
         ) : (
           <View style={styles.heading}>{heading}</View>
         )}
-        {logButton}
+        <Row wraps align="stretch" style={styles.buttons}>
+          {buttons}
+        </Row>
       </Row>
       {children}
-    </Column>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADII.tile, paddingHorizontal: 14, paddingVertical: SPACING.md },
-  heading: { flexGrow: 1, maxWidth: "100%", minHeight: TARGET_SIZES.standard },
+  card: { gap: SPACING.sm, padding: 14 },
+  // The heading takes the free space of a shared line. On a line of their own the buttons fill it.
+  heading: { flexGrow: 100, maxWidth: "100%", minHeight: TARGET_SIZES.standard },
+  buttons: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -1,13 +1,12 @@
-import { Fragment, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CIRCUMSTANCE_IDS } from "../../src/clinical/findings";
 import { CAUSE_IDS } from "../../src/clinical/reversibleCauses";
 import type { ProtocolNode } from "../../src/protocols/protocolNode";
 import { BulletList } from "../ui/BulletList";
 import { Disclosure } from "../ui/Disclosure";
-import { Divider } from "../ui/Divider";
 import { ItemLayout } from "../ui/ItemLayout";
-import { Column } from "../ui/Stack";
+import { ListCard } from "../ui/ListCard";
 
 /** The reversible causes or the special circumstances, each with its treatment folded under it. */
 export function TreatmentList({ list }: Required<Pick<ProtocolNode, "list">>): ReactElement {
@@ -18,15 +17,12 @@ export function TreatmentList({ list }: Required<Pick<ProtocolNode, "list">>): R
       : CIRCUMSTANCE_IDS.map((id) => t(`circumstances.${id}`, { returnObjects: true }));
 
   return (
-    <Column>
+    <ListCard>
       {items.map(({ name, clue, treatment }) => (
-        <Fragment key={name}>
-          <Divider />
-          <Disclosure summary={<ItemLayout title={name} subtitle={clue} />}>
-            <BulletList items={treatment} variant="detail" />
-          </Disclosure>
-        </Fragment>
+        <Disclosure key={name} summary={<ItemLayout title={name} subtitle={clue} />}>
+          <BulletList items={treatment} variant="detail" />
+        </Disclosure>
       ))}
-    </Column>
+    </ListCard>
   );
 }

@@ -8,15 +8,17 @@ interface Props {
   items: string[];
   variant?: "body" | "detail";
   bulletTone?: Tone;
+  gap?: "sm" | "none";
 }
 
 export function BulletList({
   items,
   variant = "body",
   bulletTone = "primary",
+  gap = "sm",
 }: Props): ReactElement {
   return (
-    <Column gap="sm" role="list">
+    <Column gap={gap} role="list">
       {items.map((item) => (
         <Row key={item} align="flex-start" role="listitem">
           <AppText

@@ -79,7 +79,7 @@ function getColors(
       return {
         color: tone === "neutral" ? theme.text : text,
         backgroundColor: theme.surface,
-        borderColor: theme.border,
+        borderColor: `${graphic}66`,
       };
     // For use on a solid background, which is the same in both themes.
     case "white":

@@ -5,18 +5,17 @@ import { createStylesHook } from "../../src/ui/appearance";
 import { MAX_CONTENT_WIDTH, RADII } from "../../src/ui/tokens";
 
 interface Props {
-  /** Omits the circles. */
-  isPlain?: boolean;
+  hasCircles?: boolean;
   children: ReactNode;
 }
 
 /** Fills the window, and centers its content below the status bar and above the keyboard. */
-export function PageBackground({ isPlain, children }: Props): ReactElement {
+export function PageBackground({ hasCircles, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      {!isPlain && (
+      {hasCircles && (
         <View style={[StyleSheet.absoluteFill, styles.circles]}>
           <View style={[styles.circle, styles.upperCircle]} />
           <View style={[styles.circle, styles.lowerCircle]} />

@@ -52,7 +52,6 @@ export const ANSWER_IDS = [
   "bothDosesFailed",
   "revealsFlutter",
   "turnedToVf",
-  "cardiovert",
   "settling",
   "stillFast",
   "rateControlled",

@@ -73,6 +73,15 @@ export const PROCEDURE_IDS = [
   "resternotomy",
   "uterineDisplacement",
   "delivery",
+  "rescueBreaths",
+  "oxygen",
+  "sedation",
+  "expertConsultation",
+  "pacingPads",
+  "transvenousPacing",
+  "anticoagulation",
+  "angiography",
+  "temperatureControl",
 ] as const;
 export type ProcedureId = (typeof PROCEDURE_IDS)[number];
 

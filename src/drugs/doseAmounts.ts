@@ -110,6 +110,6 @@ export function sumAmounts(amounts: (Amount | null)[]): Amount | null {
   return { value: removeFloatError(total), unit };
 }
 
-function removeFloatError(value: number): number {
+export function removeFloatError(value: number): number {
   return Number(value.toPrecision(12));
 }

@@ -1,3 +1,6 @@
+import { formatDoseOrder } from "./doseAmounts";
+import { ARREST_REGIMENS } from "./table/arrestRegimens";
+
 /**
  * Doses, strengths and energies that appear in running text instead of a regimen.
  * Strings in every language interpolate them as `{{dose.<key>}}`.
@@ -36,7 +39,7 @@ export const DOSE_FIGURES = {
   glucoseInfusion: "50 mL/h (10%)",
   salbutamolNebulized: "10–20 mg",
   isoproterenolErcStart: "5 mcg/min",
-  lipidFixedBolus: "100 mL",
+  lipidFixedBolus: formatDoseOrder(ARREST_REGIMENS.lipidArrest.fixedDose.dose),
   lipidFixedInfusion: "250 mL",
   epinephrineToxicityLimit: "1 mcg/kg",
   crystalloidBolus: "1–2 L",

@@ -1,19 +1,20 @@
-export type DrugClass =
-  | "vasopressor"
-  | "antiarrhythmic"
-  | "anticholinergic"
-  | "calciumChannelBlocker"
-  | "betaBlocker"
-  | "electrolyte"
-  | "fibrinolytic"
-  | "antidote";
+export const DRUG_CLASSES = [
+  "vasopressor",
+  "antiarrhythmic",
+  "anticholinergic",
+  "calciumChannelBlocker",
+  "betaBlocker",
+  "electrolyte",
+  "fibrinolytic",
+  "antidote",
+] as const;
 
 interface Drug {
   /** Shown in English in every language, as Taiwanese clinicians write it. */
   name: string;
   /** Labels the drug's lane on the review chart. */
   abbreviation: string;
-  drugClass: DrugClass;
+  drugClass: (typeof DRUG_CLASSES)[number];
   aliases: string[];
   labelSearchName: string;
 }
@@ -37,7 +38,7 @@ export const DRUGS = {
     name: "Lidocaine",
     abbreviation: "Lido",
     drugClass: "antiarrhythmic",
-    aliases: ["Xylocaine", "利多卡因"],
+    aliases: ["Lignocaine", "Xylocaine", "利多卡因"],
     labelSearchName: "lidocaine",
   },
   atropine: {
@@ -65,7 +66,7 @@ export const DRUGS = {
     name: "Diltiazem",
     abbreviation: "Dilt",
     drugClass: "calciumChannelBlocker",
-    aliases: ["Herbesser"],
+    aliases: ["Cardizem", "Herbesser"],
     labelSearchName: "diltiazem",
   },
   verapamil: {
@@ -114,7 +115,7 @@ export const DRUGS = {
     name: "Norepinephrine",
     abbreviation: "Norepi",
     drugClass: "vasopressor",
-    aliases: ["Levophed", "正腎上腺素"],
+    aliases: ["Noradrenaline", "Levophed", "正腎上腺素"],
     labelSearchName: "norepinephrine",
   },
   calciumChloride: {
@@ -135,7 +136,7 @@ export const DRUGS = {
     name: "Sodium bicarbonate",
     abbreviation: "Bicarb",
     drugClass: "electrolyte",
-    aliases: ["Jusomin", "碳酸氫鈉"],
+    aliases: ["NaHCO3", "Jusomin", "碳酸氫鈉"],
     labelSearchName: "sodium bicarbonate",
   },
   naloxone: {

@@ -12,6 +12,8 @@ export interface Regimen {
   context: RegimenContext;
   /** Dose 1, and the dose for every later one if that differs. */
   doses: [DoseOrder] | [DoseOrder, DoseOrder];
+  /** Replaces a dose by weight for a heavier patient. */
+  fixedDose?: { overKg: number; dose: DoseOrder };
   route: RegimenRoute;
   /** Duration of one dose in minutes, as a number or a range. */
   overMinutes?: string;

@@ -1,4 +1,4 @@
-import { type DoseOrder, formatDoseOrder } from "./doseAmounts";
+import { type Amount, type DoseOrder, formatDoseOrder, getOneTapAmounts } from "./doseAmounts";
 import { type DrugId, DRUGS } from "./drugs";
 import type { Regimen } from "./regimen";
 import { ARREST_REGIMENS } from "./table/arrestRegimens";
@@ -49,6 +49,12 @@ export function getNextDoseOrder(regimenId: RegimenId, doseCount: number): DoseO
 
 export function getNextDoseText(regimenId: RegimenId, doseCount: number): string {
   return formatDoseOrder(getNextDoseOrder(regimenId, doseCount));
+}
+
+/** Returns each amount that logs one of a regimen's doses in one tap. */
+export function getUsualAmounts(regimenId: RegimenId): Amount[] {
+  const amounts = getRegimen(regimenId).doses.flatMap(getOneTapAmounts);
+  return [...new Map(amounts.map((amount) => [amount.value, amount])).values()];
 }
 
 export function hasReachedMaxDoses(regimenId: RegimenId, doseCount: number): boolean {

@@ -103,18 +103,19 @@ export function describeMaximum(regimenId: RegimenId, t: TFunction): string | un
   return maxTotal ? t("drugs.dosesAndTotal", { doseCount, maxTotal }) : doseCount;
 }
 
-/** Everything about a regimen but its first dose, one fact a line. */
-export function describeSchedule(regimenId: RegimenId, t: TFunction): string {
+/** The facts that a step shows beside a regimen's dose. */
+export function describeSchedule(
+  regimenId: RegimenId,
+  t: TFunction,
+): { label: string; value: string }[] {
   const { doses, maintenance } = getRegimen(regimenId);
-  const labelValue = (label: string, value: string | undefined): string | undefined =>
-    value && t("common.labeledValue", { label, value });
-  const lines = [
-    labelValue(t("drugs.route"), describeRoute(regimenId, t)),
-    labelValue(t("drugs.repeat"), describeRepeat(regimenId, t)),
-    labelValue(t("drugs.secondDose"), doses[1] && formatDoseOrder(doses[1])),
-    labelValue(t("drugs.maintenance"), maintenance && formatDoseOrder(maintenance)),
-    labelValue(t("drugs.maximum"), describeMaximum(regimenId, t)),
-    getRegimenText(regimenId, t).instruction,
-  ];
-  return lines.filter(Boolean).join("\n");
+  const facts = [
+    [t("drugs.indication"), getRegimenText(regimenId, t).indication],
+    [t("drugs.route"), describeRoute(regimenId, t)],
+    [t("drugs.repeat"), describeRepeat(regimenId, t)],
+    [t("drugs.secondDose"), doses[1] && formatDoseOrder(doses[1])],
+    [t("drugs.maintenance"), maintenance && formatDoseOrder(maintenance)],
+    [t("drugs.maximum"), describeMaximum(regimenId, t)],
+  ] as const;
+  return facts.flatMap(([label, value]) => (value ? { label, value } : []));
 }

@@ -8,9 +8,15 @@ export interface StepText {
   body?: string;
   points?: string[];
   warning?: string;
-  doNotGive?: string;
+  doNotGive?: string[];
   details?: string[];
   question?: string;
+}
+
+export interface BoxText {
+  title: string;
+  lines?: string[];
+  prohibition?: string;
 }
 
 export interface AnswerText {
@@ -20,7 +26,10 @@ export interface AnswerText {
 
 export interface RegimenText {
   indication: string;
-  caution: string;
+  /** Search terms that the indication does not contain. */
+  keywords?: string;
+  avoidIn?: string[];
+  caution?: string;
   /** How the dose must be given. It is shown wherever the dose is ordered. */
   instruction?: string;
   /** Present if the regimen repeats but has no timer. */

@@ -9,7 +9,9 @@ import {
 } from "../session/doseIndications";
 import { getRegimenDoses, type PatientState } from "../session/patient/patientState";
 import { findOwedShock } from "../session/shocks";
-import { getNode } from "./protocols";
+import { getStartPosition } from "./protocolPosition";
+import { getNode, type ProtocolId } from "./protocols";
+import { getPulsePrompt } from "./pulseCare";
 
 /**
  * Returns the position to show. During an arrest, the step of the arrest sequence comes from the
@@ -26,6 +28,20 @@ export function resolvePosition(
   return followsSequence
     ? { nodeId: getArrestNodeId(patient, position.nodeId), path: [] }
     : position;
+}
+
+/** Returns where the patient is in a protocol, or `null` if the record puts them in none or another. */
+export function findCurrentPosition(
+  patient: PatientState,
+  recordedPosition: ProtocolPosition | null,
+  protocolId: ProtocolId,
+): ProtocolPosition | null {
+  if (protocolId === "cardiacArrest" && patient.phase === "arrest") {
+    return resolvePosition(patient, getStartPosition(protocolId));
+  }
+  const prompt = getPulsePrompt(patient, recordedPosition);
+  if (prompt.kind !== "step" || getNode(prompt.nodeId).protocolId !== protocolId) return null;
+  return recordedPosition ?? { nodeId: prompt.nodeId, path: [] };
 }
 
 export type PhaseMismatchId =

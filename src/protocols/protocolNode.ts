@@ -35,9 +35,13 @@ export type ShockOrder =
   | { isSynchronized: true; energy: number | "higher" }
   | { isSynchronized: false; energy: "deviceSetting" | "maximum" };
 
-/** One decision or one action. An action with several options ends in a reassessment question. */
+/** An entry whose values have to be typed or chosen. */
+export type FormId = "vitals" | "pacing" | "fluid" | "airway" | "etco2" | "drug" | "causes";
+
+/** One decision or one action. */
 export interface ProtocolNode {
-  kind: "question" | "action";
+  /** A checklist asks whether any of its points applies. An action ends in a reassessment. */
+  kind: "question" | "checklist" | "action";
   options: NodeOption[];
   /** The step orders one of these. */
   regimenIds?: RegimenId[];
@@ -46,6 +50,7 @@ export interface ProtocolNode {
   shock?: ShockOrder;
   /** What the step orders besides drugs and shocks. Each has its own Log button. */
   entries?: EventData[];
+  formIds?: FormId[];
   /** Any answer to the step's question states that this was done. */
   procedureId?: ProcedureId;
   stripId?: StripId;

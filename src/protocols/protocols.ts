@@ -43,7 +43,7 @@ export const PROTOCOLS: Record<ProtocolId, Protocol> = {
     deteriorations: [],
   },
   tachycardia: {
-    startNodeId: "tachySupport",
+    startNodeId: "tachySinus",
     sections: [
       TACHYCARDIA_TRIAGE,
       CARDIOVERSION,
@@ -56,7 +56,7 @@ export const PROTOCOLS: Record<ProtocolId, Protocol> = {
     deteriorations: [
       PULSE_LOST,
       createOption("polymorphicVt", "polymorphicShock"),
-      createOption("nowUnstable", "cardioversionPrepare"),
+      createOption("nowUnstable", "cardioversionRhythm"),
     ],
   },
   bradycardia: {

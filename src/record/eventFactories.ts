@@ -109,6 +109,9 @@ export function createUnlistedDoseData(drugName: string): DataOf<"drug"> {
 }
 
 export const TWELVE_LEAD_ECG = createProcedureData("twelveLeadEcg");
+export const OXYGEN = createProcedureData("oxygen");
+export const SEDATION = createProcedureData("sedation");
+export const EXPERT_CONSULTATION = createProcedureData("expertConsultation");
 export const IV_ACCESS: EventData = { type: "access", payload: { route: "iv" } };
 export const IO_ACCESS: EventData = { type: "access", payload: { route: "io" } };
 export const AIRWAY_PLACED: EventData = { type: "airway", payload: { mode: "advanced" } };

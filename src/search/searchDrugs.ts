@@ -1,52 +1,58 @@
 import { DRUG_IDS, type DrugId, DRUGS } from "../drugs/drugs";
-import { getRegimenIdsOfDrug, isArrestRegimen } from "../drugs/regimens";
+import {
+  getRegimen,
+  getRegimenIdsOfDrug,
+  isArrestRegimen,
+  type RegimenId,
+} from "../drugs/regimens";
 import { en } from "../i18n/en";
+import type { RegimenText } from "../i18n/translation";
 import { zhHant } from "../i18n/zh-Hant";
 import { normalizeInput } from "../input/parseInput";
+import { matchesAll, splitWords } from "./matchWords";
 
 /**
- * Returns the drugs whose name, aliases, class or indications, in either language, contain every
- * word of `query`. Drugs whose name or alias starts with the query come first.
+ * Returns, for each drug that matches every word of `query` in either language, its first matching
+ * regimen. Drugs that match by name come first.
  */
-export function searchDrugs(query: string): DrugId[] {
-  const foldedQuery = foldText(query);
-  const matchingIds = DRUG_IDS.filter((drugId) => {
-    const searchText = foldText([...getNames(drugId), ...getDescriptions(drugId)].join(" "));
-    return foldedQuery.split(" ").every((word) => searchText.includes(word));
-  });
-  const hasNamePrefix = (drugId: DrugId): boolean =>
-    getNames(drugId).some((name) => foldText(name).startsWith(foldedQuery));
+export function searchDrugs(query: string): RegimenId[] {
+  const queryWords = splitWords(query);
+  const matchesName = (drugId: DrugId): boolean =>
+    matchesAll(queryWords, splitWords(getNames(drugId).join(" ")));
+  const matchesRegimen = (regimenId: RegimenId): boolean =>
+    matchesAll(queryWords, splitWords(getSearchText(regimenId)));
+
   return [
-    ...matchingIds.filter(hasNamePrefix),
-    ...matchingIds.filter((drugId) => !hasNamePrefix(drugId)),
-  ];
+    ...DRUG_IDS.filter(matchesName),
+    ...DRUG_IDS.filter((drugId) => !matchesName(drugId)),
+  ].flatMap((drugId) => getRegimenIdsOfDrug(drugId).find(matchesRegimen) ?? []);
 }
 
 function getNames(drugId: DrugId): string[] {
-  return [DRUGS[drugId].name, ...DRUGS[drugId].aliases];
+  const { name, abbreviation, aliases } = DRUGS[drugId];
+  return [name, abbreviation, ...aliases];
 }
 
-function getDescriptions(drugId: DrugId): string[] {
-  const regimenIds = getRegimenIdsOfDrug(drugId);
-  return [en, zhHant].flatMap(({ drugs, regimens }) => [
-    drugs.classes[DRUGS[drugId].drugClass],
-    regimenIds.some(isArrestRegimen) ? drugs.contexts.arrest : "",
-    ...regimenIds.map((regimenId) => regimens[regimenId].indication),
-  ]);
-}
-
-/** Also folds British "ae", so "hyperkalemia" matches "hyperkalaemia". */
-function foldText(text: string): string {
-  return normalizeInput(text).replaceAll("ae", "e");
+function getSearchText(regimenId: RegimenId): string {
+  const { drugId } = getRegimen(regimenId);
+  const descriptions = [en, zhHant].flatMap(({ drugs, regimens }) => {
+    const { indication, keywords }: RegimenText = regimens[regimenId];
+    return [
+      drugs.classes[DRUGS[drugId].drugClass],
+      isArrestRegimen(regimenId) ? drugs.contexts.arrest : "",
+      indication,
+      keywords,
+    ];
+  });
+  return [...getNames(drugId), ...descriptions].join(" ");
 }
 
 /** Returns the one drug that `name` names, with or without its salt or strength. */
 export function findDrugByName(name: string): DrugId | undefined {
-  const foldedName = foldText(name);
   const matchingIds = DRUG_IDS.filter((drugId) =>
-    [...getNames(drugId), DRUGS[drugId].abbreviation]
-      .map(foldText)
-      .some((knownName) => `${knownName} `.startsWith(`${foldedName} `)),
+    getNames(drugId).some((knownName) =>
+      `${normalizeInput(knownName)} `.startsWith(`${normalizeInput(name)} `),
+    ),
   );
   return matchingIds.length === 1 ? matchingIds[0] : undefined;
 }

@@ -72,8 +72,10 @@ it("offers the energies from the lowest first cardioversion to the monophasic sh
 });
 
 it.each([
-  ["regimens.diltiazemRateControl.caution", /third-degree block.*IV beta blocker/],
-  ["regimens.verapamilRateControl.caution", /third-degree block.*IV beta blocker/],
+  ["regimens.diltiazemRateControl.avoidIn.3", /third-degree block/],
+  ["regimens.diltiazemRateControl.avoidIn.4", /IV beta blocker/],
+  ["regimens.verapamilRateControl.avoidIn.3", /third-degree block/],
+  ["regimens.verapamilRateControl.avoidIn.4", /IV beta blocker/],
   ["regimens.lidocaineWithPulse.instruction", /25–50 mg\/min, and 300 mg in an hour/],
   ["regimens.calciumChlorideArrest.notes.0", /^1 g is 10 mL \(10%\)/],
   ["causes.potassium.treatment.0", /calcium chloride 1 g or gluconate 3 g/],

@@ -16,7 +16,7 @@ const EXPECTED_STEPS = {
     assessRate | | slowRate>foundBradycardia normalRate>foundNormalRate fastRate>foundTachycardia
     foundBradycardia | | openProtocol>bradyRate
     foundNormalRate | | reassess>assessResponse
-    foundTachycardia | | openProtocol>tachySupport`,
+    foundTachycardia | | openProtocol>tachySinus`,
   "AHA 2025 part 9, cardiac arrest": `
     arrestStart | | next>arrestRhythm
     arrestRhythm | | shockable>arrestShockFirst nonShockable>arrestEpinephrine
@@ -30,15 +30,13 @@ const EXPECTED_STEPS = {
     arrestCircumstances | | reassess>arrestRhythm
     arrestDuration | | reassess>arrestRhythm`,
   "AHA 2025 part 9, tachycardia and cardioversion": `
-    tachySupport | | next>tachySinus
     tachySinus | | sinusTachycardia>tachySinusCare notSinus>tachyPolymorphic
     tachySinusCare | | settling>tachyMonitor stillFast>tachySinus
     tachyPolymorphic | | polymorphicVt>polymorphicShock notPolymorphic>tachyStability
-    tachyStability | | unstable>cardioversionPrepare stable>tachyQrsWidth
+    tachyStability | | unstable>cardioversionRhythm stable>tachyQrsWidth
     tachyQrsWidth | | narrowQrs>narrowRegularity wideQrs>wideRegularity
     narrowRegularity | | narrowRegular>svtVagal narrowIrregular>narrowIrregularRhythm
     wideRegularity | | wideRegular>vtAssume wideIrregular>wideIrregularRhythm
-    cardioversionPrepare | | next>cardioversionRhythm
     cardioversionRhythm | | atrialFibrillation>cardiovertAf atrialFlutter>cardiovertFlutter svt>cardiovertSvt monomorphicVt>cardiovertVt polymorphicVt>polymorphicShock
     cardiovertAf | synchronized 200 | converted>afAnticoagulation notConverted>cardioversionRetry turnedToVf>arrestShockFirst
     cardiovertFlutter | synchronized 200 | converted>afAnticoagulation notConverted>cardioversionRetry turnedToVf>arrestShockFirst
@@ -52,26 +50,25 @@ const EXPECTED_STEPS = {
     svtVagal | | converted>tachyMonitor notConverted>adenosineCheck
     adenosineCheck | | asthma>svtAsthma conductionDisease>svtConductionDisease transplant>adenosineTransplant centralLine>adenosineCentralLine interactingDrug>adenosineInteraction noException>adenosineGive
     adenosineGive | adenosineStandard | converted>tachyMonitor bothDosesFailed>svtNodalBlocker revealsFlutter>afProfile
-    adenosineTransplant | adenosineTransplant | converted>tachyMonitor notConverted>svtExpert revealsFlutter>afProfile
-    adenosineCentralLine | adenosineCentralLine | converted>tachyMonitor notConverted>svtExpert revealsFlutter>afProfile
-    adenosineInteraction | adenosineInteraction | converted>tachyMonitor notConverted>svtExpert revealsFlutter>afProfile
-    svtNodalBlocker | diltiazemRateControl,verapamilRateControl,metoprololRateControl,esmololRateControl | converted>tachyMonitor notConverted>svtExpert
-    svtAsthma | diltiazemRateControl,verapamilRateControl | converted>tachyMonitor notConverted>svtExpert
-    svtConductionDisease | | converted>tachyMonitor notConverted>svtExpert
-    svtExpert | | cardiovert>cardioversionPrepare
+    adenosineTransplant | adenosineTransplant | converted>tachyMonitor notConverted>cardiovertSvt revealsFlutter>afProfile
+    adenosineCentralLine | adenosineCentralLine | converted>tachyMonitor notConverted>cardiovertSvt revealsFlutter>afProfile
+    adenosineInteraction | adenosineInteraction | converted>tachyMonitor notConverted>cardiovertSvt revealsFlutter>afProfile
+    svtNodalBlocker | diltiazemRateControl,verapamilRateControl,metoprololRateControl,esmololRateControl | converted>tachyMonitor notConverted>cardiovertSvt
+    svtAsthma | diltiazemRateControl,verapamilRateControl | converted>tachyMonitor notConverted>cardiovertSvt
+    svtConductionDisease | | converted>tachyMonitor notConverted>cardiovertSvt
     narrowIrregularRhythm | | atrialFibrillation>afProfile atrialFlutter>afProfile multifocalAtrial>multifocalCare
     afProfile | | knownPreexcitation>preexcitedAf heartFailure>afHeartFailure criticallyIll>afAmiodarone noException>afRateControl
     afRateControl | diltiazemRateControl,verapamilRateControl,metoprololRateControl,esmololRateControl | rateControlled>afStrokeRisk stillFast>afAddOn
     afHeartFailure | amiodaroneRateControl,digoxinRateControl | rateControlled>afStrokeRisk stillFast>afAddOn
     afAmiodarone | amiodaroneRateControl | rateControlled>afStrokeRisk stillFast>afAddOn
     afAddOn | digoxinRateControl | rateControlled>afStrokeRisk stillFast>tachyStability
-    afStrokeRisk | | next>tachyMonitor
+    afStrokeRisk | | fastAgain>tachySinus nowSlow>bradyCompromise
     multifocalCare | | settling>tachyMonitor stillFast>narrowIrregularRhythm`,
   "AHA 2025 part 9, wide QRS": `
     vtAssume | | tryAdenosine>vtAdenosineCheck antiarrhythmicInfusion>vtInfusion
     vtAdenosineCheck | | exceptionApplies>vtInfusion noException>vtAdenosine
     vtAdenosine | adenosineStandard | converted>tachyMonitor notConverted>vtInfusion
-    vtInfusion | amiodaroneWideComplex,procainamideWideComplex | converted>tachyMonitor notConverted>cardioversionPrepare
+    vtInfusion | amiodaroneWideComplex,procainamideWideComplex | converted>tachyMonitor notConverted>cardiovertVt
     wideIrregularRhythm | | polymorphicVt>polymorphicShock preexcitedAf>preexcitedAf bundleBranchAf>bundleBranchAf
     preexcitedAf | synchronized 200 | converted>afAnticoagulation notConverted>cardioversionRetry turnedToVf>arrestShockFirst
     bundleBranchAf | | ruledOut>afProfile notRuledOut>preexcitedAf
@@ -84,17 +81,15 @@ const EXPECTED_STEPS = {
     bradyCompromise | | compromised>bradySupport notCompromised>bradyAsystoleRisk
     bradyAsystoleRisk | | asystoleRisk>bradyPadsOn lowRisk>bradyObserve
     bradyObserve | | reassess>bradyCompromise
-    bradyPadsOn | | next>bradyTransvenous
+    bradyPadsOn | | compromised>bradySupport notCompromised>bradyTransvenous
     bradySupport | | compromised>atropineCheck notCompromised>bradyAsystoleRisk
-    atropineCheck | | infranodalBlock>atropineSkip transplant>bradyTransplant noAccess>pacingPads noException>atropineGive
+    atropineCheck | | infranodalBlock>atropineSkip transplant>bradyTransplant noAccess>pacingStart noException>atropineGive
     atropineGive | atropineBradycardia | improved>bradyAsystoleRisk notImproved>bradySecondLine
-    atropineSkip | | pacing>pacingPads infusion>bradyInfusion
-    bradyTransplant | | pacing>pacingPads infusion>bradyInfusion
-    bradySecondLine | | pacing>pacingPads infusion>bradyInfusion
-    bradyInfusion | dopamineBradycardia,epinephrineBradycardia | improved>bradyTransvenous addPacing>pacingPads bothFailed>bradyTransvenous
-    pacingPads | | next>pacingComfort
-    pacingComfort | | next>pacingStart
-    pacingStart | | next>pacingElectricalCapture
+    atropineSkip | | pacing>pacingStart infusion>bradyInfusion
+    bradyTransplant | | pacing>pacingStart infusion>bradyInfusion
+    bradySecondLine | | pacing>pacingStart infusion>bradyInfusion
+    bradyInfusion | dopamineBradycardia,epinephrineBradycardia | improved>bradyTransvenous addPacing>pacingStart bothFailed>bradyTransvenous
+    pacingStart | | electricalCapture>pacingMechanicalCapture noCapture>pacingNoCapture
     pacingElectricalCapture | | electricalCapture>pacingMechanicalCapture noCapture>pacingNoCapture
     pacingMechanicalCapture | | pulseMatches>pacingMargin pulseSlower>pacingNoCapture pulseLost>arrestStart
     pacingMargin | | improved>bradyTransvenous addInfusion>bradyInfusion bothFailed>bradyTransvenous
@@ -120,11 +115,10 @@ const EXPECTED_STEPS = {
     digoxinPoisoning | | improved>bradyObserve notImproved>bradyCompromise
     bradyOtherCauses | | improved>bradyObserve notImproved>bradyCompromise`,
   "AHA 2025 part 11": `
-    roscAirway | | next>roscPressure
-    roscPressure | | adequatePressure>roscEcg lowPressure>roscVasopressor
+    roscAirway | | adequatePressure>roscEcg lowPressure>roscVasopressor
     roscVasopressor | norepinephrinePostRosc,epinephrinePostRosc,dopaminePostRosc | adequatePressure>roscEcg lowPressure>roscVasopressor
     roscEcg | | angiographyIndicated>roscAngiography noException>roscCommands
-    roscAngiography | | next>roscCommands
+    roscAngiography | | followsCommands>roscCriticalCare noCommands>roscTemperature
     roscCommands | | followsCommands>roscCriticalCare noCommands>roscTemperature
     roscTemperature | | next>roscCriticalCare
     roscCriticalCare | | reassess>roscAirway`,
@@ -133,7 +127,7 @@ const EXPECTED_STEPS = {
 const EXPECTED_DETERIORATIONS = parseTable(`
   assessment | pulseLost>arrestStart unresponsive>assessPulse
   cardiacArrest |
-  tachycardia | pulseLost>arrestStart polymorphicVt>polymorphicShock nowUnstable>cardioversionPrepare
+  tachycardia | pulseLost>arrestStart polymorphicVt>polymorphicShock nowUnstable>cardioversionRhythm
   bradycardia | pulseLost>arrestStart nowUnstable>bradySupport atropineFailed>bradySecondLine
   postRosc | pulseLost>arrestStart lowPressure>roscVasopressor
 `);

@@ -2,8 +2,8 @@ import { getDrugName, getNextDoseText, getRegimen } from "../../src/drugs/regime
 import { findReachableNodes, walkProtocol } from "../support/protocolWalker";
 import { tEnglish } from "../support/translators";
 
-const UNSTABLE = "next notSinus notPolymorphic unstable next";
-const STABLE = "next notSinus notPolymorphic stable";
+const UNSTABLE = "notSinus notPolymorphic unstable";
+const STABLE = "notSinus notPolymorphic stable";
 const SVT = `${STABLE} narrowQrs narrowRegular notConverted`;
 const AF = `${STABLE} narrowQrs narrowIrregular atrialFibrillation`;
 const WIDE = `${STABLE} wideQrs`;
@@ -28,15 +28,11 @@ function createCardioversionMatcher(energy) {
 }
 
 function createProhibitionMatcher(pattern, doses = []) {
-  return { doses, doNotGive: expect.stringMatching(pattern) };
+  return { doses, doNotGive: expect.arrayContaining([expect.stringMatching(pattern)]) };
 }
 
 it.each([
-  [
-    "sinus tachycardia gets no shock and no drug",
-    "next sinusTachycardia",
-    { doses: [], shock: null },
-  ],
+  ["sinus tachycardia gets no shock and no drug", "sinusTachycardia", { doses: [], shock: null }],
   [
     "unstable AF gets 200 J synchronized",
     `${UNSTABLE} atrialFibrillation`,
@@ -111,14 +107,13 @@ it.each([
   [
     "doubtful wide AF is treated as pre-excited",
     `${WIDE} wideIrregular bundleBranchAf notRuledOut`,
-    createProhibitionMatcher(/cause VF/),
+    createProhibitionMatcher(/^Adenosine, digoxin or IV amiodarone/),
   ],
   [
     "AF with bundle branch block gets rate control",
     `${WIDE} wideIrregular bundleBranchAf ruledOut noException`,
     {
       title: "Slow the rate with one drug",
-      doNotGive: expect.stringContaining("verapamil with a wide QRS"),
     },
   ],
   [
@@ -133,17 +128,17 @@ it.each([
   ],
   [
     "polymorphic VT gets an unsynchronized maximum",
-    "next notSinus polymorphicVt",
+    "notSinus polymorphicVt",
     { shock: { isSynchronized: false, energy: "maximum" } },
   ],
   [
     "torsades gets magnesium",
-    "next notSinus polymorphicVt converted longQt",
+    "notSinus polymorphicVt converted longQt",
     createProhibitionMatcher(/^Amiodarone/, ["Magnesium sulfate 2 g"]),
   ],
   [
     "polymorphic VT with a normal QT gets no magnesium",
-    "next notSinus polymorphicVt converted normalQt",
+    "notSinus polymorphicVt converted normalQt",
     createProhibitionMatcher(/magnesium/, ["Lidocaine 1–1.5 mg/kg", "Amiodarone 150 mg"]),
   ],
 ])("tachycardia: %s", (_name, answerIds, expected) => {
@@ -175,7 +170,7 @@ it.each([
     `${COMPROMISED} infranodalBlock`,
     createProhibitionMatcher(/^Atropine/),
   ],
-  ["no access is paced at once", `${COMPROMISED} noAccess`, { title: "Attach pads and leads" }],
+  ["no access is paced at once", `${COMPROMISED} noAccess`, { title: "Pace at 60–80/min" }],
   [
     "failed atropine gets an infusion",
     `${COMPROMISED} noException notImproved infusion`,
@@ -183,7 +178,7 @@ it.each([
   ],
   [
     "capture gets a safety margin",
-    `${COMPROMISED} noAccess next next next electricalCapture pulseMatches`,
+    `${COMPROMISED} noAccess electricalCapture pulseMatches`,
     { title: "Set 5–10 mA above capture" },
   ],
   [
@@ -240,7 +235,7 @@ it.each([
 it.each([
   [
     "a low pressure gets one vasopressor",
-    "next lowPressure",
+    "lowPressure",
     {
       doses: [
         "Norepinephrine 0.1–0.5 mcg/kg/min",
@@ -251,22 +246,22 @@ it.each([
   ],
   [
     "an adequate pressure goes to the ECG with no drug",
-    "next adequatePressure",
+    "adequatePressure",
     { title: "Record a 12-lead ECG", doses: [] },
   ],
   [
     "ST elevation gets angiography, awake or not",
-    "next adequatePressure angiographyIndicated",
+    "adequatePressure angiographyIndicated",
     { title: "Arrange angiography now" },
   ],
   [
     "a comatose patient gets temperature control",
-    "next adequatePressure noException noCommands",
+    "adequatePressure noException noCommands",
     { points: expect.arrayContaining(["Hold 32–37.5 °C for at least 36 h"]) },
   ],
   [
     "an awake patient skips temperature control",
-    "next adequatePressure noException followsCommands",
+    "adequatePressure noException followsCommands",
     { title: "Continue critical care" },
   ],
 ])("post-ROSC: %s", (_name, answerIds, expected) => {

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { hangCall } from "../support/fakeDevice";
 import {
   advanceMs,
+  expectStep,
   launchApp,
   launchIntoSession,
   openTab,
@@ -14,7 +15,23 @@ it("has a state for a search with no match", async () => {
   await launchApp();
   await openTab("Drugs");
   await typeText("Search drugs", "aspirin");
-  expect(screen.getByText("No drug matches")).toBeOnTheScreen();
+  expect(screen.getByText("Nothing matches")).toBeOnTheScreen();
+});
+
+it("opens a protocol step from a search", async () => {
+  await launchApp();
+  await openTab("Drugs");
+  await typeText("Search drugs", "cardioversion");
+  await pressControls("Cardiovert the VT");
+
+  expectStep("Cardiovert the VT");
+});
+
+it("lists a drug with its first dose", async () => {
+  await launchApp();
+  await openTab("Drugs");
+
+  expect(screen.getByRole("button", { name: "Atropine" })).toHaveTextContent(/^Atropine1 mg/);
 });
 
 it("shows the open session's doses in the list", async () => {

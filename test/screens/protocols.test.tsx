@@ -96,7 +96,7 @@ describe("a dose in a protocol", () => {
 
   it("links to its regimen", async () => {
     await pressControl("Atropine", "link");
-    expect(screen.getByText("Bradycardia with compromise")).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Bradycardia with compromise" })).toBeOnTheScreen();
   });
 });
 
@@ -105,7 +105,7 @@ it.each([
   [
     "Bradycardia",
     /^Pace at 60/,
-    "Log: Pacing started",
+    "Log, Pacing started",
     { action: "start", rateBpm: null, currentMa: null, capture: null },
   ],
 ])("%s logs the step %s in one tap", async (protocolName, stepTitle, buttonName, expected) => {
@@ -118,4 +118,60 @@ it("returns from a linked reference to the same point of the arrest sequence", a
   await openStep("Cardiac arrest", "Shock, CPR, then epinephrine");
   await pressControls("Advanced airway and EtCO₂", "Back to the sequence");
   expectStep("Shock, CPR, then epinephrine");
+});
+
+it("logs either end of a short range in one tap", async () => {
+  const device = await openStep("Tachycardia", "Slow the rate with one drug");
+  await pressControls("Log 2.5 mg, Metoprolol");
+
+  expect(device.getStoredEvents().at(-1).payload.amount).toEqual({ value: 2.5, unit: "mg" });
+});
+
+it("shows the last energy on a retry, after it was changed before logging", async () => {
+  await openStep("Tachycardia", "Cardiovert the SVT");
+  await pressControls("Other energy", "120 J", "Not converted");
+
+  expect(screen.getByText("1 logged · last: Synchronised shock 120 J")).toBeOnTheScreen();
+});
+
+it("still shows an entry as logged on returning to its step", async () => {
+  await openStep("Bradycardia", /^Pace at 60/);
+  await pressControls("Log, Pacing started", "Electrical capture", "Back");
+
+  expect(screen.getByText("Logged at 00:15")).toBeOnTheScreen();
+});
+
+describe("a one-page algorithm", () => {
+  it("shows the adenosine doses two taps from Home", async () => {
+    await launchApp();
+    await openTab("Protocols");
+    await pressControls("Algorithm, Tachycardia");
+
+    expect(screen.getByText("2. Adenosine 6 mg, then 12 mg")).toBeOnTheScreen();
+  });
+
+  it("marks the box of the arrest's own step", async () => {
+    await launchIntoSession("0:00 on, 0:05 asystole", "0:10");
+    await pressControls("Protocols", "Algorithm, Cardiac arrest");
+
+    expect(screen.getByLabelText(/^PEA, asystole.*You are here$/s)).toBeOnTheScreen();
+  });
+
+  it("tells a screen reader which answer leads to a box", async () => {
+    await launchApp();
+    await openTab("Protocols");
+    await pressControls("Algorithm, Bradycardia");
+
+    expect(
+      screen.getByLabelText(/^Observe.*Compromised by the slow rate\? No$/s),
+    ).toBeOnTheScreen();
+  });
+
+  it("logs nothing when a box opens its step", async () => {
+    const device = await launchIntoSession("0:00 pulse", "0:10");
+    await pressControls("Protocols", "Algorithm, Tachycardia", "Regular: SVT");
+
+    expectStep("Try a modified Valsalva");
+    expect(device.getStoredEvents()).toHaveLength(1);
+  });
 });

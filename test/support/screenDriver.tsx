@@ -93,8 +93,11 @@ export async function pressKeys(keys) {
 }
 
 /** Jumps to a step of the protocol on screen. */
-export function openStepByTitle(title) {
-  return pressControls("Overview", title);
+export async function openStepByTitle(title) {
+  await pressControls("Algorithm", "All steps");
+  // A box can have the same title, and comes before the list.
+  fireEvent.press(screen.getAllByRole("button", { name: title }).at(-1));
+  await advanceMs(1000);
 }
 
 export function expectStep(title) {

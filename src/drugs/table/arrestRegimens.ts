@@ -62,6 +62,7 @@ export const ARREST_REGIMENS = {
     drugId: "lipid",
     context: "arrest",
     doses: [createFixedDose(1.5, "mL/kg")],
+    fixedDose: { overKg: 70, dose: createFixedDose(100, "mL") },
     route: "iv",
     maintenance: createFixedDose(0.25, "mL/kg/min"),
     maxTotal: "12 mL/kg",

@@ -37,8 +37,7 @@ export const arrestSteps = {
   },
   arrestShockThird: {
     title: "Shock, CPR, then an antiarrhythmic",
-    doNotGive: "Both drugs, or a third dose.",
-    body: "Dose 1 follows shock 3. The smaller dose 2 follows shock 5.",
+    body: "One drug: dose 1 after shock 3, and the smaller dose 2 after shock 5.",
     details: [
       "Check the pads, raise the energy and look for the cause.",
       "Vector change to front and back pads: value not established (AHA); consider it (ERC).",
@@ -49,7 +48,7 @@ export const arrestSteps = {
   },
   arrestEpinephrine: {
     title: "Epinephrine now, CPR for 2 min",
-    doNotGive: "A shock or an antiarrhythmic.",
+    doNotGive: ["A shock or an antiarrhythmic"],
     details: [
       "Use IV first, and IO if that fails. Flush each peripheral dose with {{dose.salineFlush}}.",
       "Not routine: calcium, bicarbonate, magnesium, vasopressin, high-dose epinephrine and pacing.",
@@ -64,7 +63,7 @@ export const arrestSteps = {
   arrestContinue: {
     title: "Continue CPR and epinephrine",
     body: "Give each dose 3–5 min after the last.",
-    doNotGive: "A shock or an antiarrhythmic.",
+    doNotGive: ["A shock or an antiarrhythmic"],
     question: "At the next rhythm check",
   },
   arrestAirway: {

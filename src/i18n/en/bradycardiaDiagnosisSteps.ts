@@ -27,7 +27,7 @@ export const bradycardiaDiagnosisSteps = {
   blockMobitzTwo: {
     title: "Mobitz II block",
     body: "Second degree, often with a wide QRS. High risk: it needs pacing.",
-    doNotGive: "Atropine.",
+    doNotGive: ["Atropine"],
     question: "Is the patient compromised?",
   },
   blockTwoToOne: {
@@ -39,7 +39,7 @@ export const bradycardiaDiagnosisSteps = {
   blockComplete: {
     title: "Third-degree block",
     body: "High risk. The escape is narrow at 40–60/min, or wide at 20–40/min.",
-    doNotGive: "Atropine if the QRS is wide.",
+    doNotGive: ["Atropine, if the QRS is wide"],
     question: "Is the patient compromised?",
   },
   bradyCauses: {

@@ -23,6 +23,7 @@ export const bradycardiaTreatmentSteps = {
   bradyPadsOn: {
     title: "Put the pacing pads on now",
     body: "Be ready to pace if the patient becomes compromised.",
+    question: "Is the patient compromised?",
   },
   bradySupport: {
     title: "Support and monitor",
@@ -41,25 +42,25 @@ export const bradycardiaTreatmentSteps = {
   },
   atropineGive: {
     title: "Give atropine",
-    warning: "If it is not working, move on. There is no need to finish all three doses.",
     details: [
       "Less than {{dose.atropineMinimum}} can slow the heart.",
       "A faster rate can worsen ischaemia.",
       "ERC: {{dose.atropineErc}} a dose.",
     ],
     question: "Has perfusion improved?",
+    body: "If it is not working, move on before the third dose.",
   },
   atropineSkip: {
     title: "Skip atropine",
     points: ["Keep up airway, oxygen, monitor and IV access"],
     body: "The block is below the AV node.",
-    doNotGive: "Atropine. It may worsen the block.",
+    doNotGive: ["Atropine: it may worsen the block"],
     details: ["This follows ERC. AHA's 2025 flowchart shows no exception."],
     question: "Use either, or both",
   },
   bradyTransplant: {
     title: "Transplanted heart: skip atropine",
-    doNotGive: "Atropine. It can cause high-grade block or sinus arrest.",
+    doNotGive: ["Atropine: it can cause high-grade block or sinus arrest"],
     details: ["ERC lists aminophylline, on expert advice. It is also used in spinal cord injury."],
     question: "Use either, or both",
   },
@@ -73,22 +74,20 @@ export const bradycardiaTreatmentSteps = {
     details: ["ERC also lists isoprenaline, starting at {{dose.isoproterenolErcStart}}."],
     question: "Has perfusion improved?",
   },
-  pacingPads: {
-    title: "Attach pads and leads",
-    points: ["Front and back captures best", "Attach the pacer's ECG leads too"],
-    details: [
-      "The pacing figures here come from course and textbook teaching, not from the 2025 guideline.",
-    ],
-  },
-  pacingComfort: {
-    title: "Ease the pain",
-    body: "If awake, give analgesia or sedation per local protocol.",
-    warning: "Do not delay pacing in a crashing patient.",
-  },
   pacingStart: {
     title: "Pace at 60–80/min",
-    points: ["Select demand mode", "Raise the current in 10 mA steps until it captures"],
-    details: ["Capture usually comes at 50–100 mA.", "Close to arrest, start high and come down."],
+    points: [
+      "Pads front and back, and the pacer's ECG leads",
+      "Demand mode",
+      "Raise the current in 10 mA steps until it captures",
+      "If awake, ease the pain per local protocol, but do not delay in a crashing patient",
+    ],
+    details: [
+      "Capture is a wide QRS and a broad T after every spike. It usually comes at 50–100 mA.",
+      "Close to arrest, start high and come down.",
+      "These figures come from course and textbook teaching, not from the 2025 guideline.",
+    ],
+    question: "Does every spike capture?",
   },
   pacingElectricalCapture: {
     title: "Does every spike capture?",

@@ -1,9 +1,9 @@
 export const drugs = {
   searchLabel: "Search drugs",
-  searchPlaceholder: "Name or indication",
+  searchPlaceholder: "Drug, indication or step",
   clearSearch: "Clear search",
   noMatch: {
-    title: "No drug matches",
+    title: "Nothing matches",
     message: "Check the spelling, or try a brand name or an indication.",
   },
   contexts: { arrest: "Cardiac arrest", pulse: "With a pulse" },
@@ -37,7 +37,6 @@ export const drugs = {
   maximum: "Maximum",
   notStated: "None stated",
   dosesAndTotal: "{{doseCount}}, {{maxTotal}} in all",
-  moreUses: "{{useCount}} more",
   interval: "After {{minutes}} min",
   doseCount_one: "{{count}} dose",
   doseCount_other: "{{count}} doses",
@@ -49,4 +48,11 @@ export const drugs = {
   labelTitle: "Official label",
   labelUnavailable: "Label unavailable offline",
   totalOfDoses: "{{amount}}, {{doseCount}} doses",
+  avoidIn: "Avoid in",
+  indication: "For",
+  search: "Search",
+  showAll: "Show all drugs",
+  protocolSteps: "Protocol steps",
+  moreUses_one: "{{count}} more use",
+  moreUses_other: "{{count}} more uses",
 };

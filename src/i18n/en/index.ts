@@ -1,5 +1,6 @@
 import type { NodeId } from "../../clinical/nodeIds";
 import type { StepText } from "../translation";
+import { algorithms } from "./algorithms";
 import { answers } from "./answers";
 import { arrestSteps } from "./arrestSteps";
 import { assessmentSteps } from "./assessmentSteps";
@@ -38,6 +39,7 @@ import { tachycardiaTriageSteps } from "./tachycardiaTriageSteps";
 import { tachycardiaWideSteps } from "./tachycardiaWideSteps";
 
 export const en = {
+  algorithms,
   answers,
   causes,
   circumstances,

@@ -11,8 +11,8 @@ export const postRoscSteps = {
       "Oximeters can over-read on dark skin.",
       "ERC: SpO₂ 94–98%.",
     ],
+    question: "Is the MAP at least 65 mmHg?",
   },
-  roscPressure: { title: "Is the MAP at least 65 mmHg?" },
   roscVasopressor: {
     title: "Raise the pressure",
     body: "If hypovolaemic, give {{dose.crystalloidBolus}} of crystalloid.",
@@ -35,12 +35,13 @@ export const postRoscSteps = {
   roscAngiography: {
     title: "Arrange angiography now",
     body: "This applies whether the patient is awake or comatose.",
+    question: "Does the patient follow commands?",
   },
   roscCommands: { title: "Does the patient follow commands?" },
   roscTemperature: {
     title: "Control the temperature",
     points: ["Hold 32–37.5 °C for at least 36 h", "Get a prompt EEG, and treat seizures"],
-    doNotGive: "Seizure prophylaxis, or routine cold fluid before hospital.",
+    doNotGive: ["Seizure prophylaxis", "Routine cold fluid before hospital"],
     details: [
       "Rewarm at 0.5 °C/h or slower.",
       "Judge prognosis from several tests together, off sedation and at least 72 h after normothermia.",

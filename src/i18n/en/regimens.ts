@@ -2,8 +2,19 @@ import type { RegimenId } from "../../drugs/regimens";
 import type { RegimenText } from "../translation";
 import { HIGH_DOSE_INSULIN_WARNING } from "./stepFragments";
 
-const CALCIUM_BLOCKER_CAUTION =
-  "Not in a wide-QRS rhythm, pre-excitation, low pressure, heart failure or acute coronary syndrome. Nor in second- or third-degree block or sick sinus syndrome without a pacemaker, or within a few hours of an IV beta blocker.";
+const CALCIUM_BLOCKER_EXCLUSIONS = [
+  "Low pressure or heart failure",
+  "Pre-excitation or a wide QRS",
+  "Acute coronary syndrome",
+  "Second- or third-degree block or sick sinus, with no pacemaker",
+  "Within a few hours of an IV beta blocker",
+];
+
+const BETA_BLOCKER_EXCLUSIONS = [
+  "Low pressure or decompensated heart failure",
+  "Asthma",
+  "AV block or pre-excited AF",
+];
 
 export const regimens = {
   epinephrineArrest: {
@@ -13,16 +24,20 @@ export const regimens = {
       "{{firstDose.epinephrineArrest}} is {{dose.epinephrineDiluteVolume}} or {{dose.epinephrineAmpouleVolume}}.",
       "PEA or asystole: as early as possible. VF or pVT: after shock 2 (ERC: after shock 3).",
     ],
+    keywords: "VF pVT VT PEA asystole ventricular fibrillation pulseless electrical activity",
   },
   amiodaroneArrest: {
     indication: "VF or pVT despite shocks",
-    caution: "Use this or lidocaine. Not for PEA or asystole. Avoid in torsades or long QT.",
+    caution: "Use this or lidocaine.",
     notes: ["First dose after shock 3, second after shock 5."],
+    keywords: "pulseless VT ventricular fibrillation",
+    avoidIn: ["PEA or asystole", "Torsades or long QT"],
   },
   lidocaineArrest: {
     indication: "VF or pVT despite shocks",
     caution: "Use this or amiodarone. Can cause confusion, seizures and heart block.",
     notes: ["ERC: {{dose.lidocaineErcFirst}}, then {{dose.lidocaineErcSecond}}."],
+    keywords: "pulseless VT ventricular fibrillation",
   },
   magnesiumArrest: {
     indication: "Pulseless torsades de pointes",
@@ -49,22 +64,27 @@ export const regimens = {
   },
   atropineBradycardia: {
     indication: "Bradycardia with compromise",
-    caution:
-      "Skip it in Mobitz II, wide third-degree block or a transplanted heart. Not an arrest drug.",
+    caution: "Not an arrest drug.",
     notes: [
       "Less than {{dose.atropineMinimum}} can slow the heart. A faster rate can worsen ischaemia.",
       "Organophosphate poisoning needs far more.",
       "ERC: {{dose.atropineErc}} a dose.",
     ],
+    avoidIn: ["Mobitz II, or third-degree block with a wide QRS", "A transplanted heart"],
   },
   adenosineStandard: {
     indication: "SVT, or stable regular monomorphic wide QRS",
-    caution:
-      "Do not give in asthma, pre-excited AF, or a wide rhythm that is unstable, irregular or polymorphic. Nor in second- or third-degree block or sinus node disease without a pacemaker.",
     notes: [
       "Use a vein near the heart and record a strip. Keep a defibrillator at hand.",
       "Expect brief flushing, chest pain, breathlessness and AV block. It can set off AF.",
       "Some protocols add a third dose: {{laterDose.adenosineStandard}}, or {{dose.adenosineErcThird}} (ERC).",
+    ],
+    keywords: "PSVT supraventricular tachycardia",
+    avoidIn: [
+      "Asthma",
+      "Pre-excited AF",
+      "A wide QRS that is unstable, irregular or polymorphic",
+      "Second- or third-degree block or sinus node disease, with no pacemaker",
     ],
   },
   adenosineTransplant: {
@@ -85,23 +105,27 @@ export const regimens = {
   amiodaroneWideComplex: {
     indication: "Stable wide-QRS tachycardia (VT)",
     repeat: "If VT returns, after 10 min or more",
-    caution: "Lowers pressure and rate. Not in pre-excited AF or torsades, or with procainamide.",
+    caution: "Lowers pressure and rate. Do not combine with procainamide.",
     notes: ["Run the infusion for 6 h, then at {{dose.amiodaroneLateInfusion}} for 18 h."],
+    keywords: "ventricular monomorphic",
+    avoidIn: ["Pre-excited AF", "Torsades or long QT"],
   },
   amiodaroneRateControl: {
     indication: "Rate control in atrial fibrillation (AF)",
-    caution: "It may convert the rhythm, with a risk of stroke. Not in pre-excited AF.",
+    caution: "It may convert the rhythm, with a risk of stroke.",
     notes: [
       "Run the infusion for 24 h.",
       "The 2023 AF guideline gives {{dose.amiodaroneAfRange}} as the first dose.",
     ],
+    avoidIn: ["Pre-excited AF"],
   },
   procainamideWideComplex: {
     indication: "Stable wide-QRS tachycardia (VT)",
-    caution: "Avoid in long QT and heart failure. Do not combine with amiodarone.",
-    notes: [
+    caution: "Do not combine with amiodarone.",
+    keywords: "ventricular monomorphic",
+    avoidIn: ["Long QT", "Heart failure"],
+    instruction:
       "Stop loading when the rhythm ends, pressure falls, the QRS widens by over 50%, or at the maximum.",
-    ],
   },
   lidocaineWithPulse: {
     indication: "Recurrent polymorphic VT, normal QT",
@@ -117,12 +141,12 @@ export const regimens = {
   },
   diltiazemRateControl: {
     indication: "Atrial fibrillation (AF), flutter or SVT",
-    caution: CALCIUM_BLOCKER_CAUTION,
+    avoidIn: CALCIUM_BLOCKER_EXCLUSIONS,
     notes: ["Start the infusion at {{dose.diltiazemInfusionStart}}."],
   },
   verapamilRateControl: {
     indication: "Atrial fibrillation (AF), flutter or SVT",
-    caution: CALCIUM_BLOCKER_CAUTION,
+    avoidIn: CALCIUM_BLOCKER_EXCLUSIONS,
     notes: [
       "By weight, the first dose is {{dose.verapamilByWeight}}.",
       "Give over 3 min in the elderly.",
@@ -130,15 +154,13 @@ export const regimens = {
   },
   metoprololRateControl: {
     indication: "Atrial fibrillation (AF), flutter or SVT",
-    caution:
-      "Avoid in decompensated heart failure, low pressure, asthma, AV block and pre-excited AF.",
+    avoidIn: BETA_BLOCKER_EXCLUSIONS,
   },
   esmololRateControl: {
     indication: "Atrial fibrillation (AF), flutter or SVT",
     repeat: "Bolus before each step up",
-    caution:
-      "Avoid in decompensated heart failure, low pressure, asthma, AV block and pre-excited AF.",
     notes: ["Its half-life is 9 min."],
+    avoidIn: BETA_BLOCKER_EXCLUSIONS,
   },
   dopamineBradycardia: {
     indication: "Bradycardia with compromise",
@@ -229,6 +251,7 @@ export const regimens = {
       "A customary bolus: AHA 2025 gives no dose.",
       "ERC: consider 60–90 min of CPR afterwards.",
     ],
+    keywords: "PE thrombolysis",
   },
   lipidArrest: {
     indication: "Arrest from local anaesthetic toxicity",
@@ -241,8 +264,9 @@ export const regimens = {
   digoxinRateControl: {
     indication: "Rate control in atrial fibrillation (AF) or flutter",
     repeat: "After 6 h",
-    caution: "Not in pre-excited AF. Take care in renal failure.",
+    caution: "Take care in renal failure.",
     notes: ["It acts slowly. Use it as an add-on, or in heart failure."],
+    avoidIn: ["Pre-excited AF"],
   },
   insulinHyperkalemia: {
     indication: "Hyperkalaemia with ECG changes",

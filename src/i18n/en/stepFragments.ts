@@ -15,6 +15,8 @@ export const REGULARITY_QUESTION = {
 
 export const CARDIOVERSION_PROCEDURE = {
   points: [
+    "Oximeter, suction, IV and airway kit at hand",
+    "Sedate if feasible, per local protocol",
     "Press SYNC, and see a marker on each R wave",
     "Charge, and clear everyone",
     "Hold the button until it fires",
@@ -24,12 +26,9 @@ export const CARDIOVERSION_PROCEDURE = {
 
 export const REDUCED_ADENOSINE = {
   body: "A small dose may be enough. Get expert advice before repeating it.",
-  doNotGive: "The standard doses, or any more once it reveals flutter or AF.",
+  doNotGive: ["The standard doses", "More once it reveals flutter or AF"],
   question: "Has the rhythm converted?",
 };
-
-export const NODAL_BLOCKER_EXCLUSIONS =
-  "Two of these together, or any in low pressure, pre-excitation, AV block or sinus node disease. Diltiazem or verapamil with a wide QRS, in heart failure or in acute coronary syndrome. A beta blocker in asthma or decompensated failure.";
 
 export const HIGH_DOSE_INSULIN_WARNING =
   "Always give insulin with glucose, and watch glucose, potassium and fluid load. This is not the hyperkalaemia dose.";

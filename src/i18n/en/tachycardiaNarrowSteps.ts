@@ -1,4 +1,4 @@
-import { NODAL_BLOCKER_EXCLUSIONS, REDUCED_ADENOSINE } from "./stepFragments";
+import { REDUCED_ADENOSINE } from "./stepFragments";
 
 export const tachycardiaNarrowSteps = {
   svtVagal: {
@@ -22,7 +22,7 @@ export const tachycardiaNarrowSteps = {
       "Use a vein near the heart, and record a strip",
       "Give the second dose if the first fails",
     ],
-    doNotGive: "A further dose once it reveals flutter or AF.",
+    doNotGive: ["More once it reveals flutter or AF"],
     details: [
       "Warn the patient of brief flushing, chest pain and breathlessness.",
       "It can set off AF, so keep a defibrillator at hand.",
@@ -35,34 +35,29 @@ export const tachycardiaNarrowSteps = {
   adenosineInteraction: { ...REDUCED_ADENOSINE, title: "Adenosine with an interacting drug" },
   svtNodalBlocker: {
     title: "Give one nodal blocker",
-    doNotGive: NODAL_BLOCKER_EXCLUSIONS,
     question: "Has the rhythm converted?",
+    body: "Do not combine them.",
   },
   svtAsthma: {
     title: "Asthma: use diltiazem or verapamil",
-    doNotGive:
-      "Adenosine or a beta blocker. Nor diltiazem or verapamil in low pressure, heart failure, pre-excitation or acute coronary syndrome.",
+    doNotGive: ["Adenosine or a beta blocker"],
     question: "Has the rhythm converted?",
   },
   svtConductionDisease: {
     title: "Conduction disease: ask an expert first",
-    doNotGive: "Adenosine, diltiazem, verapamil, a beta blocker or digoxin.",
+    doNotGive: ["Adenosine or digoxin", "Diltiazem, verapamil or a beta blocker"],
     question: "Has the rhythm converted?",
-  },
-  svtExpert: {
-    title: "Get expert help",
-    body: "Cardiovert when drugs have failed or cannot be used.",
   },
   narrowIrregularRhythm: { title: "Which irregular rhythm is it?" },
   afProfile: { title: "Before rate control: does any apply?" },
   afRateControl: {
     title: "Slow the rate with one drug",
-    doNotGive: NODAL_BLOCKER_EXCLUSIONS,
     question: "Has the rate come down?",
+    body: "Do not combine them.",
   },
   afHeartFailure: {
     title: "Heart failure: amiodarone or digoxin",
-    doNotGive: "Diltiazem, verapamil or an IV beta blocker.",
+    doNotGive: ["Diltiazem, verapamil or an IV beta blocker"],
     details: [
       "Digoxin acts slowly. Take care with it in renal failure.",
       "Amiodarone may convert the rhythm, with a risk of stroke.",
@@ -76,13 +71,16 @@ export const tachycardiaNarrowSteps = {
   },
   afAddOn: {
     title: "Get expert help; consider digoxin",
-    doNotGive:
-      "An IV calcium blocker and a beta blocker together, or either in decompensated heart failure. Digoxin within 6 h of the last dose.",
+    doNotGive: [
+      "An IV calcium blocker with a beta blocker",
+      "Either in decompensated heart failure",
+      "Digoxin within 6 h of the last dose",
+    ],
     question: "Has the rate come down?",
     body: "Digoxin is a slow-acting add-on. Take care in renal failure.",
   },
   afStrokeRisk: {
-    title: "Weigh the stroke risk",
+    title: "Weigh the stroke risk, and keep monitoring",
     body: "If AF has lasted 48 h or more, or its onset is unknown, elective cardioversion needs:",
     points: [
       "Before: 3 weeks of anticoagulation, or imaging",
@@ -90,10 +88,11 @@ export const tachycardiaNarrowSteps = {
     ],
     warning: "An unstable patient is shocked at once, and then needs the same 4 weeks.",
     details: ["ERC's threshold is 24 h."],
+    question: "If the rhythm changes",
   },
   multifocalCare: {
     title: "Multifocal: treat the cause",
-    doNotGive: "A shock. It does not work for this rhythm.",
+    doNotGive: ["A shock: it does not work for this rhythm"],
     question: "Is the rate settling?",
   },
 };

@@ -1,21 +1,21 @@
 import { CARDIOVERSION_PROCEDURE, INSTABILITY_SIGNS, REGULARITY_QUESTION } from "./stepFragments";
 
 export const tachycardiaTriageSteps = {
-  tachySupport: {
-    title: "Support and monitor",
-    points: ["Keep the airway open; oxygen if hypoxaemic", "Monitor and IV access", "12-lead ECG"],
+  tachySinus: {
+    title: "Is it sinus tachycardia?",
+    body: "Gradual onset, a normal P before each QRS, and a reason: fever, pain, bleeding or hypoxia.",
+    points: [
+      "Meanwhile: open airway, and oxygen if hypoxaemic",
+      "Monitor, IV access and 12-lead ECG",
+    ],
     details: [
       "A true tachyarrhythmia typically runs at 150/min or more, but that is not a hard limit.",
     ],
   },
-  tachySinus: {
-    title: "Is it sinus tachycardia?",
-    body: "Gradual onset, a normal P before each QRS, and a reason: fever, pain, bleeding or hypoxia.",
-  },
   tachySinusCare: {
     title: "Treat the cause",
     body: "The rate is a response to another illness.",
-    doNotGive: "A shock or an antiarrhythmic.",
+    doNotGive: ["A shock or an antiarrhythmic"],
     question: "Is the rate settling?",
   },
   tachyPolymorphic: {
@@ -30,19 +30,14 @@ export const tachycardiaTriageSteps = {
   tachyQrsWidth: { title: "How wide is the QRS?" },
   narrowRegularity: REGULARITY_QUESTION,
   wideRegularity: REGULARITY_QUESTION,
-  cardioversionPrepare: {
-    title: "Prepare to cardiovert",
+  cardioversionRhythm: {
+    title: "Cardiovert: which rhythm?",
     points: [
-      "Oximeter, suction, IV and intubation kit at hand",
-      "Sedate if feasible, per local protocol",
-    ],
-    doNotGive: "A shock for sinus or multifocal atrial tachycardia.",
-    details: [
-      "At 150/min or less, an immediate shock is seldom needed.",
-      "If syncing delays the shock in a critical patient, shock unsynchronised.",
+      "Do not shock sinus or multifocal atrial tachycardia",
+      "At 150/min or less, an immediate shock is seldom needed",
+      "If syncing delays the shock in a critical patient, shock unsynchronised",
     ],
   },
-  cardioversionRhythm: { title: "Which rhythm is it?", body: "The first energy depends on it." },
   cardiovertAf: {
     ...CARDIOVERSION_PROCEDURE,
     title: "Cardiovert the AF",
@@ -59,14 +54,16 @@ export const tachycardiaTriageSteps = {
   cardiovertSvt: {
     ...CARDIOVERSION_PROCEDURE,
     title: "Cardiovert the SVT",
-    doNotGive:
-      "Adenosine in asthma or conduction disease. Its standard doses after a transplant, by central line, or with dipyridamole or carbamazepine.",
-    details: ["Adenosine may be tried while you set up.", "ERC: {{dose.ercNarrowComplexEnergy}}."],
+    details: [
+      "Adenosine may be tried while you set up. Its page lists the exceptions and the reduced doses.",
+      "ERC: {{dose.ercNarrowComplexEnergy}}.",
+    ],
+    body: "If the patient is stable, get expert help first.",
   },
   cardiovertVt: {
     ...CARDIOVERSION_PROCEDURE,
     title: "Cardiovert the VT",
-    doNotGive: "Verapamil or diltiazem; nor adenosine if unstable.",
+    doNotGive: ["Verapamil or diltiazem", "Adenosine, if unstable"],
     details: ["ERC: {{dose.ercWideComplexEnergy}}."],
   },
   cardioversionRetry: {
@@ -78,8 +75,11 @@ export const tachycardiaTriageSteps = {
   cardioversionRefractory: {
     title: "Shocks are failing: get expert help",
     points: ["Look for the cause", "Add an antiarrhythmic, then shock again"],
-    doNotGive:
-      "Amiodarone or a nodal blocker in pre-excited AF. Amiodarone and procainamide together. Procainamide in long QT or heart failure.",
+    doNotGive: [
+      "Amiodarone or a nodal blocker in pre-excited AF",
+      "Amiodarone with procainamide",
+      "Procainamide in long QT or heart failure",
+    ],
     details: [
       "ERC, after 3 shocks: amiodarone {{dose.amiodaroneErcCardioversion}} over 10–20 min, or procainamide {{dose.procainamideErcCardioversion}} ({{dose.procainamideErcMaximum}} at most) over 20 min.",
     ],

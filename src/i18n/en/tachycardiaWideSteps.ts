@@ -8,7 +8,7 @@ export const tachycardiaWideSteps = {
       "Call for expert help",
       "Adenosine only if regular and monomorphic",
     ],
-    doNotGive: "Verapamil or diltiazem.",
+    doNotGive: ["Verapamil or diltiazem"],
     details: ["ERC cardioverts first when structural heart disease is known or possible."],
     question: "Which comes first?",
   },
@@ -24,45 +24,44 @@ export const tachycardiaWideSteps = {
   },
   vtAdenosine: {
     title: "Try adenosine",
-    doNotGive:
-      "Adenosine if the rhythm turns unstable, irregular or polymorphic, or once it reveals flutter or AF.",
+    doNotGive: ["More once it reveals flutter or AF"],
     question: "Has the rhythm converted?",
   },
   vtInfusion: {
     title: "Give one infusion",
-    warning:
-      "Stop loading procainamide when the rhythm ends, pressure falls, the QRS widens by over 50%, or at the maximum.",
-    doNotGive: "Both together. Procainamide in long QT or heart failure. Verapamil or diltiazem.",
+    doNotGive: ["Both together", "Verapamil or diltiazem"],
     question: "Has the rhythm converted?",
   },
   wideIrregularRhythm: { title: "Which wide, irregular rhythm is it?" },
   preexcitedAf: {
     ...CARDIOVERSION_PROCEDURE,
     title: "Cardiovert pre-excited AF",
-    body: "Sedate if feasible, per local protocol.",
-    doNotGive:
-      "Adenosine, a beta blocker, diltiazem, verapamil, digoxin or IV amiodarone. They can cause VF.",
+    doNotGive: ["Adenosine, digoxin or IV amiodarone", "A beta blocker, diltiazem or verapamil"],
     details: ["ERC also allows procainamide."],
+    body: "Blocking the AV node can cause VF.",
   },
   bundleBranchAf: {
     title: "Have an expert confirm it",
     body: "If in doubt, treat it as pre-excited AF. Otherwise slow the rate as in any AF.",
-    doNotGive:
-      "Adenosine, diltiazem or verapamil. Nor a beta blocker, digoxin or IV amiodarone until pre-excitation is ruled out.",
+    doNotGive: [
+      "Adenosine, diltiazem or verapamil",
+      "A beta blocker, digoxin or IV amiodarone, until pre-excitation is ruled out",
+    ],
     question: "Are pre-excitation and VT ruled out?",
   },
   polymorphicShock: {
     title: "Shock now, even with a pulse",
-    warning: "Do not try to synchronise.",
-    doNotGive: "Adenosine.",
+    doNotGive: ["A synchronised shock", "Adenosine"],
     question: CARDIOVERSION_PROCEDURE.question,
   },
   polymorphicQt: { title: "Is the QT long between runs?" },
   torsadesCare: {
     title: "Torsades: give magnesium",
     points: ["Correct potassium", "Stop QT-prolonging drugs"],
-    doNotGive:
-      "Amiodarone or another QT-prolonging antiarrhythmic. Isoproterenol in inherited long QT.",
+    doNotGive: [
+      "Amiodarone or another QT-prolonging antiarrhythmic",
+      "Isoproterenol in inherited long QT",
+    ],
     details: [
       "If runs follow pauses or a slow rate, ask an expert about overdrive pacing or isoproterenol.",
     ],
@@ -71,7 +70,7 @@ export const tachycardiaWideSteps = {
   ischemicVtCare: {
     title: "Treat the ischaemia",
     body: "For recurring runs, give one antiarrhythmic.",
-    doNotGive: "Routine magnesium.",
+    doNotGive: ["Routine magnesium"],
     question: "Has it recurred?",
   },
 };

@@ -36,8 +36,7 @@ export const arrestSteps: Translation<typeof source> = {
   },
   arrestShockThird: {
     title: "電擊、CPR，再給抗心律不整藥物",
-    doNotGive: "兩種藥物併用，或第三劑。",
-    body: "第 3 次電擊後給首劑，第 5 次電擊後給較小的第二劑。",
+    body: "擇一使用：第 3 次電擊後給第 1 劑，第 5 次電擊後給減量的第 2 劑。",
     details: [
       "檢查電擊貼片、提高能量並尋找病因。",
       "改為前後貼法：效益尚未確立（AHA）；可考慮（ERC）。",
@@ -48,7 +47,7 @@ export const arrestSteps: Translation<typeof source> = {
   },
   arrestEpinephrine: {
     title: "立即給 Epinephrine，CPR 2 分鐘",
-    doNotGive: "電擊或抗心律不整藥物。",
+    doNotGive: ["電擊或抗心律不整藥物"],
     details: [
       "優先使用 IV，失敗時改用 IO。每次由周邊靜脈給藥後以 {{dose.salineFlush}} 沖管。",
       "不常規使用：鈣劑、Sodium bicarbonate、Magnesium、Vasopressin、高劑量 Epinephrine 與節律器。",
@@ -63,7 +62,7 @@ export const arrestSteps: Translation<typeof source> = {
   arrestContinue: {
     title: "持續 CPR 與 Epinephrine",
     body: "每一劑與上一劑間隔 3–5 分鐘。",
-    doNotGive: "電擊或抗心律不整藥物。",
+    doNotGive: ["電擊或抗心律不整藥物"],
     question: "下一次分析心律時",
   },
   arrestAirway: {

@@ -29,7 +29,7 @@ export const bradycardiaDiagnosisSteps: Translation<typeof source> = {
   blockMobitzTwo: {
     title: "二度阻滯 Mobitz II",
     body: "QRS 常變寬。風險高，需要節律器。",
-    doNotGive: "Atropine。",
+    doNotGive: ["Atropine"],
     question: "病人是否不穩定？",
   },
   blockTwoToOne: {
@@ -41,7 +41,7 @@ export const bradycardiaDiagnosisSteps: Translation<typeof source> = {
   blockComplete: {
     title: "三度房室傳導阻滯",
     body: "風險高。逸搏為窄 QRS 40–60/min，或寬 QRS 20–40/min。",
-    doNotGive: "寬 QRS 時不給 Atropine。",
+    doNotGive: ["寬 QRS 時的 Atropine"],
     question: "病人是否不穩定？",
   },
   bradyCauses: {

@@ -11,7 +11,11 @@ export const bradycardiaTreatmentSteps: Translation<typeof source> = {
     details: ["此項評估出自 ERC。"],
   },
   bradyObserve: { title: "觀察並尋找病因", points: ["12 導程心電圖", "考慮給氧", "持續監測"] },
-  bradyPadsOn: { title: "先貼上 TCP 貼片", body: "一旦轉為不穩定即可啟動節律器。" },
+  bradyPadsOn: {
+    title: "先貼上 TCP 貼片",
+    body: "一旦轉為不穩定即可啟動節律器。",
+    question: "病人是否不穩定？",
+  },
   bradySupport: {
     title: "支持與監測",
     points: ["維持呼吸道並給氧，必要時輔助通氣", "監視器、IV 與 12 導程心電圖", "同時治療病因"],
@@ -23,25 +27,25 @@ export const bradycardiaTreatmentSteps: Translation<typeof source> = {
   },
   atropineGive: {
     title: "給予 Atropine",
-    warning: "無效時就進入下一步，不必等三劑都給完。",
     details: [
       "低於 {{dose.atropineMinimum}} 反而可能使心跳變慢。",
       "心跳加快可能加重心肌缺血。",
       "ERC：每劑 {{dose.atropineErc}}。",
     ],
     question: "灌流是否改善？",
+    body: "無效時就進入下一步，不必等三劑都給完。",
   },
   atropineSkip: {
     title: "略過 Atropine",
     points: ["持續維持呼吸道、給氧、監測與 IV"],
     body: "阻滯位置在房室結以下。",
-    doNotGive: "Atropine，可能使阻滯惡化。",
+    doNotGive: ["Atropine：可能使阻滯惡化"],
     details: ["此處依據 ERC；AHA 2025 流程圖未列例外。"],
     question: "擇一或併用",
   },
   bradyTransplant: {
     title: "心臟移植：略過 Atropine",
-    doNotGive: "Atropine，可能造成高度阻滯或竇性停止。",
+    doNotGive: ["Atropine：可能造成高度阻滯或竇性停止"],
     details: ["ERC 列有 Aminophylline，請依專科醫師建議使用；脊髓損傷者亦適用。"],
     question: "擇一或併用",
   },
@@ -55,20 +59,20 @@ export const bradycardiaTreatmentSteps: Translation<typeof source> = {
     details: ["ERC 另列有 Isoproterenol，由 {{dose.isoproterenolErcStart}} 開始。"],
     question: "灌流是否改善？",
   },
-  pacingPads: {
-    title: "貼上貼片並接導程",
-    points: ["前後貼法最容易奪取", "節律器的心電圖導程也要接上"],
-    details: ["此處的 TCP 數值出自課程與教科書，並非 2025 年指引。"],
-  },
-  pacingComfort: {
-    title: "鎮靜止痛",
-    body: "病人清醒時，依所屬單位規範給予止痛或鎮靜。",
-    warning: "病況危急時，不要因此延誤 TCP。",
-  },
   pacingStart: {
     title: "速率設為 60–80/min",
-    points: ["選擇 Demand 模式", "每次調高 10 mA，直到出現奪取"],
-    details: ["通常在 50–100 mA 出現奪取。", "瀕臨心跳停止時，由高電流開始往下調。"],
+    points: [
+      "貼片採前後貼法，並接上節律器的心電圖導程",
+      "選擇 Demand 模式",
+      "每次調高 10 mA，直到出現奪取",
+      "病人清醒時依所屬單位規範鎮靜止痛，但病況危急時不要因此延誤",
+    ],
+    details: [
+      "奪取是指每個電刺激後都有寬 QRS 與寬大的 T 波，通常在 50–100 mA 出現。",
+      "瀕臨心跳停止時，由高電流開始往下調。",
+      "此處的 TCP 數值出自課程與教科書，並非 2025 年指引。",
+    ],
+    question: "每次電刺激都有奪取嗎？",
   },
   pacingElectricalCapture: {
     title: "每次電刺激都有奪取嗎？",

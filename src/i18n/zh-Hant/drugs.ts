@@ -3,9 +3,9 @@ import type { Translation } from "../translation";
 
 export const drugs: Translation<typeof source> = {
   searchLabel: "搜尋藥物",
-  searchPlaceholder: "藥名或適應症",
+  searchPlaceholder: "藥名、適應症或步驟",
   clearSearch: "清除搜尋",
-  noMatch: { title: "找不到相符的藥物", message: "請檢查拼字，或改用商品名、適應症搜尋。" },
+  noMatch: { title: "沒有相符的項目", message: "請檢查拼字，或改用商品名、適應症搜尋。" },
   contexts: { arrest: "心跳停止", pulse: "有脈搏" },
   classes: {
     vasopressor: "升壓劑",
@@ -37,7 +37,6 @@ export const drugs: Translation<typeof source> = {
   maximum: "上限",
   notStated: "未明訂",
   dosesAndTotal: "{{doseCount}}，共 {{maxTotal}}",
-  moreUses: "另有 {{useCount}} 項",
   interval: "間隔 {{minutes}} 分鐘",
   doseCount_other: "{{count}} 劑",
   given: "已給 {{doseCount}} 劑",
@@ -48,4 +47,10 @@ export const drugs: Translation<typeof source> = {
   labelTitle: "仿單",
   labelUnavailable: "離線時無法取得仿單",
   totalOfDoses: "{{amount}}，共 {{doseCount}} 劑",
+  avoidIn: "避免用於",
+  indication: "適應症",
+  search: "搜尋",
+  showAll: "顯示所有藥物",
+  protocolSteps: "處置步驟",
+  moreUses_other: "另有 {{count}} 項用途",
 };

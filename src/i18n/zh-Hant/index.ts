@@ -1,3 +1,4 @@
+import { algorithms } from "./algorithms";
 import { answers } from "./answers";
 import { arrestSteps } from "./arrestSteps";
 import { assessmentSteps } from "./assessmentSteps";
@@ -36,6 +37,7 @@ import { tachycardiaTriageSteps } from "./tachycardiaTriageSteps";
 import { tachycardiaWideSteps } from "./tachycardiaWideSteps";
 
 export const zhHant = {
+  algorithms,
   answers,
   causes,
   circumstances,

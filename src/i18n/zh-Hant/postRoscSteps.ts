@@ -14,8 +14,8 @@ export const postRoscSteps: Translation<typeof source> = {
       "膚色較深者，血氧機讀值可能偏高。",
       "ERC：SpO2 94–98%。",
     ],
+    question: "MAP 是否至少 65 mmHg？",
   },
-  roscPressure: { title: "MAP 是否至少 65 mmHg？" },
   roscVasopressor: {
     title: "提升血壓",
     body: "低血容時給予晶體溶液 {{dose.crystalloidBolus}}。",
@@ -31,12 +31,16 @@ export const postRoscSteps: Translation<typeof source> = {
     points: ["ST 段持續上升", "心因性休克", "反覆心室心律不整，或持續心肌缺血"],
     question: "是否符合任一項？",
   },
-  roscAngiography: { title: "立即安排心導管檢查", body: "不論病人清醒或昏迷都適用。" },
+  roscAngiography: {
+    title: "立即安排心導管檢查",
+    body: "不論病人清醒或昏迷都適用。",
+    question: "病人能否遵從指令？",
+  },
   roscCommands: { title: "病人能否遵從指令？" },
   roscTemperature: {
     title: "目標體溫管理",
     points: ["維持 32–37.5 °C 至少 36 小時", "儘快做腦波檢查，並治療癲癇發作"],
-    doNotGive: "預防性抗癲癇藥物，或到院前常規輸注冰冷輸液。",
+    doNotGive: ["預防性抗癲癇藥物", "到院前常規輸注冰冷輸液"],
     details: [
       "回溫速度不超過每小時 0.5 °C。",
       "停用鎮靜且恢復正常體溫至少 72 小時後，綜合多項檢查評估預後。",

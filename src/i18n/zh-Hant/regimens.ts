@@ -2,8 +2,15 @@ import type { regimens as source } from "../en/regimens";
 import type { Translation } from "../translation";
 import { HIGH_DOSE_INSULIN_WARNING } from "./stepFragments";
 
-const CALCIUM_BLOCKER_CAUTION =
-  "勿用於寬 QRS 心律、預激、低血壓、心衰竭或急性冠心症。二度或三度房室傳導阻滯、病竇症候群且未裝節律器，或數小時內曾給靜脈乙型阻斷劑者亦勿使用。";
+const CALCIUM_BLOCKER_EXCLUSIONS = [
+  "低血壓或心衰竭",
+  "預激或寬 QRS",
+  "急性冠心症",
+  "二度、三度阻滯或病竇症候群，且未裝節律器",
+  "數小時內曾給靜脈乙型阻斷劑",
+];
+
+const BETA_BLOCKER_EXCLUSIONS = ["低血壓或失代償心衰竭", "氣喘", "房室傳導阻滯或預激合併心房顫動"];
 
 export const regimens: Translation<typeof source> = {
   epinephrineArrest: {
@@ -13,17 +20,20 @@ export const regimens: Translation<typeof source> = {
       "{{firstDose.epinephrineArrest}} 為 {{dose.epinephrineDiluteVolume}} 或 {{dose.epinephrineAmpouleVolume}}。",
       "PEA 或 Asystole：儘早給予。VF 或 pVT：第 2 次電擊後（ERC：第 3 次電擊後）。",
     ],
+    keywords: "心室顫動 無脈性心室頻脈 無脈性電氣活動 心搏停止",
   },
   amiodaroneArrest: {
     indication: "電擊後仍為 VF 或 pVT",
-    caution:
-      "與 Lidocaine 擇一使用。不用於 PEA 或 Asystole。尖端扭轉型心室頻脈或 QT 延長時避免使用。",
+    caution: "與 Lidocaine 擇一使用。",
     notes: ["第 3 次電擊後給首劑，第 5 次電擊後給第二劑。"],
+    keywords: "心室顫動 無脈性心室頻脈",
+    avoidIn: ["PEA 或 Asystole", "尖端扭轉型心室頻脈或 QT 延長"],
   },
   lidocaineArrest: {
     indication: "電擊後仍為 VF 或 pVT",
     caution: "與 Amiodarone 擇一使用。可能造成意識混亂、抽搐與傳導阻滯。",
     notes: ["ERC：先給 {{dose.lidocaineErcFirst}}，再給 {{dose.lidocaineErcSecond}}。"],
+    keywords: "心室顫動 無脈性心室頻脈",
   },
   magnesiumArrest: {
     indication: "無脈搏的尖端扭轉型心室頻脈",
@@ -50,21 +60,27 @@ export const regimens: Translation<typeof source> = {
   },
   atropineBradycardia: {
     indication: "不穩定的心搏過緩",
-    caution: "Mobitz II、寬 QRS 的三度阻滯或心臟移植病人請勿使用。不是心跳停止用藥。",
+    caution: "不是心跳停止用藥。",
     notes: [
       "低於 {{dose.atropineMinimum}} 反而可能使心跳變慢。心跳加快可能加重心肌缺血。",
       "有機磷中毒所需的劑量高出許多。",
       "ERC：每劑 {{dose.atropineErc}}。",
     ],
+    avoidIn: ["Mobitz II，或寬 QRS 的三度阻滯", "心臟移植"],
   },
   adenosineStandard: {
     indication: "PSVT，或穩定、規則的單型性寬 QRS",
-    caution:
-      "氣喘、預激合併心房顫動，或不穩定、不規則、多型性的寬 QRS 心搏過速禁用。二度或三度房室傳導阻滯、竇房結病變且未裝節律器者亦禁用。",
     notes: [
       "選擇靠近心臟的靜脈，同時記錄心電圖，並備妥去顫器。",
       "可能短暫出現潮紅、胸痛、呼吸困難與房室傳導阻滯，也可能誘發心房顫動。",
       "部分流程會給第三劑：{{laterDose.adenosineStandard}}，或 {{dose.adenosineErcThird}}（ERC）。",
+    ],
+    keywords: "心室上心搏過速",
+    avoidIn: [
+      "氣喘",
+      "預激合併心房顫動",
+      "不穩定、不規則或多型性的寬 QRS",
+      "二度、三度阻滯或竇房結病變，且未裝節律器",
     ],
   },
   adenosineTransplant: {
@@ -85,19 +101,23 @@ export const regimens: Translation<typeof source> = {
   amiodaroneWideComplex: {
     indication: "穩定的寬 QRS 心搏過速（VT）",
     repeat: "VT 復發時，至少間隔 10 分鐘",
-    caution:
-      "會使血壓下降、心跳變慢。勿用於預激合併心房顫動或尖端扭轉型心室頻脈，勿與 Procainamide 併用。",
+    caution: "會使血壓下降、心跳變慢。勿與 Procainamide 併用。",
     notes: ["滴注 6 小時後，改以 {{dose.amiodaroneLateInfusion}} 滴注 18 小時。"],
+    keywords: "單型性心室頻脈",
+    avoidIn: ["預激合併心房顫動", "尖端扭轉型心室頻脈或 QT 延長"],
   },
   amiodaroneRateControl: {
     indication: "心房顫動的速率控制",
-    caution: "可能使心律轉回竇性而有中風風險。勿用於預激合併心房顫動。",
+    caution: "可能使心律轉回竇性而有中風風險。",
     notes: ["滴注持續 24 小時。", "2023 年心房顫動指引的首劑為 {{dose.amiodaroneAfRange}}。"],
+    avoidIn: ["預激合併心房顫動"],
   },
   procainamideWideComplex: {
     indication: "穩定的寬 QRS 心搏過速（VT）",
-    caution: "QT 延長或心衰竭時避免使用。勿與 Amiodarone 併用。",
-    notes: ["心律不整終止、血壓下降、QRS 增寬超過 50% 或達上限時，即停止負荷劑量。"],
+    caution: "勿與 Amiodarone 併用。",
+    keywords: "單型性心室頻脈",
+    avoidIn: ["QT 延長", "心衰竭"],
+    instruction: "心律恢復、血壓下降、QRS 增寬超過 50%，或達到最大劑量時即停止。",
   },
   lidocaineWithPulse: {
     indication: "反覆發作的多型性 VT，QT 正常",
@@ -113,23 +133,23 @@ export const regimens: Translation<typeof source> = {
   },
   diltiazemRateControl: {
     indication: "心房顫動、心房撲動或 PSVT",
-    caution: CALCIUM_BLOCKER_CAUTION,
+    avoidIn: CALCIUM_BLOCKER_EXCLUSIONS,
     notes: ["滴注由 {{dose.diltiazemInfusionStart}} 開始。"],
   },
   verapamilRateControl: {
     indication: "心房顫動、心房撲動或 PSVT",
-    caution: CALCIUM_BLOCKER_CAUTION,
+    avoidIn: CALCIUM_BLOCKER_EXCLUSIONS,
     notes: ["依體重計算時，首劑為 {{dose.verapamilByWeight}}。", "年長者以 3 分鐘給予。"],
   },
   metoprololRateControl: {
     indication: "心房顫動、心房撲動或 PSVT",
-    caution: "失代償心衰竭、低血壓、氣喘、房室傳導阻滯或預激合併心房顫動時避免使用。",
+    avoidIn: BETA_BLOCKER_EXCLUSIONS,
   },
   esmololRateControl: {
     indication: "心房顫動、心房撲動或 PSVT",
     repeat: "每次調升前再推注一次",
-    caution: "失代償心衰竭、低血壓、氣喘、房室傳導阻滯或預激合併心房顫動時避免使用。",
     notes: ["半衰期為 9 分鐘。"],
+    avoidIn: BETA_BLOCKER_EXCLUSIONS,
   },
   dopamineBradycardia: {
     indication: "不穩定的心搏過緩",
@@ -216,6 +236,7 @@ export const regimens: Translation<typeof source> = {
     indication: "肺栓塞造成的心跳停止",
     caution: "用於確診的肺栓塞；疑似時可考慮使用。",
     notes: ["此為慣用的推注劑量，AHA 2025 未列劑量。", "ERC：給藥後考慮持續 CPR 60–90 分鐘。"],
+    keywords: "血栓溶解",
   },
   lipidArrest: {
     indication: "局部麻醉劑中毒造成的心跳停止",
@@ -228,8 +249,9 @@ export const regimens: Translation<typeof source> = {
   digoxinRateControl: {
     indication: "心房顫動或心房撲動的速率控制",
     repeat: "間隔 6 小時",
-    caution: "勿用於預激合併心房顫動。腎衰竭者須謹慎。",
+    caution: "腎衰竭者須謹慎。",
     notes: ["作用較慢，作為輔助藥物或用於心衰竭。"],
+    avoidIn: ["預激合併心房顫動"],
   },
   insulinHyperkalemia: {
     indication: "高血鉀合併心電圖變化",

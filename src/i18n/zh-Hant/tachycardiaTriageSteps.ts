@@ -3,19 +3,16 @@ import type { Translation } from "../translation";
 import { CARDIOVERSION_PROCEDURE, INSTABILITY_SIGNS, REGULARITY_QUESTION } from "./stepFragments";
 
 export const tachycardiaTriageSteps: Translation<typeof source> = {
-  tachySupport: {
-    title: "支持與監測",
-    points: ["維持呼吸道暢通；低血氧時給氧", "接上監視器並建立 IV", "12 導程心電圖"],
-    details: ["真正的快速心律不整通常在 150/min 以上，但這不是絕對的界線。"],
-  },
   tachySinus: {
     title: "是竇性心搏過速嗎？",
     body: "逐漸加快、每個 QRS 前都有正常 P 波，且有發燒、疼痛、出血或低血氧等原因。",
+    points: ["同時維持呼吸道暢通；低血氧時給氧", "監視器、IV 與 12 導程心電圖"],
+    details: ["真正的快速心律不整通常在 150/min 以上，但這不是絕對的界線。"],
   },
   tachySinusCare: {
     title: "治療病因",
     body: "心跳加快是對其他疾病的反應。",
-    doNotGive: "電擊或抗心律不整藥物。",
+    doNotGive: ["電擊或抗心律不整藥物"],
     question: "心跳是否逐漸變慢？",
   },
   tachyPolymorphic: { title: "是持續的多型性 VT 嗎？", body: "此心律一律視為不穩定。" },
@@ -27,16 +24,14 @@ export const tachycardiaTriageSteps: Translation<typeof source> = {
   tachyQrsWidth: { title: "QRS 有多寬？" },
   narrowRegularity: REGULARITY_QUESTION,
   wideRegularity: REGULARITY_QUESTION,
-  cardioversionPrepare: {
-    title: "準備同步整流",
-    points: ["備妥血氧機、抽吸設備、IV 與插管用物", "情況允許時，依所屬單位規範給予鎮靜"],
-    doNotGive: "對竇性心搏過速或多源性心房頻脈電擊。",
-    details: [
-      "心跳在 150/min 以下時，很少需要立即電擊。",
-      "病況危急而同步會延誤時，改用非同步電擊。",
+  cardioversionRhythm: {
+    title: "同步整流：是哪一種心律？",
+    points: [
+      "竇性心搏過速或多源性心房頻脈不電擊",
+      "心跳在 150/min 以下時，很少需要立即電擊",
+      "病況危急而同步會延誤時，改用非同步電擊",
     ],
   },
-  cardioversionRhythm: { title: "是哪一種心律？", body: "起始能量依心律而定。" },
   cardiovertAf: {
     ...CARDIOVERSION_PROCEDURE,
     title: "心房顫動：同步整流",
@@ -50,14 +45,16 @@ export const tachycardiaTriageSteps: Translation<typeof source> = {
   cardiovertSvt: {
     ...CARDIOVERSION_PROCEDURE,
     title: "PSVT：同步整流",
-    doNotGive:
-      "氣喘或傳導系統病變者不給 Adenosine。心臟移植、經中心靜脈給藥，或併用 Dipyridamole、Carbamazepine 時，不給標準劑量。",
-    details: ["準備期間可先嘗試 Adenosine。", "ERC：{{dose.ercNarrowComplexEnergy}}。"],
+    details: [
+      "準備期間可先嘗試 Adenosine；禁忌與減量劑量請見該藥物頁面。",
+      "ERC：{{dose.ercNarrowComplexEnergy}}。",
+    ],
+    body: "病人穩定時，先會診專科醫師。",
   },
   cardiovertVt: {
     ...CARDIOVERSION_PROCEDURE,
     title: "VT：同步整流",
-    doNotGive: "Verapamil 或 Diltiazem；不穩定時也不給 Adenosine。",
+    doNotGive: ["Verapamil 或 Diltiazem", "不穩定時的 Adenosine"],
     details: ["ERC：{{dose.ercWideComplexEnergy}}。"],
   },
   cardioversionRetry: {
@@ -69,8 +66,11 @@ export const tachycardiaTriageSteps: Translation<typeof source> = {
   cardioversionRefractory: {
     title: "電擊無效：會診專科醫師",
     points: ["尋找病因", "加上抗心律不整藥物後再電擊"],
-    doNotGive:
-      "預激合併心房顫動時，不給 Amiodarone 或房室結阻斷藥物。Amiodarone 與 Procainamide 不併用。QT 延長或心衰竭時不給 Procainamide。",
+    doNotGive: [
+      "預激合併心房顫動：Amiodarone 或房室結阻斷藥物",
+      "Amiodarone 併用 Procainamide",
+      "QT 延長或心衰竭：Procainamide",
+    ],
     details: [
       "ERC，電擊 3 次後：Amiodarone {{dose.amiodaroneErcCardioversion}} 以 10–20 分鐘給予，或 Procainamide {{dose.procainamideErcCardioversion}}（最多 {{dose.procainamideErcMaximum}}）以 20 分鐘給予。",
     ],

@@ -1,3 +1,4 @@
+import { createProcedureData, TWELVE_LEAD_ECG } from "../../record/eventFactories";
 import { createOption, type ProtocolSection } from "../protocolNode";
 
 export const ASSESSMENT_SECTIONS: ProtocolSection[] = [
@@ -53,6 +54,7 @@ export const ASSESSMENT_SECTIONS: ProtocolSection[] = [
       foundRespiratoryArrest: {
         kind: "action",
         regimenIds: ["naloxoneOverdose"],
+        entries: [createProcedureData("rescueBreaths")],
         options: [
           createOption("pulseAndBreathing", "assessRate"),
           createOption("noPulse", "assessRhythm"),
@@ -74,12 +76,14 @@ export const ASSESSMENT_SECTIONS: ProtocolSection[] = [
       foundNormalRate: {
         kind: "action",
         stripId: "sinus",
+        entries: [TWELVE_LEAD_ECG],
+        formIds: ["vitals"],
         options: [createOption("reassess", "assessResponse")],
       },
       foundTachycardia: {
         kind: "action",
         stripId: "svt",
-        options: [createOption("openProtocol", "tachySupport")],
+        options: [createOption("openProtocol", "tachySinus")],
       },
     },
   },

@@ -1,3 +1,4 @@
+import { createUnlistedDoseData } from "../../record/eventFactories";
 import { createOption, type ProtocolSection } from "../protocolNode";
 
 const COMPROMISED = createOption("compromised", "bradySupport");
@@ -88,12 +89,14 @@ export const BRADYCARDIA_CAUSES: ProtocolSection = {
     hyperkalemiaShift: {
       kind: "action",
       regimenIds: ["insulinHyperkalemia"],
+      entries: [createUnlistedDoseData("Salbutamol")],
       options: AFTER_ANTIDOTE,
     },
     betaBlockerPoisoning: {
       kind: "action",
       regimenIds: ["insulinPoisoning"],
       additionalRegimenIds: ["glucagonPoisoning"],
+      formIds: ["drug"],
       relatedDrugId: "calciumGluconate",
       options: AFTER_ANTIDOTE,
     },
@@ -101,9 +104,14 @@ export const BRADYCARDIA_CAUSES: ProtocolSection = {
       kind: "action",
       regimenIds: ["insulinPoisoning"],
       additionalRegimenIds: ["calciumGluconatePoisoning", "calciumChloridePoisoning"],
+      formIds: ["drug"],
       options: AFTER_ANTIDOTE,
     },
-    digoxinPoisoning: { kind: "action", options: AFTER_ANTIDOTE },
-    bradyOtherCauses: { kind: "action", options: AFTER_ANTIDOTE },
+    digoxinPoisoning: {
+      kind: "action",
+      entries: [createUnlistedDoseData("Digoxin immune Fab")],
+      options: AFTER_ANTIDOTE,
+    },
+    bradyOtherCauses: { kind: "action", formIds: ["causes"], options: AFTER_ANTIDOTE },
   },
 };

@@ -1,11 +1,24 @@
-import { PACING_STARTED, TWELVE_LEAD_ECG } from "../../record/eventFactories";
+import {
+  createProcedureData,
+  EXPERT_CONSULTATION,
+  IV_ACCESS,
+  OXYGEN,
+  PACING_STARTED,
+  SEDATION,
+  TWELVE_LEAD_ECG,
+} from "../../record/eventFactories";
 import { createOption, type ProtocolSection } from "../protocolNode";
 
 const PACE_OR_INFUSE = [
-  createOption("pacing", "pacingPads"),
+  createOption("pacing", "pacingStart"),
   createOption("infusion", "bradyInfusion"),
 ];
 const BOTH_FAILED = createOption("bothFailed", "bradyTransvenous");
+
+const CAPTURE_CHECK = [
+  createOption("electricalCapture", "pacingMechanicalCapture", "pacedCapture"),
+  createOption("noCapture", "pacingNoCapture", "pacedNoCapture"),
+];
 
 export const BRADYCARDIA_TRIAGE: ProtocolSection = {
   id: "firstSteps",
@@ -19,14 +32,15 @@ export const BRADYCARDIA_TRIAGE: ProtocolSection = {
       ],
     },
     bradyCompromise: {
-      kind: "question",
+      kind: "checklist",
+      formIds: ["vitals"],
       options: [
         createOption("compromised", "bradySupport"),
         createOption("notCompromised", "bradyAsystoleRisk"),
       ],
     },
     bradyAsystoleRisk: {
-      kind: "question",
+      kind: "checklist",
       relatedNodeIds: ["blockGuide"],
       options: [
         createOption("asystoleRisk", "bradyPadsOn"),
@@ -35,14 +49,22 @@ export const BRADYCARDIA_TRIAGE: ProtocolSection = {
     },
     bradyObserve: {
       kind: "action",
-      entries: [TWELVE_LEAD_ECG],
+      entries: [TWELVE_LEAD_ECG, OXYGEN],
+      formIds: ["vitals"],
       relatedNodeIds: ["blockGuide", "bradyCauses"],
       options: [createOption("reassess", "bradyCompromise")],
     },
-    bradyPadsOn: { kind: "action", options: [createOption("next", "bradyTransvenous")] },
+    bradyPadsOn: {
+      kind: "action",
+      entries: [createProcedureData("pacingPads")],
+      options: [
+        createOption("compromised", "bradySupport"),
+        createOption("notCompromised", "bradyTransvenous"),
+      ],
+    },
     bradySupport: {
       kind: "action",
-      entries: [TWELVE_LEAD_ECG],
+      entries: [OXYGEN, IV_ACCESS, TWELVE_LEAD_ECG],
       relatedNodeIds: ["bradyCauses"],
       options: [
         createOption("compromised", "atropineCheck"),
@@ -62,7 +84,7 @@ export const BRADYCARDIA_DRUGS: ProtocolSection = {
       options: [
         createOption("infranodalBlock", "atropineSkip", "completeBlock"),
         createOption("transplant", "bradyTransplant"),
-        createOption("noAccess", "pacingPads"),
+        createOption("noAccess", "pacingStart"),
         createOption("noException", "atropineGive"),
       ],
     },
@@ -83,7 +105,7 @@ export const BRADYCARDIA_DRUGS: ProtocolSection = {
       regimenIds: ["dopamineBradycardia", "epinephrineBradycardia"],
       options: [
         createOption("improved", "bradyTransvenous"),
-        createOption("addPacing", "pacingPads"),
+        createOption("addPacing", "pacingStart"),
         BOTH_FAILED,
       ],
     },
@@ -94,20 +116,13 @@ export const PACING: ProtocolSection = {
   id: "pacing",
   hasPulse: true,
   nodes: {
-    pacingPads: { kind: "action", options: [createOption("next", "pacingComfort")] },
-    pacingComfort: { kind: "action", options: [createOption("next", "pacingStart")] },
     pacingStart: {
       kind: "action",
-      entries: [PACING_STARTED],
-      options: [createOption("next", "pacingElectricalCapture")],
+      entries: [PACING_STARTED, SEDATION],
+      formIds: ["pacing"],
+      options: CAPTURE_CHECK,
     },
-    pacingElectricalCapture: {
-      kind: "question",
-      options: [
-        createOption("electricalCapture", "pacingMechanicalCapture", "pacedCapture"),
-        createOption("noCapture", "pacingNoCapture", "pacedNoCapture"),
-      ],
-    },
+    pacingElectricalCapture: { kind: "question", options: CAPTURE_CHECK },
     pacingMechanicalCapture: {
       kind: "question",
       options: [
@@ -118,6 +133,7 @@ export const PACING: ProtocolSection = {
     },
     pacingMargin: {
       kind: "action",
+      formIds: ["pacing", "vitals"],
       options: [
         createOption("improved", "bradyTransvenous"),
         createOption("addInfusion", "bradyInfusion"),
@@ -126,6 +142,7 @@ export const PACING: ProtocolSection = {
     },
     pacingNoCapture: {
       kind: "action",
+      formIds: ["pacing"],
       options: [
         createOption("recheckCapture", "pacingElectricalCapture"),
         createOption("infusion", "bradyInfusion"),
@@ -133,6 +150,7 @@ export const PACING: ProtocolSection = {
     },
     bradyTransvenous: {
       kind: "action",
+      entries: [EXPERT_CONSULTATION, createProcedureData("transvenousPacing")],
       options: [
         createOption("notCompromised", "bradyObserve"),
         createOption("compromised", "bradySecondLine"),

@@ -1,5 +1,5 @@
 import type { NodeId } from "../../clinical/nodeIds";
-import { IV_ACCESS } from "../../record/eventFactories";
+import { CPR_START, IV_ACCESS } from "../../record/eventFactories";
 import {
   createOption,
   type NodeOption,
@@ -24,6 +24,7 @@ export const CARDIAC_ARREST_SECTIONS: ProtocolSection[] = [
     nodes: {
       arrestStart: {
         kind: "action",
+        entries: [CPR_START],
         relatedNodeIds: ["arrestCircumstances"],
         options: [createOption("next", "arrestRhythm")],
       },
@@ -75,6 +76,7 @@ export const CARDIAC_ARREST_SECTIONS: ProtocolSection[] = [
       arrestCauses: {
         kind: "action",
         list: "causes",
+        formIds: ["causes"],
         relatedNodeIds: ["arrestCircumstances"],
         isReference: true,
         options: createRhythmCheck("arrestShockFirst", "arrestContinue"),
@@ -93,6 +95,7 @@ export const CARDIAC_ARREST_SECTIONS: ProtocolSection[] = [
     nodes: {
       arrestAirway: {
         kind: "action",
+        formIds: ["airway", "etco2"],
         isReference: true,
         options: [createOption("reassess", "arrestRhythm")],
       },

@@ -1,4 +1,4 @@
-import { TWELVE_LEAD_ECG } from "../../record/eventFactories";
+import { createProcedureData, TWELVE_LEAD_ECG } from "../../record/eventFactories";
 import { createOption, type ProtocolSection } from "../protocolNode";
 
 const PRESSURE_CHECK = [
@@ -6,16 +6,21 @@ const PRESSURE_CHECK = [
   createOption("lowPressure", "roscVasopressor"),
 ];
 
+const COMMAND_CHECK = [
+  createOption("followsCommands", "roscCriticalCare"),
+  createOption("noCommands", "roscTemperature"),
+];
+
 export const POST_ROSC_SECTIONS: ProtocolSection[] = [
   {
     id: "firstSteps",
     hasPulse: true,
     nodes: {
-      roscAirway: { kind: "action", options: [createOption("next", "roscPressure")] },
-      roscPressure: { kind: "question", options: PRESSURE_CHECK },
+      roscAirway: { kind: "action", formIds: ["vitals", "airway"], options: PRESSURE_CHECK },
       roscVasopressor: {
         kind: "action",
         regimenIds: ["norepinephrinePostRosc", "epinephrinePostRosc", "dopaminePostRosc"],
+        formIds: ["fluid", "vitals"],
         relatedNodeIds: ["roscEcg"],
         options: PRESSURE_CHECK,
       },
@@ -27,22 +32,28 @@ export const POST_ROSC_SECTIONS: ProtocolSection[] = [
           createOption("noException", "roscCommands"),
         ],
       },
-      roscAngiography: { kind: "action", options: [createOption("next", "roscCommands")] },
+      roscAngiography: {
+        kind: "action",
+        entries: [createProcedureData("angiography")],
+        options: COMMAND_CHECK,
+      },
     },
   },
   {
     id: "criticalCare",
     hasPulse: true,
     nodes: {
-      roscCommands: {
-        kind: "question",
-        options: [
-          createOption("followsCommands", "roscCriticalCare"),
-          createOption("noCommands", "roscTemperature"),
-        ],
+      roscCommands: { kind: "question", options: COMMAND_CHECK },
+      roscTemperature: {
+        kind: "action",
+        entries: [createProcedureData("temperatureControl")],
+        options: [createOption("next", "roscCriticalCare")],
       },
-      roscTemperature: { kind: "action", options: [createOption("next", "roscCriticalCare")] },
-      roscCriticalCare: { kind: "action", options: [createOption("reassess", "roscAirway")] },
+      roscCriticalCare: {
+        kind: "action",
+        formIds: ["vitals"],
+        options: [createOption("reassess", "roscAirway")],
+      },
     },
   },
 ];

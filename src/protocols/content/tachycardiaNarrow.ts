@@ -1,6 +1,7 @@
 import type { RegimenId } from "../../drugs/regimens";
+import { createProcedureData, EXPERT_CONSULTATION } from "../../record/eventFactories";
 import { createOption, type ProtocolSection } from "../protocolNode";
-import { CONVERTED } from "./tachycardiaTriage";
+import { CONVERTED, RHYTHM_CHANGES } from "./tachycardiaTriage";
 
 const CALCIUM_BLOCKERS: RegimenId[] = ["diltiazemRateControl", "verapamilRateControl"];
 const NODAL_BLOCKERS: RegimenId[] = [
@@ -10,7 +11,7 @@ const NODAL_BLOCKERS: RegimenId[] = [
 ];
 
 const REVEALS_FLUTTER = createOption("revealsFlutter", "afProfile");
-const AFTER_SECOND_LINE = [CONVERTED, createOption("notConverted", "svtExpert")];
+const AFTER_SECOND_LINE = [CONVERTED, createOption("notConverted", "cardiovertSvt")];
 const AFTER_REDUCED_ADENOSINE = [...AFTER_SECOND_LINE, REVEALS_FLUTTER];
 const AFTER_RATE_CONTROL = [
   createOption("rateControlled", "afStrokeRisk"),
@@ -59,8 +60,11 @@ export const NARROW_REGULAR: ProtocolSection = {
     },
     svtNodalBlocker: { kind: "action", regimenIds: NODAL_BLOCKERS, options: AFTER_SECOND_LINE },
     svtAsthma: { kind: "action", regimenIds: CALCIUM_BLOCKERS, options: AFTER_SECOND_LINE },
-    svtConductionDisease: { kind: "action", options: AFTER_SECOND_LINE },
-    svtExpert: { kind: "action", options: [createOption("cardiovert", "cardioversionPrepare")] },
+    svtConductionDisease: {
+      kind: "action",
+      entries: [EXPERT_CONSULTATION],
+      options: AFTER_SECOND_LINE,
+    },
   },
 };
 
@@ -99,12 +103,18 @@ export const NARROW_IRREGULAR: ProtocolSection = {
     afAddOn: {
       kind: "action",
       regimenIds: ["digoxinRateControl"],
+      entries: [EXPERT_CONSULTATION],
       options: [
         createOption("rateControlled", "afStrokeRisk"),
         createOption("stillFast", "tachyStability"),
       ],
     },
-    afStrokeRisk: { kind: "action", options: [createOption("next", "tachyMonitor")] },
+    afStrokeRisk: {
+      kind: "action",
+      entries: [createProcedureData("anticoagulation"), EXPERT_CONSULTATION],
+      formIds: ["vitals"],
+      options: RHYTHM_CHANGES,
+    },
     multifocalCare: {
       kind: "action",
       options: [

@@ -1,10 +1,17 @@
 import { CARDIOVERSION_JOULES } from "../../clinical/shockEnergies";
-import { TWELVE_LEAD_ECG } from "../../record/eventFactories";
+import {
+  createProcedureData,
+  EXPERT_CONSULTATION,
+  IV_ACCESS,
+  OXYGEN,
+  SEDATION,
+  TWELVE_LEAD_ECG,
+} from "../../record/eventFactories";
 import { createOption, type ProtocolNode, type ProtocolSection } from "../protocolNode";
 
 export const CONVERTED = createOption("converted", "tachyMonitor");
 export const CONVERTED_FROM_AF = createOption("converted", "afAnticoagulation");
-const AFTER_CONVERSION = [
+export const RHYTHM_CHANGES = [
   createOption("fastAgain", "tachySinus"),
   createOption("nowSlow", "bradyCompromise"),
 ];
@@ -17,6 +24,7 @@ export function createCardioversionNode(
   return {
     kind: "action",
     shock: { isSynchronized: true, energy: energyJoules },
+    entries: [SEDATION],
     options: [convertedOption, createOption("notConverted", "cardioversionRetry"), TURNED_TO_VF],
   };
 }
@@ -25,13 +33,9 @@ export const TACHYCARDIA_TRIAGE: ProtocolSection = {
   id: "firstSteps",
   hasPulse: true,
   nodes: {
-    tachySupport: {
-      kind: "action",
-      entries: [TWELVE_LEAD_ECG],
-      options: [createOption("next", "tachySinus")],
-    },
     tachySinus: {
       kind: "question",
+      entries: [OXYGEN, IV_ACCESS, TWELVE_LEAD_ECG],
       options: [
         createOption("sinusTachycardia", "tachySinusCare", "sinusTachycardia"),
         createOption("notSinus", "tachyPolymorphic", "svt"),
@@ -49,9 +53,10 @@ export const TACHYCARDIA_TRIAGE: ProtocolSection = {
       ],
     },
     tachyStability: {
-      kind: "question",
+      kind: "checklist",
+      formIds: ["vitals"],
       options: [
-        createOption("unstable", "cardioversionPrepare"),
+        createOption("unstable", "cardioversionRhythm"),
         createOption("stable", "tachyQrsWidth"),
       ],
     },
@@ -83,10 +88,6 @@ export const CARDIOVERSION: ProtocolSection = {
   id: "cardioversion",
   hasPulse: true,
   nodes: {
-    cardioversionPrepare: {
-      kind: "action",
-      options: [createOption("next", "cardioversionRhythm")],
-    },
     cardioversionRhythm: {
       kind: "question",
       options: [
@@ -117,6 +118,8 @@ export const CARDIOVERSION: ProtocolSection = {
     },
     cardioversionRefractory: {
       kind: "action",
+      entries: [EXPERT_CONSULTATION],
+      formIds: ["drug"],
       options: [CONVERTED, createOption("notConverted", "cardioversionRetry"), TURNED_TO_VF],
     },
   },
@@ -126,7 +129,17 @@ export const TACHYCARDIA_AFTERCARE: ProtocolSection = {
   id: "aftercare",
   hasPulse: true,
   nodes: {
-    afAnticoagulation: { kind: "action", entries: [TWELVE_LEAD_ECG], options: AFTER_CONVERSION },
-    tachyMonitor: { kind: "action", entries: [TWELVE_LEAD_ECG], options: AFTER_CONVERSION },
+    afAnticoagulation: {
+      kind: "action",
+      entries: [createProcedureData("anticoagulation"), TWELVE_LEAD_ECG, EXPERT_CONSULTATION],
+      formIds: ["vitals"],
+      options: RHYTHM_CHANGES,
+    },
+    tachyMonitor: {
+      kind: "action",
+      entries: [TWELVE_LEAD_ECG, EXPERT_CONSULTATION],
+      formIds: ["vitals"],
+      options: RHYTHM_CHANGES,
+    },
   },
 };

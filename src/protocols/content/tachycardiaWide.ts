@@ -1,4 +1,5 @@
 import { CARDIOVERSION_JOULES } from "../../clinical/shockEnergies";
+import { EXPERT_CONSULTATION } from "../../record/eventFactories";
 import { createOption, type ProtocolSection } from "../protocolNode";
 import { CONVERTED, CONVERTED_FROM_AF, createCardioversionNode } from "./tachycardiaTriage";
 
@@ -13,13 +14,14 @@ export const WIDE_REGULAR: ProtocolSection = {
   nodes: {
     vtAssume: {
       kind: "action",
+      entries: [EXPERT_CONSULTATION],
       options: [
         createOption("tryAdenosine", "vtAdenosineCheck"),
         createOption("antiarrhythmicInfusion", "vtInfusion"),
       ],
     },
     vtAdenosineCheck: {
-      kind: "question",
+      kind: "checklist",
       options: [
         createOption("exceptionApplies", "vtInfusion"),
         createOption("noException", "vtAdenosine"),
@@ -33,7 +35,7 @@ export const WIDE_REGULAR: ProtocolSection = {
     vtInfusion: {
       kind: "action",
       regimenIds: ["amiodaroneWideComplex", "procainamideWideComplex"],
-      options: [CONVERTED, createOption("notConverted", "cardioversionPrepare")],
+      options: [CONVERTED, createOption("notConverted", "cardiovertVt")],
     },
   },
 };
@@ -56,6 +58,7 @@ export const WIDE_IRREGULAR: ProtocolSection = {
     },
     bundleBranchAf: {
       kind: "action",
+      entries: [EXPERT_CONSULTATION],
       options: [createOption("ruledOut", "afProfile"), createOption("notRuledOut", "preexcitedAf")],
     },
     polymorphicShock: {

@@ -1,6 +1,7 @@
 import type { FindingId, ProcedureId } from "../../clinical/findings";
 import type { CauseId } from "../../clinical/reversibleCauses";
 import { getRhythm, type QrsWidth, type RhythmCode } from "../../clinical/rhythms";
+import type { DrugId } from "../../drugs/drugs";
 import type { RegimenId } from "../../drugs/regimens";
 import type { AirwayMode, PayloadOf, ReminderId } from "../../record/eventData";
 import type { EventOf, SessionEvent } from "../../record/sessionEvent";
@@ -123,4 +124,12 @@ export function getRegimenDoses(patient: PatientState, regimenId: RegimenId): Gi
 /** Returns the rhythm on record, or `organized` for a pulse whose rhythm has not been named. */
 export function getDisplayedRhythm({ rhythm, phase }: PatientState): RhythmCode | undefined {
   return rhythm?.code ?? (phase === "pulse" ? "organized" : undefined);
+}
+
+/** Returns the last entry of a drug's infusion, if it is running. */
+export function findInfusion(
+  { infusions }: PatientState,
+  drugId: DrugId,
+): EventOf<"infusion"> | undefined {
+  return infusions.find(({ payload }) => payload.drugId === drugId);
 }

@@ -1,7 +1,7 @@
+import { findStandingEvent } from "../../protocols/standingEvents";
 import type { EventData } from "../../record/eventData";
 import type { ProtocolPosition } from "../../record/sessionRecord";
 import type { PatientState } from "../../session/patient/patientState";
-import type { TimelineEvent } from "../../session/timeline";
 import type { RootState } from "../createStore";
 import { selectIsInUse, selectOriginMs, selectPatient, selectTimeline } from "./sessionSelectors";
 
@@ -20,16 +20,8 @@ export function selectProtocolPatient(state: RootState): PatientState | null {
   return selectIsInUse(state) ? selectPatient(state) : null;
 }
 
-/** Returns the offset of the last event of its type in this phase, if that event states `data`. */
+/** Returns the offset at which `data` was logged in this phase, unless a later entry outdates it. */
 export function selectLoggedOffsetMs(state: RootState, data: EventData): number | null {
-  const patient = selectProtocolPatient(state);
-  const statesData = (event: TimelineEvent): boolean =>
-    JSON.stringify(event.payload) === JSON.stringify(data.payload);
-  // A later assessment outdates an earlier one. Any other entry stands beside those of its type.
-  const event = selectTimeline(state).findLast(
-    (candidate) =>
-      candidate.type === data.type && (data.type === "assessment" || statesData(candidate)),
-  );
-  const isCurrent = event && statesData(event) && event.after.phaseEvent === patient?.phaseEvent;
-  return isCurrent ? event.tMs - selectOriginMs(state) : null;
+  const event = selectIsInUse(state) && findStandingEvent(selectTimeline(state), data);
+  return event ? event.tMs - selectOriginMs(state) : null;
 }

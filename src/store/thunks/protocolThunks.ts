@@ -32,9 +32,10 @@ export function answerProtocolStep(
 }
 
 /** Logs `data` from a step, which stays current even if `data` changes the phase. */
-export function logStepEntry(position: ProtocolPosition, data: EventData): AppThunk {
+export function logStepEntry(position: ProtocolPosition, data: EventData): AppThunk<string | null> {
   return (dispatch) => {
-    dispatch(logEvent(data));
+    const eventId = dispatch(logEvent(data));
     dispatch(saveProtocolPosition(position));
+    return eventId;
   };
 }

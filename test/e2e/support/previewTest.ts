@@ -17,7 +17,9 @@ function createPreviewDriver(page, language, fontScale) {
   function getControl(name, role = "button") {
     const escapedName = name.replace(/[.*+?^${}()|[\]\\/]/g, "\\$&");
     return page
-      .getByRole(role, { name: new RegExp(`^${escapedName.replaceAll(" ", "\\s")}`) })
+      .getByRole(role, {
+        name: new RegExp(`^${escapedName.replaceAll(" ", "\\s").replaceAll("–", "–\u2060?")}`),
+      })
       .last();
   }
 

@@ -77,12 +77,14 @@ async function finishToastEntrance({ page }) {
 }
 
 function openStep(protocolId, nodeId) {
-  const entrySteps = protocolId === "assessment" ? [] : [openTab("protocols")];
+  return [...openAlgorithm(protocolId), "algorithms.allSteps", `steps.${nodeId}.title`];
+}
+
+function openAlgorithm(protocolId) {
   return [
-    ...entrySteps,
-    `protocols.names.${protocolId}`,
-    "protocols.overview",
-    `steps.${nodeId}.title`,
+    openTab("protocols"),
+    (app) =>
+      app.tapControl(`${app.t("algorithms.name")}, ${app.t(`protocols.names.${protocolId}`)}`),
   ];
 }
 
@@ -270,12 +272,29 @@ export const SCREEN_CATALOG = {
   ],
   "dialog-delete": [SAMPLES, "history.today", "common.delete"],
   protocols: [{}, openTab("protocols")],
-  "protocol-overview": [
+  "algorithm-tachycardia": [RATE_CONTROLLED, "session.minimize", ...openAlgorithm("tachycardia")],
+  "algorithm-bradycardia": [{}, ...openAlgorithm("bradycardia")],
+  "algorithm-arrest": [RUNNING, "session.minimize", ...openAlgorithm("cardiacArrest")],
+  "algorithm-post-rosc": [{}, ...openAlgorithm("postRosc")],
+  "algorithm-all-steps": [
     {},
-    openTab("protocols"),
-    "protocols.names.tachycardia",
-    "protocols.overview",
+    ...openAlgorithm("postRosc"),
+    "algorithms.allSteps",
+    waitForText("steps.roscTemperature.title"),
   ],
+  "protocol-start": [{}, openTab("protocols"), "protocols.names.tachycardia"],
+  "protocol-rhythms": [
+    WITH_PULSE,
+    "session.minimize",
+    ...openStep("tachycardia", "cardioversionRhythm"),
+  ],
+  "protocol-pacing": [
+    PACED,
+    "session.minimize",
+    ...openStep("bradycardia", "bradySecondLine"),
+    "answers.pacing.label",
+  ],
+  "protocol-weight-range": [{}, ...openStep("tachycardia", "ischemicVtCare")],
   "protocol-strips": [
     {},
     ...openStep("tachycardia", "tachyStability"),
@@ -321,6 +340,8 @@ export const SCREEN_CATALOG = {
   ],
   drugs: [MAXED, "session.minimize", openTab("drugs")],
   "drugs-no-match": [{}, openTab("drugs"), typeText("drugs.searchLabel", "aspirin")],
+  "drugs-search": [{}, openTab("drugs"), typeText("drugs.searchLabel", "VT")],
+  "drug-by-weight": [{}, openTab("drugs"), tapText("Diltiazem")],
   "drug-detail": [{}, openTab("drugs"), tapText("Amiodarone")],
   "drug-long-dose": [{}, openTab("drugs"), tapText("Esmolol")],
   "drug-label-loading": [{}, ...OPEN_GLUCAGON, "drugs.viewLabel"],
