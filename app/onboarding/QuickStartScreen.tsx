@@ -21,9 +21,12 @@ import { useServices } from "../../src/services/ServicesContext";
 import { useAppDispatch } from "../../src/store/hooks";
 import { settingsChanged } from "../../src/store/slices/settingsSlice";
 import { createStylesHook } from "../../src/ui/appearance";
-import { SPACING } from "../../src/ui/tokens";
+import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 
 const PAGE_COUNT = QUICK_START_PAGE_IDS.length;
+
+/** Room for the longest page's text, so the picture keeps one height on every page. */
+const TEXT_HEIGHTS = { compact: 184, regular: 228 };
 
 export function QuickStartScreen(): ReactElement {
   const { t } = useTranslation();
@@ -50,20 +53,22 @@ export function QuickStartScreen(): ReactElement {
   const header = (
     <FontScaleLimit maxScale={1.3}>
       <Column gap="xs">
-        <Row justify="space-between">
+        <Row justify="space-between" style={styles.header}>
           <AppText variant="overline" tone="primary">
             {t("onboarding.quickStart.position", {
               pageNumber: pageIndex + 1,
               pageCount: PAGE_COUNT,
             })}
           </AppText>
-          <Button
-            label={t("onboarding.quickStart.skip")}
-            tone="neutral"
-            variant="plain"
-            size="small"
-            onPress={closeGuide}
-          />
+          {!isLastPage && (
+            <Button
+              label={t("onboarding.quickStart.skip")}
+              tone="neutral"
+              variant="plain"
+              size="small"
+              onPress={closeGuide}
+            />
+          )}
         </Row>
         <ProgressBar progress={(pageIndex + 1) / PAGE_COUNT} />
       </Column>
@@ -71,14 +76,15 @@ export function QuickStartScreen(): ReactElement {
   );
   const footer = (
     <Row>
-      <Button
-        label={t("protocols.previousStep")}
-        tone="neutral"
-        variant="outlined"
-        disabled={pageIndex === 0}
-        style={styles.back}
-        onPress={() => setPageIndex(pageIndex - 1)}
-      />
+      {pageIndex > 0 && (
+        <Button
+          label={t("common.back")}
+          tone="neutral"
+          variant="outlined"
+          style={styles.back}
+          onPress={() => setPageIndex(pageIndex - 1)}
+        />
+      )}
       <Button
         label={t(isLastPage ? "common.done" : "common.next")}
         isUnguarded={!isLastPage}
@@ -94,10 +100,18 @@ export function QuickStartScreen(): ReactElement {
         <EntranceView style={styles.page}>
           <FontScaleLimit maxScale={1}>
             <Column gap="md" style={styles.illustration}>
-              <QuickStartIllustration pageId={pageId} onAdvance={showNextPage} />
+              <AppText variant="overline" tone="primary" align="center">
+                {t("onboarding.quickStart.demo")}
+              </AppText>
+              <Column gap="md" justify="center" style={styles.page}>
+                <QuickStartIllustration pageId={pageId} onAdvance={showNextPage} />
+              </Column>
             </Column>
           </FontScaleLimit>
-          <Column gap="sm" style={styles.text}>
+          <Column
+            gap="sm"
+            style={[styles.text, { minHeight: TEXT_HEIGHTS[isCompact ? "compact" : "regular"] }]}
+          >
             <AppText variant={isCompact ? "title" : "headline"} align="center" role="heading">
               {title}
             </AppText>
@@ -134,15 +148,15 @@ function SoundCheck({ soundId, label }: { soundId: SoundId; label: string }): Re
 }
 
 const useStyles = createStylesHook(({ theme }) => ({
+  header: { minHeight: TARGET_SIZES.standard },
   card: { flexGrow: 1, overflow: "hidden", padding: 0 },
   page: { flexGrow: 1 },
   illustration: {
     backgroundColor: theme.tones.primary.tint,
-    flexGrow: 3,
-    justifyContent: "center",
+    flexGrow: 1,
     padding: SPACING.md,
   },
-  text: { flexGrow: 1, justifyContent: "center", padding: SPACING.lg },
+  text: { justifyContent: "center", padding: SPACING.lg },
   soundCheck: {
     marginTop: SPACING.xs,
     alignSelf: "center",

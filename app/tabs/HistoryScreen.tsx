@@ -1,92 +1,156 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { SectionList, StyleSheet, View } from "react-native";
-import { ScreenLayout, useContentPadding } from "../../components/layout/ScreenLayout";
-import { DeletableRow } from "../../components/review/DeletableRow";
-import { EndedSessionItem, OpenSessionItem } from "../../components/review/SessionItem";
-import { useTodayNumber } from "../../components/review/useTodayNumber";
+import { HistoryExportButton } from "../../components/history/HistoryExportButton";
+import { HistoryList } from "../../components/history/HistoryList";
+import type { PeriodProps } from "../../components/history/PeriodCard";
+import { QualityCard } from "../../components/history/QualityCard";
+import { OpenSessionItem } from "../../components/history/SessionItem";
+import { useTodayNumber } from "../../components/history/useTodayNumber";
+import { ScreenLayout } from "../../components/layout/ScreenLayout";
+import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
-import { ItemLayout } from "../../components/ui/ItemLayout";
+import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
 import { LargeTitle } from "../../components/ui/LargeTitle";
 import { ListCard } from "../../components/ui/ListCard";
-import { ListCell } from "../../components/ui/ListCell";
 import { MessagePanel } from "../../components/ui/MessagePanel";
-import { SectionLabel } from "../../components/ui/SectionLabel";
+import { GroupLabel } from "../../components/ui/SectionLabel";
+import { SegmentedChoice } from "../../components/ui/SegmentedChoice";
+import { Row } from "../../components/ui/Stack";
 import { Touchable } from "../../components/ui/Touchable";
-import { describeDay, groupByDay } from "../../src/review/historyDays";
+import {
+  DEFAULT_PERIOD_IDS,
+  filterEntries,
+  HISTORY_VIEW_IDS,
+  type HistoryViewId,
+  isInView,
+} from "../../src/review/historyFilter";
+import type { TargetId } from "../../src/review/targets";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
-import { SPACING } from "../../src/ui/tokens";
 
 export function HistoryScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const contentPadding = useContentPadding(false);
-  const todayNumber = useTodayNumber();
-  const entries = useAppSelector((state) => state.history.entries);
-  const hasOtherRows = useAppSelector(
-    (state) => selectHasOpenSession(state) || state.history.unreadableIds.length > 0,
+  const isEmpty = useAppSelector(
+    (state) =>
+      !selectHasOpenSession(state) &&
+      state.history.entries.length + state.history.unreadableIds.length === 0,
   );
-  const sections = useMemo(
-    () => groupByDay(entries).map((data) => ({ data, key: data[0].id, firstEntry: data[0] })),
-    [entries],
-  );
-  const header = <LargeTitle>{t("common.tabs.history")}</LargeTitle>;
+  return isEmpty ? <EmptyHistory /> : <FilteredHistory />;
+}
 
-  if (entries.length === 0 && !hasOtherRows) {
-    return (
-      <ScreenLayout header={header}>
-        <MessagePanel
-          icon="time-outline"
-          title={t("history.empty.title")}
-          message={t("history.empty.message")}
-        >
-          <Button
-            label={t("home.megacodeHint")}
-            icon="school-outline"
-            variant="tinted"
-            size="medium"
-            onPress={() => navigation.navigate("MegacodeSetup")}
-          />
-        </MessagePanel>
-      </ScreenLayout>
-    );
+function FilteredHistory(): ReactElement {
+  const { t } = useTranslation();
+  const todayNumber = useTodayNumber();
+  const allEntries = useAppSelector((state) => state.history.entries);
+  const allUnreadableIds = useAppSelector((state) => state.history.unreadableIds);
+  const [viewId, setViewId] = useState<HistoryViewId>("all");
+  const [periodIds, setPeriodIds] = useState(DEFAULT_PERIOD_IDS);
+  const [missedId, setMissedId] = useState<TargetId | null>(null);
+
+  const periodId = periodIds[viewId];
+  const period: PeriodProps = {
+    periodId,
+    onPeriodChange: (id) => setPeriodIds({ ...periodIds, [viewId]: id }),
+  };
+  const entries = useMemo(
+    () =>
+      filterEntries(allEntries, viewId, periodId, todayNumber).filter(
+        ({ targets }) => !missedId || targets[missedId] === "missed",
+      ),
+    [allEntries, viewId, periodId, todayNumber, missedId],
+  );
+  // An unreadable record may be a patient's, so it is never left out of their figures unnoticed.
+  const unreadableIds = viewId === "training" || missedId ? [] : allUnreadableIds;
+
+  function changeView(nextViewId: HistoryViewId): void {
+    setViewId(nextViewId);
+    setMissedId(null);
   }
+
+  const header = (
+    <>
+      <Row justify="space-between">
+        <LargeTitle>{t("common.tabs.history")}</LargeTitle>
+        <HistoryExportButton
+          viewId={viewId}
+          sessionIds={[...entries.map(({ id }) => id), ...unreadableIds]}
+        />
+      </Row>
+      <FontScaleLimit maxScale={1.3}>
+        <SegmentedChoice
+          testID="history-view"
+          options={HISTORY_VIEW_IDS.map((value) => ({ value, label: t(`history.views.${value}`) }))}
+          value={viewId}
+          onChange={changeView}
+        />
+      </FontScaleLimit>
+    </>
+  );
+
+  const listHeader = (
+    <>
+      {missedId && (
+        <Banner
+          tone="warning"
+          icon="filter"
+          title={t("history.missed", { target: t(`review.targets.${missedId}`) })}
+          message={t("history.showAll")}
+          onPress={() => setMissedId(null)}
+        />
+      )}
+      {viewId === "patients" && !missedId && (
+        <QualityCard
+          entries={entries}
+          unreadableCount={unreadableIds.length}
+          onShowMisses={setMissedId}
+          {...period}
+        />
+      )}
+      {!missedId && <OpenSessionSection viewId={viewId} />}
+    </>
+  );
+
   return (
     <ScreenLayout header={header} hasOwnScrolling>
-      <SectionList
-        sections={sections}
-        contentContainerStyle={contentPadding}
-        stickySectionHeadersEnabled={false}
-        initialNumToRender={16}
-        windowSize={5}
-        ListHeaderComponent={
-          <>
-            <OpenSessionSection />
-            <UnreadableSection />
-          </>
-        }
-        renderSectionHeader={({ section }) => (
-          <GroupLabel text={describeDay(section.firstEntry, todayNumber, t)} />
-        )}
-        renderItem={({ item: entry, index, section }) => (
-          <ListCell index={index} cellCount={section.data.length}>
-            <DeletableRow sessionId={entry.id}>
-              <EndedSessionItem entry={entry} />
-            </DeletableRow>
-          </ListCell>
-        )}
+      <HistoryList
+        key={missedId ?? viewId}
+        entries={entries}
+        unreadableIds={unreadableIds}
+        header={listHeader}
       />
     </ScreenLayout>
   );
 }
 
-function OpenSessionSection(): ReactElement | null {
+function EmptyHistory(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ScreenLayout header={<LargeTitle>{t("common.tabs.history")}</LargeTitle>}>
+      <MessagePanel
+        icon="time-outline"
+        title={t("history.empty.title")}
+        message={t("history.empty.message")}
+      >
+        <Button
+          label={t("home.megacodeHint")}
+          icon="school-outline"
+          variant="tinted"
+          size="medium"
+          onPress={() => navigation.navigate("MegacodeSetup")}
+        />
+      </MessagePanel>
+    </ScreenLayout>
+  );
+}
+
+function OpenSessionSection({ viewId }: { viewId: HistoryViewId }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useAppSelector((state) => state.activeRecord?.session);
-  if (!session) return null;
+  if (!session || !isInView(session, viewId)) return null;
+
   return (
     <>
       <GroupLabel text={t("history.inProgress")} />
@@ -98,36 +162,3 @@ function OpenSessionSection(): ReactElement | null {
     </>
   );
 }
-
-function UnreadableSection(): ReactElement | null {
-  const { t } = useTranslation();
-  const sessionIds = useAppSelector((state) => state.history.unreadableIds);
-  if (sessionIds.length === 0) return null;
-  return (
-    <>
-      <GroupLabel text={t("history.unreadable.section")} />
-      {sessionIds.map((sessionId, index) => (
-        <ListCell key={sessionId} index={index} cellCount={sessionIds.length}>
-          <DeletableRow sessionId={sessionId}>
-            <ItemLayout
-              icon="alert-circle-outline"
-              tone="warning"
-              title={t("history.unreadable.title")}
-              subtitle={t("history.unreadable.subtitle")}
-            />
-          </DeletableRow>
-        </ListCell>
-      ))}
-    </>
-  );
-}
-
-function GroupLabel({ text }: { text: string }): ReactElement {
-  return (
-    <View style={styles.groupLabel}>
-      <SectionLabel>{text}</SectionLabel>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ groupLabel: { paddingVertical: SPACING.md } });

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { describeDay } from "../../src/review/historyDays";
 import { useAppSelector } from "../../src/store/hooks";
-import { EndedSessionItem } from "../review/SessionItem";
-import { useTodayNumber } from "../review/useTodayNumber";
+import { EndedSessionItem } from "../history/SessionItem";
+import { useTodayNumber } from "../history/useTodayNumber";
 import { ItemLayout } from "../ui/ItemLayout";
 import { ListCard } from "../ui/ListCard";
 import { Touchable } from "../ui/Touchable";
@@ -18,7 +18,7 @@ export function LastSessionCard(): ReactElement {
     <ListCard>
       {entry ? (
         <Touchable onPress={() => navigation.navigate("SessionReview", { sessionId: entry.id })}>
-          <EndedSessionItem entry={entry} title={describeDay(entry, todayNumber, t)} />
+          <EndedSessionItem entry={entry} day={describeDay(entry, todayNumber, t)} />
         </Touchable>
       ) : (
         <ItemLayout

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getNode } from "../../src/protocols/protocols";
-import { buildTimeline } from "../../src/session/timeline";
+import { reviewRecord } from "../../src/review/sessionReview";
 import { useAppSelector } from "../../src/store/hooks";
-import { selectReminder } from "../../src/store/selectors/sessionSelectors";
+import { selectHasOpenSession, selectReminder } from "../../src/store/selectors/sessionSelectors";
 import { SECOND_MS } from "../../src/time/time";
 import { StartButton } from "../home/StartButton";
 import { AirwayModeChoice } from "../live/AirwayModeChoice";
@@ -22,8 +22,8 @@ import { SessionChart } from "../review/SessionChart";
 import { Card } from "../ui/Card";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Column } from "../ui/Stack";
-import { getPracticeEvents } from "./practiceEvents";
-import { PracticeSession } from "./PracticeSession";
+import { createDemoRecord } from "./demoRecord";
+import { DemoSession } from "./DemoSession";
 
 export const QUICK_START_PAGE_IDS = [
   "start",
@@ -36,7 +36,7 @@ export const QUICK_START_PAGE_IDS = [
   "debrief",
 ] as const;
 
-const PRACTICE_DURATION_SECONDS = 570;
+const DEMO_DURATION_SECONDS = 570;
 const TIMER_HEIGHT = 142;
 const TILE_SCALE = 1.6;
 
@@ -52,7 +52,8 @@ export function QuickStartIllustration({
   onAdvance,
 }: Props): ReactElement | ReactElement[] {
   const { t } = useTranslation();
-  const { contentScale } = useLiveLayout();
+  const { contentScale, isCompact } = useLiveLayout();
+  const hasOpenSession = useAppSelector(selectHasOpenSession);
   switch (pageId) {
     case "start":
       return (
@@ -60,64 +61,67 @@ export function QuickStartIllustration({
           tone="danger"
           icon="fitness"
           title={t("home.start")}
-          hint={t("onboarding.quickStart.practiceOnly")}
+          hint={t("home.startHint")}
           onPress={onAdvance}
         />
       );
     case "rhythmCheck":
       return (
-        <PracticeSession elapsedSeconds={161}>
+        <DemoSession elapsedSeconds={161}>
           <View style={{ height: TIMER_HEIGHT * contentScale }}>
             <TimerCard />
           </View>
           <View>
             <RhythmChoices />
           </View>
-        </PracticeSession>
+        </DemoSession>
       );
     case "metronome":
       return (
-        <PracticeSession elapsedSeconds={41}>
+        <DemoSession elapsedSeconds={41}>
           <Column align="center">
             <BeatPulse />
           </Column>
           <EnlargedTile>
             <RateTile />
           </EnlargedTile>
-        </PracticeSession>
+        </DemoSession>
       );
     case "ccf":
       return (
-        <PracticeSession elapsedSeconds={60}>
+        <DemoSession elapsedSeconds={60}>
           <View style={{ height: TIMER_HEIGHT * contentScale }}>
             <TimerCard />
           </View>
           <View>
             <CprButton />
           </View>
-        </PracticeSession>
+        </DemoSession>
       );
     case "airway":
       return (
-        <PracticeSession elapsedSeconds={222}>
+        <DemoSession elapsedSeconds={222}>
           <EnlargedTile>
             <Column grows align="center" justify="center">
               <BreathCountdown />
             </Column>
           </EnlargedTile>
           <AirwayModeChoice />
-        </PracticeSession>
+        </DemoSession>
       );
     case "reminders":
       return (
-        <PracticeSession elapsedSeconds={372}>
+        <DemoSession elapsedSeconds={372}>
           <EnlargedTile>
             <EpinephrineTile />
           </EnlargedTile>
-          <View style={styles.prompt}>
-            <DueEpinephrinePrompt />
-          </View>
-        </PracticeSession>
+          {/* Beside an open session's own prompt, a second one could be taken for it. */}
+          {!hasOpenSession && (
+            <View style={styles.prompt}>
+              <DueEpinephrinePrompt />
+            </View>
+          )}
+        </DemoSession>
       );
     case "protocols":
       return getNode("tachyQrsWidth").options.map((option) => (
@@ -125,6 +129,7 @@ export function QuickStartIllustration({
           key={option.answerId}
           position={{ nodeId: "tachyQrsWidth", path: [] }}
           option={option}
+          isCompact={isCompact}
           onPress={onAdvance}
         />
       ));
@@ -132,11 +137,8 @@ export function QuickStartIllustration({
       return (
         <Card>
           <SessionChart
-            timeline={buildTimeline({
-              events: getPracticeEvents(PRACTICE_DURATION_SECONDS),
-              corrections: [],
-            })}
-            durationMs={PRACTICE_DURATION_SECONDS * SECOND_MS}
+            review={reviewRecord(createDemoRecord(DEMO_DURATION_SECONDS))}
+            view={{ startMs: 0, durationMs: DEMO_DURATION_SECONDS * SECOND_MS }}
           />
         </Card>
       );

@@ -1,75 +1,59 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { describeDrugsGiven, describeOutcome } from "../../src/format/describeSummary";
-import { formatSpokenDuration } from "../../src/format/formatDuration";
+import { describeHeadline, describeOutcome } from "../../src/format/describeSummary";
+import { formatWordedDuration } from "../../src/format/formatDuration";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import type { Outcome } from "../../src/record/sessionRecord";
-import type { SessionSummary } from "../../src/session/sessionSummary";
-import type { Timeline } from "../../src/session/timeline";
-import { formatOffset } from "../../src/time/formatTime";
+import { getChartViews } from "../../src/review/chartViews";
+import type { SessionReview } from "../../src/review/sessionReview";
 import { OUTCOME_STYLES } from "../session/eventStyles";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
-import { NumericReadout } from "../ui/NumericReadout";
+import { FilterChips } from "../ui/FilterChips";
 import { Column, Row } from "../ui/Stack";
 import { SessionChart } from "./SessionChart";
 
 interface Props {
-  timeline: Timeline;
-  summary: SessionSummary;
+  review: SessionReview;
   outcome: Outcome | null;
 }
 
-/** The duration, the outcome and the chart. */
-export function OverviewCard({ timeline, summary, outcome }: Props): ReactElement {
+/** What happened, in a line and as a chart. */
+export function OverviewCard({ review, outcome }: Props): ReactElement {
   const { t } = useTranslation();
-  const { durationMs, originMs, cycleCount, patient, episodes } = summary;
-  const { doses, defibrillations, cardioversions } = patient;
-  const drugTexts = describeDrugsGiven(patient, t);
-  const end = episodes.at(-1)?.end;
-  const outcomeLabel =
-    outcome === "rosc" && end?.kind === "rosc" && end.tMs !== null
-      ? t("review.roscAt", { offset: formatOffset(end.tMs - originMs) })
-      : describeOutcome(outcome, episodes.length > 0, t);
-  const counts = joinTextParts([
-    cycleCount !== null && t("review.cycleCount", { count: cycleCount }),
-    t("review.shockCount", { count: defibrillations.length }),
-    cardioversions.length > 0 && t("review.cardioversionCount", { count: cardioversions.length }),
-    t("review.doseCount", { count: doses.length }),
-  ]);
+  const { summary, timeline } = review;
+  const { durationMs, cycleCount, episodes } = summary;
+  const { views, initialIndex } = getChartViews(summary);
+  const [viewIndex, setViewIndex] = useState(initialIndex);
+  const viewOptions = views.map((_, index) => ({
+    value: index,
+    label: index === 0 ? t("review.chart.whole") : t("review.episode", { episodeNumber: index }),
+  }));
 
   return (
     <Card>
-      <Column>
-        <Row wraps>
-          <View
-            accessible
-            role="group"
-            aria-label={`${t("review.figures.duration")}, ${formatSpokenDuration(durationMs, t)}`}
-            style={styles.duration}
-          >
-            <NumericReadout value={formatOffset(durationMs)} fontSize={40} />
-          </View>
-          <Badge label={outcomeLabel} {...OUTCOME_STYLES[outcome ?? "none"]} />
-        </Row>
-        <AppText variant="footnote" tone="neutral">
-          {counts}
+      <Column gap="xs">
+        <AppText variant="title" role="heading">
+          {describeHeadline(summary, t)}
         </AppText>
-      </Column>
-      {timeline.length > 0 && (
-        <SessionChart timeline={timeline} durationMs={durationMs + originMs} />
-      )}
-      {drugTexts.length > 0 && (
-        <Row wraps gap="xs">
-          {drugTexts.map((text) => (
-            <Badge key={text} label={text} tone="drug" />
-          ))}
+        <Row wraps justify="space-between">
+          <AppText variant="footnote" tone="neutral">
+            {joinTextParts([
+              t("review.totalDuration", { duration: formatWordedDuration(durationMs, t) }),
+              cycleCount !== null && t("review.cycleCount", { count: cycleCount }),
+            ])}
+          </AppText>
+          <Badge
+            label={describeOutcome(outcome, episodes.length > 0, t)}
+            {...OUTCOME_STYLES[outcome ?? "none"]}
+          />
         </Row>
+      </Column>
+      {timeline.length > 0 && <SessionChart review={review} view={views[viewIndex] ?? views[0]} />}
+      {views.length > 1 && (
+        <FilterChips options={viewOptions} value={viewIndex} onChange={setViewIndex} />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ duration: { flexBasis: 150, flexGrow: 1 } });

@@ -1,108 +1,84 @@
-import type { ReactElement } from "react";
+import type { TFunction } from "i18next";
+import { Fragment, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { describeSummary, type FigureId } from "../../src/format/describeSummary";
-import { getRecordedMs, type SessionRecord } from "../../src/record/sessionRecord";
-import type { Delay } from "../../src/session/episodeSummary";
-import { summarizeSession } from "../../src/session/sessionSummary";
-import { buildRecordTimeline } from "../../src/session/timeline";
-import type { Tone } from "../../src/ui/themes";
-import { SPACING } from "../../src/ui/tokens";
-import { getCcfPresentation } from "../session/ccfPresentation";
-import { AppText } from "../ui/AppText";
-import { Banner } from "../ui/Banner";
-import { Card, useSurfaceStyles } from "../ui/Card";
+import { describeCare } from "../../src/format/describeCare";
+import {
+  describeDelays,
+  describeEpisodeEnd,
+  type LabeledValue,
+} from "../../src/format/describeSummary";
+import { joinTextParts } from "../../src/format/joinTextParts";
+import type { SessionRecord } from "../../src/record/sessionRecord";
+import { reviewRecord } from "../../src/review/sessionReview";
+import type { EpisodeSummary } from "../../src/session/episodeSummary";
+import { formatOffset } from "../../src/time/formatTime";
+import { Card } from "../ui/Card";
 import { FactRow } from "../ui/FactRow";
-import { Grid } from "../ui/Grid";
-import { NumericReadout } from "../ui/NumericReadout";
+import { SectionLabel } from "../ui/SectionLabel";
 import { OverviewCard } from "./OverviewCard";
-
-const LISTED_FIGURE_IDS: FigureId[] = [
-  "firstRhythm",
-  "rosc",
-  "stop",
-  "longestPause",
-  "longPauses",
-  "details",
-];
+import { TargetList } from "./TargetList";
 
 export function ReviewSummary({ record }: { record: SessionRecord }): ReactElement {
   const { t } = useTranslation();
-  const { outcome } = record.session;
-  const timeline = buildRecordTimeline(record);
-  const summary = summarizeSession(timeline, getRecordedMs(record));
-  const [firstEpisode] = summary.episodes;
-  const figures = describeSummary(summary, record.session, t);
-  const longPauseCount = summary.longPauseCount ?? 0;
-
-  function getDelayCaption(delayMs: Delay = null): Pick<FigureTileProps, "caption" | "tone"> {
-    if (delayMs === null) return { caption: t("review.noneLogged"), tone: "neutral" };
-    return { caption: t(firstEpisode?.onsetMs === 0 ? "review.fromStart" : "review.fromArrest") };
-  }
+  // After End only the notes and the score change, and the review depends on neither.
+  const [review] = useState(() => reviewRecord(record));
+  const { outcome, details } = record.session;
+  const { episodes, originMs } = review.summary;
+  const careLines = describeCare(review.timeline, t);
 
   return (
     <>
-      <OverviewCard timeline={timeline} summary={summary} outcome={outcome} />
-      <Grid columnCount={3}>
-        <FigureTile
-          label={t("review.figures.ccf")}
-          {...getCcfPresentation(summary.ccfPercent, t)}
-        />
-        <FigureTile
-          label={t("review.firstShock")}
-          value={figures.firstShock}
-          {...getDelayCaption(firstEpisode?.firstShockDelayMs)}
-        />
-        <FigureTile
-          label={t("review.firstEpinephrine")}
-          value={figures.firstEpinephrine}
-          {...getDelayCaption(firstEpisode?.firstEpinephrineDelayMs)}
-        />
-      </Grid>
-      {longPauseCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="hand-left-outline"
-          message={t("review.longPauses", {
-            count: longPauseCount,
-            longestPause: figures.longestPause,
-          })}
-        />
+      <OverviewCard review={review} outcome={outcome} />
+      {episodes[0] && (
+        <>
+          <SectionLabel>{t("review.targetsTitle")}</SectionLabel>
+          <TargetList review={review} episode={episodes[0]} details={details} />
+        </>
       )}
-      <Card>
-        {LISTED_FIGURE_IDS.map((figureId) => (
-          <FactRow
-            key={figureId}
-            label={t(`review.figures.${figureId}`)}
-            value={figures[figureId]}
-          />
+      {episodes.length > 1 &&
+        episodes.map((episode, index) => (
+          <Fragment key={index}>
+            <SectionLabel>
+              {joinTextParts([
+                t("review.episode", { episodeNumber: index + 1 }),
+                episode.onsetMs !== null && `+${formatOffset(episode.onsetMs - originMs)}`,
+              ])}
+            </SectionLabel>
+            <FactCard lines={describeEpisode(episode, index, t)} />
+          </Fragment>
         ))}
-      </Card>
+      {careLines.length > 0 && (
+        <>
+          <SectionLabel>{t("review.care")}</SectionLabel>
+          <FactCard lines={careLines} />
+        </>
+      )}
     </>
   );
 }
 
-interface FigureTileProps {
-  label: string;
-  value: string;
-  unit?: string;
-  tone?: Tone;
-  caption: string;
+/** The first episode's delays are already among the targets. */
+function describeEpisode(episode: EpisodeSummary, index: number, t: TFunction): LabeledValue[] {
+  const delays = describeDelays(episode, t).map(({ label, value, basis }) => ({
+    label,
+    value: basis ? t("review.delayWithBasis", { value, basis }) : value,
+  }));
+  return [
+    {
+      label: t("review.figures.firstRhythm"),
+      value: episode.firstRhythm ? t(`rhythms.${episode.firstRhythm}.name`) : t("review.unknown"),
+    },
+    ...(index > 0 ? delays : []),
+    { label: t("review.handover.end"), value: describeEpisodeEnd(episode, t) },
+  ];
 }
 
-function FigureTile({ label, caption, ...readout }: FigureTileProps): ReactElement {
-  const surfaces = useSurfaceStyles();
+function FactCard({ lines }: { lines: LabeledValue[] }): ReactElement {
   return (
-    <View accessible style={[surfaces.tile, styles.tile]}>
-      <AppText variant="caption" weight="semibold" tone="neutral">
-        {label}
-      </AppText>
-      <NumericReadout fontSize={26} {...readout} />
-      <AppText variant="caption" tone="neutral">
-        {caption}
-      </AppText>
-    </View>
+    <Card>
+      {lines.map((line, index) => (
+        <FactRow key={index} {...line} />
+      ))}
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({ tile: { paddingRight: SPACING.xs, paddingVertical: 10 } });

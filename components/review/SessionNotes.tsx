@@ -8,8 +8,13 @@ import { notesEdited } from "../../src/store/slices/historySlice";
 import { TextField } from "../ui/TextField";
 import { useDiscardConfirmation } from "../ui/useDiscardConfirmation";
 
+interface Props {
+  session: Session;
+  onValidityChange: (isValid: boolean) => void;
+}
+
 /** Saves on each keystroke. Text over the limit stays in the field until it is shortened. */
-export function SessionNotes({ session }: { session: Session }): ReactElement {
+export function SessionNotes({ session, onValidityChange }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [text, setText] = useState(session.notes);
@@ -17,9 +22,10 @@ export function SessionNotes({ session }: { session: Session }): ReactElement {
   useDiscardConfirmation(error !== null);
 
   function handleChange(changedText: string): void {
+    const isValid = !getLengthError(changedText, MAX_SESSION_NOTES_LENGTH);
     setText(changedText);
-    if (!getLengthError(changedText, MAX_SESSION_NOTES_LENGTH))
-      dispatch(notesEdited({ sessionId: session.id, notes: changedText }));
+    onValidityChange(isValid);
+    if (isValid) dispatch(notesEdited({ sessionId: session.id, notes: changedText }));
   }
 
   return (

@@ -1,23 +1,32 @@
 import { useTranslation } from "react-i18next";
-import { useAppDispatch } from "../../src/store/hooks";
+import { formatClockMinute, formatSessionDate } from "../../src/format/formatSessionTime";
+import { describeEntry } from "../../src/review/describeEntry";
+import { useAppStore } from "../../src/store/hooks";
 import { deleteSession } from "../../src/store/thunks/historyThunks";
 import { useConfirmation } from "../ui/ConfirmationProvider";
 
 /** Returns a function that deletes a session after a confirmation, and tells whether it did. */
 export function useDeleteSession(): (sessionId: string) => Promise<boolean> {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const requestConfirmation = useConfirmation();
 
   return async (sessionId) => {
+    const entry = store.getState().history.entries.find(({ id }) => id === sessionId);
     const answer = await requestConfirmation({
       icon: "trash-outline",
       tone: "danger",
-      title: t("review.deleteSession.title"),
+      title: entry
+        ? t("review.deleteSession.title", {
+            name: describeEntry(entry, t),
+            date: formatSessionDate(entry, t),
+            time: formatClockMinute(entry),
+          })
+        : t("review.deleteSession.unreadableTitle"),
       message: t("review.deleteSession.message"),
       confirmLabel: t("common.delete"),
     });
-    if (answer === "confirm") dispatch(deleteSession(sessionId));
+    if (answer === "confirm") store.dispatch(deleteSession(sessionId));
     return answer === "confirm";
   };
 }

@@ -15,12 +15,14 @@ import { getEventStyle } from "./eventStyles";
 
 interface Props {
   row: EventRow;
+  /** Replaces the event's plain description. */
+  description?: string;
   /** Adds the clock time. */
   session?: SessionStart;
 }
 
 /** One event with its offset, clock time and corrections. */
-export function TimelineRow({ row, session }: Props): ReactElement {
+export function TimelineRow({ row, description, session }: Props): ReactElement {
   const { event, offsetMs } = row;
   const { t } = useTranslation();
   const { isLargeText } = useAppearance();
@@ -38,7 +40,7 @@ export function TimelineRow({ row, session }: Props): ReactElement {
       {offsetMs !== null && getLocalTimestamp(session, event.tMs).time}
     </AppText>
   );
-  const description = (
+  const text = (
     <Column grows={!isLargeText}>
       <AppText
         variant="label"
@@ -46,7 +48,7 @@ export function TimelineRow({ row, session }: Props): ReactElement {
         tone={voidedTone}
         style={event.isVoided && styles.voided}
       >
-        {describeEvent(event, t)}
+        {description ?? describeEvent(event, t)}
       </AppText>
       {annotations !== "" && (
         <AppText variant="caption" tone={event.isVoided ? "danger" : "neutral"}>
@@ -63,7 +65,7 @@ export function TimelineRow({ row, session }: Props): ReactElement {
           {offset}
           {clockTime}
         </Row>
-        {description}
+        {text}
       </Column>
     );
   }
@@ -71,7 +73,7 @@ export function TimelineRow({ row, session }: Props): ReactElement {
     <Row style={styles.row}>
       {offset}
       <IconBadge icon={icon} tone={voidedTone ?? tone} size={30} />
-      {description}
+      {text}
       {clockTime}
     </Row>
   );

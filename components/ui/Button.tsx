@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     gap: 6,
     justifyContent: "center",
+    maxWidth: "100%",
     minWidth: TARGET_SIZES.standard,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,

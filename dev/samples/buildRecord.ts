@@ -7,10 +7,13 @@ import {
   type Session,
   type SessionRecord,
 } from "../../src/record/sessionRecord";
+import { resolveArrestEndMs } from "../../src/session/arrestEnd";
+import { buildTimeline } from "../../src/session/timeline";
 import { parseEntries, parseTime } from "./eventScript";
 
 export interface RecordOptions extends Partial<
-  Pick<Session, "id" | "startedAt" | "utcOffsetMinutes" | "outcome" | "notes"> & MegacodeSetup
+  Pick<Session, "id" | "startedAt" | "utcOffsetMinutes" | "outcome" | "notes" | "details"> &
+    MegacodeSetup
 > {
   script?: string;
   /** The recorded time as `m:ss`: at End, or so far if `isOpen`. */
@@ -28,6 +31,7 @@ export function buildRecord({
   utcOffsetMinutes = 480,
   outcome = null,
   notes = "",
+  details = {},
   scenarioId,
   studentLabel = null,
   script = "",
@@ -52,6 +56,8 @@ export function buildRecord({
   Object.assign(session, {
     outcome,
     notes,
+    details,
+    arrestEndMs: resolveArrestEndMs(buildTimeline(record), outcome, elapsedMs),
     endedAt: isOpen ? null : getEndedAt(session, elapsedMs),
   });
   if (session.kind === "megacode") {

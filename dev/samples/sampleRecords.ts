@@ -39,7 +39,8 @@ const SAMPLES: (RecordOptions & { ageHours: number })[] = [
     script: REFRACTORY_VF_SCRIPT,
     duration: "12:40",
     outcome: "rosc",
-    notes: "Witnessed collapse on the ward. To the catheter lab.",
+    details: { isWitnessed: true, locationId: "ward" },
+    notes: "To the catheter lab.",
   },
   { ageHours: 3.2, ...createMegacodeOptions("Student 4", ["summarizesAloud"]) },
   {

@@ -8,11 +8,13 @@ export const REARREST_SCRIPT = `
   0:00 pea, 0:02 on, 0:45 access io, 1:00 epinephrine, 2:02 off, 2:06 pea, 2:10 on,
   2:40 cause hypovolemia, 3:05 note Two units of blood started, 4:10 off, 4:18 rosc,
   6:30 procedure twelveLeadEcg, 10:00 on, 10:30 epinephrine, 11:10 airway, 12:00 off, 12:04 vf,
-  12:08 shock, 12:10 on, 14:10 off, 14:17 rosc, 15:30 norepinephrinePostRosc`;
+  12:08 shock, 12:10 on, 12:20 tube confirmed, 12:30 etco2 16, 13:50 etco2 38, 14:10 off, 14:17 rosc,
+  15:00 vitals 82 48 118 94, 15:30 norepinephrinePostRosc 0.1 mcg/kg/min, 17:50 vitals 104 60 104 96`;
 
 export const BRADYCARDIA_SCRIPT = `
-  0:10 pulse, 0:40 procedure twelveLeadEcg, 1:00 atropine, 4:10 atropine, 5:30 pacing,
-  6:20 note Capture at 70 mA`;
+  0:10 pulse, 0:20 sinusBradycardia, 0:25 vitals 78 46 38 93, 0:30 unstable,
+  0:40 procedure twelveLeadEcg, 1:00 atropine, 3:40 vitals 74 44 41 94, 4:10 atropine,
+  5:30 pacing 70 70 mechanical, 7:10 vitals 108 64 70 97, 7:20 improved`;
 
 /** Returns a prolonged arrest of exactly `eventCount` events, at about 4.4 events a cycle. */
 export function createLongArrestScript(eventCount: number): { script: string; duration: string } {

@@ -1,19 +1,15 @@
 import type { TFunction } from "i18next";
-import { getLocalTimestamp } from "../format/formatSessionTime";
-import type { Session, SessionRecord } from "../record/sessionRecord";
-import { createCsv } from "./createCsv";
-import { createHandoverNote } from "./createHandoverNote";
+import { getLocalTimestamp, type SessionStart } from "../format/formatSessionTime";
+import type { SessionRecord } from "../record/sessionRecord";
+import { createCodeRecord } from "./createCodeRecord";
+import { createEventCsv } from "./createEventCsv";
 import { createProgressNote } from "./createProgressNote";
 
 /** Without it, Excel and some viewers read Chinese text in a legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";
+const MIME_TYPES = { csv: "text/csv", txt: "text/plain" };
 
-const FORMATS = {
-  csv: { mimeType: "text/csv", createContent: createCsv },
-  txt: { mimeType: "text/plain", createContent: createHandoverNote },
-};
-
-export type ExportFormat = keyof typeof FORMATS;
+export type ExportFormat = keyof typeof MIME_TYPES;
 
 export interface ExportFile {
   fileName: string;
@@ -21,17 +17,25 @@ export interface ExportFile {
   content: string;
 }
 
+export function createFile(baseName: string, format: ExportFormat, text: string): ExportFile {
+  return {
+    fileName: `${baseName}.${format}`,
+    mimeType: MIME_TYPES[format],
+    content: BYTE_ORDER_MARK + text,
+  };
+}
+
 export function createExportFile(
   record: SessionRecord,
   format: ExportFormat,
   t: TFunction,
 ): ExportFile {
-  const { mimeType, createContent } = FORMATS[format];
-  return {
-    fileName: `${getBaseName(record.session)}.${format}`,
-    mimeType,
-    content: BYTE_ORDER_MARK + createContent(record, t),
-  };
+  const createText = format === "csv" ? createEventCsv : createCodeRecord;
+  return createFile(
+    createBaseName(record.session.kind, record.session),
+    format,
+    createText(record, t),
+  );
 }
 
 export function createProgressFile(
@@ -39,14 +43,15 @@ export function createProgressFile(
   elapsedMs: number,
   t: TFunction,
 ): ExportFile {
-  return {
-    fileName: `${getBaseName(record.session)}_summary.txt`,
-    mimeType: FORMATS.txt.mimeType,
-    content: BYTE_ORDER_MARK + createProgressNote(record, elapsedMs, t),
-  };
+  return createFile(
+    `${createBaseName(record.session.kind, record.session)}_summary`,
+    "txt",
+    createProgressNote(record, elapsedMs, t),
+  );
 }
 
-function getBaseName(session: Session): string {
-  const { date, time } = getLocalTimestamp(session);
-  return `${session.kind}_${date}_${time.replaceAll(":", "")}`;
+/** `live_2027-01-09_143005`. */
+export function createBaseName(prefix: string, instant: SessionStart): string {
+  const { date, time } = getLocalTimestamp(instant);
+  return `${prefix}_${date}_${time.replaceAll(":", "")}`;
 }

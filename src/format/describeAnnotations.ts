@@ -3,9 +3,12 @@ import { type EventData, isDose } from "../record/eventData";
 import { setDoseAmount } from "../record/eventFactories";
 import { type CorrectedEvent, isLive } from "../record/sessionEvent";
 import type { EventRow } from "../session/eventRows";
+import { isDefibrillation } from "../session/patient/applyArrestRhythm";
 import { isArrestTreatment } from "../session/patient/applyCirculation";
+import { getDrugKey } from "../session/patient/applyTreatment";
 import { formatOffset } from "../time/formatTime";
 import { MINUTE_MS } from "../time/time";
+import { describeEnergy } from "./describeCare";
 import { describeEvent } from "./describeEvent";
 import { joinTextParts } from "./joinTextParts";
 
@@ -29,10 +32,31 @@ export function describeAnnotations(row: EventRow, t: TFunction): string {
   ]);
 }
 
-/** The description followed by its annotations, for exports. */
-export function describeRowInFull(row: EventRow, t: TFunction): string {
+/** `Shock 2 · 200 J` or `Epinephrine 1 mg · dose 2`. Any other event has no number. */
+export function describeNumberedRow({ event, timelineEvent }: EventRow, t: TFunction): string {
+  const description = describeEvent(event, t);
+  if (!timelineEvent) return description;
+
+  const { after } = timelineEvent;
+  if (event.type === "shock" && isDefibrillation(event, after)) {
+    return joinTextParts([
+      t("session.shockNumber", { shockNumber: after.defibrillations.length }),
+      describeEnergy(event.payload.energyJoules, t),
+    ]);
+  }
+  if (event.type !== "drug") return description;
+
+  const drugKey = getDrugKey(event.payload);
+  const doseNumber = after.doses.filter(
+    ({ type, payload }) => type === "drug" && getDrugKey(payload) === drugKey,
+  ).length;
+  return joinTextParts([description, t("review.doseNumber", { doseNumber })]);
+}
+
+/** `description` followed by the row's annotations, for exports. */
+export function annotateDescription(description: string, row: EventRow, t: TFunction): string {
   const annotations = describeAnnotations(row, t);
-  return describeEvent(row.event, t) + (annotations === "" ? "" : ` [${annotations}]`);
+  return description + (annotations === "" ? "" : ` [${annotations}]`);
 }
 
 function describeOriginalValue(event: CorrectedEvent, t: TFunction): string | null {

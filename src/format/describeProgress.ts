@@ -1,31 +1,21 @@
 import type { TFunction } from "i18next";
-import { CAUSE_IDS, CAUSE_STATUSES } from "../clinical/reversibleCauses";
-import type { EventType, PayloadOf } from "../record/eventData";
+import type { EventType } from "../record/eventData";
 import type { EventOf, EventTime } from "../record/sessionEvent";
 import { getDrugTotals } from "../session/drugTotals";
 import { getEpisodes } from "../session/episodes";
 import { summarizeEpisode } from "../session/episodeSummary";
 import type { PatientState } from "../session/patient/patientState";
 import { getLoggedRhythms, getPatientState, type Timeline } from "../session/timeline";
+import { describeCauses, describeEnergy, describeFluids, getRhythmNames } from "./describeCare";
 import { describeDrugTotal, getGivenDrugName } from "./describeDose";
-import {
-  describeAirway,
-  describeEvent,
-  describeFinding,
-  describePacingSettings,
-  formatEnergy,
-} from "./describeEvent";
+import { describeAirway, describeEvent, describePacingSettings } from "./describeEvent";
+import type { LabeledValue } from "./describeSummary";
 import { formatApproximateDuration, formatWordedDuration } from "./formatDuration";
 import { formatClockMinute, type SessionStart } from "./formatSessionTime";
 import { joinTextParts } from "./joinTextParts";
 
 /** A longer sequence shows its first rhythm and its last two. */
 const MAX_RHYTHM_COUNT = 4;
-
-interface LabeledValue {
-  label: string;
-  value: string;
-}
 
 /** Returns the session so far as the lines of a spoken handover. Empty lines are left out. */
 export function describeProgress(
@@ -45,8 +35,7 @@ export function describeProgress(
   function describeShocks(shocks: EventOf<"shock">[]): string {
     const lastShock = shocks.at(-1);
     if (!lastShock) return "";
-    const { energyJoules } = lastShock.payload;
-    const energy = energyJoules === null ? t("summary.energyUnknown") : formatEnergy(energyJoules);
+    const energy = describeEnergy(lastShock.payload.energyJoules, t);
     return t("summary.shocks", { shockCount: shocks.length, energy, age: describeAge(lastShock) });
   }
 
@@ -113,13 +102,9 @@ function describeCirculation(
 }
 
 function describeRhythmSequence(timeline: Timeline, t: TFunction): string {
-  const codes = getLoggedRhythms(timeline)
-    .map(({ code }) => code)
-    .filter((code) => code !== "organized");
-  const names = codes
-    .filter((code, index) => code !== codes[index - 1])
-    .map((code) => t(`rhythms.${code}.name`));
-  if (names.length === 1 && codes.length > 1)
+  const names = getRhythmNames(timeline, t);
+  const checkCount = getLoggedRhythms(timeline).filter(({ code }) => code !== "organized").length;
+  if (names.length === 1 && checkCount > 1)
     return t("summary.rhythmThroughout", { rhythm: names[0] });
   return (names.length > MAX_RHYTHM_COUNT ? [names[0], "…", ...names.slice(-2)] : names).join(
     " → ",
@@ -151,37 +136,4 @@ function describeSupport(
       value: accessRoute ? t(`drugs.routes.${accessRoute}`) : t("summary.notRecorded"),
     },
   ];
-}
-
-function describeCauses({ causes, findingIds }: PatientState, t: TFunction): LabeledValue[] {
-  const separator = t("common.listSeparator");
-  return [
-    ...CAUSE_STATUSES.map((status) => ({
-      label: t(`sheets.causes.statuses.${status}`),
-      value: CAUSE_IDS.filter((causeId) => causes[causeId] === status)
-        .map((causeId) => t(`causes.${causeId}.name`))
-        .join(separator),
-    })),
-    {
-      label: t("protocols.onRecord"),
-      value: findingIds.map((id) => describeFinding(id, t)).join(separator),
-    },
-  ];
-}
-
-/** Totals each kind of fluid. One entry with no volume makes its total unknown. */
-function describeFluids(timeline: Timeline, t: TFunction): string {
-  const volumesMl = new Map<PayloadOf<"fluid">["kind"], number | null>();
-  for (const { payload } of timeline.filter((event) => event.type === "fluid")) {
-    const earlierMl = volumesMl.get(payload.kind);
-    volumesMl.set(
-      payload.kind,
-      earlierMl === null || payload.volumeMl === null ? null : (earlierMl ?? 0) + payload.volumeMl,
-    );
-  }
-  return joinTextParts(
-    [...volumesMl].map(([kind, volumeMl]) =>
-      describeEvent({ type: "fluid", payload: { kind, volumeMl } }, t),
-    ),
-  );
 }

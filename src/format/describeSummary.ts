@@ -1,54 +1,53 @@
 import type { TFunction } from "i18next";
-import type { en } from "../i18n/en";
-import type { ArrestDetails, Outcome, Session } from "../record/sessionRecord";
-import { getDrugTotals } from "../session/drugTotals";
-import type { Delay } from "../session/episodeSummary";
-import type { PatientState } from "../session/patient/patientState";
+import type { RhythmCode } from "../clinical/rhythms";
+import type { ArrestDetails, Outcome } from "../record/sessionRecord";
+import { type EpisodeSummary, getEpisodeDurationMs } from "../session/episodeSummary";
 import type { SessionSummary } from "../session/sessionSummary";
-import { formatDuration, formatOffset } from "../time/formatTime";
-import { describeDrugTotal, getGivenDrugName } from "./describeDose";
-import { formatPause, NO_VALUE } from "./formatDuration";
+import { formatOffset } from "../time/formatTime";
+import { formatPause, formatWordedDuration } from "./formatDuration";
 import { joinTextParts } from "./joinTextParts";
 
-export type FigureId = keyof typeof en.review.figures;
+export interface LabeledValue {
+  label: string;
+  value: string;
+}
 
-/** Returns every summary figure as text, in the order of a handover. Review and export share it. */
-export function describeSummary(
-  summary: SessionSummary,
-  { outcome, details }: Pick<Session, "outcome" | "details">,
+/** `VF arrest`, `Cardiac arrest`, `SVT`, or `Live session` if nothing is known. */
+export function describeCase(
+  firstRhythm: RhythmCode | null,
+  hasArrest: boolean,
   t: TFunction,
-): Record<FigureId, string> {
-  const joinList = (items: string[]): string => items.join(t("common.listSeparator")) || NO_VALUE;
-  const { episodes, patient, originMs } = summary;
-  const [firstEpisode] = episodes;
-  const formatTime = (tMs: number | null): string =>
-    tMs === null ? t("review.unknown") : formatOffset(tMs - originMs);
-  const formatEndTimes = (kind: "rosc" | "stop"): string =>
-    joinList(episodes.flatMap(({ end }) => (end?.kind === kind ? formatTime(end.tMs) : [])));
+): string {
+  if (!firstRhythm) return t(hasArrest ? "events.arrest" : "review.kinds.live");
+  if (firstRhythm === "shockable" || firstRhythm === "nonShockable")
+    return t(`review.cases.${firstRhythm}`);
 
-  return {
-    outcome: describeOutcome(outcome, episodes.length > 0, t),
-    duration: formatOffset(summary.durationMs),
-    firstRhythm: formatNullable(summary.firstRhythm, (rhythm) => t(`rhythms.${rhythm}.name`)),
-    rosc: formatEndTimes("rosc"),
-    stop: formatEndTimes("stop"),
-    cycles: formatNullable(summary.cycleCount, String),
-    shocks: String(patient.defibrillations.length),
-    cardioversions: String(patient.cardioversions.length),
-    drugs: describeDrugsGiven(patient, t).join("; ") || NO_VALUE,
-    ccf: formatNullable(summary.ccfPercent, (percent) => `${percent}%`),
-    arrestOnset: firstEpisode ? formatTime(firstEpisode.onsetMs) : NO_VALUE,
-    firstShock: describeDelay(firstEpisode?.firstShockDelayMs ?? null, t),
-    firstEpinephrine: describeDelay(firstEpisode?.firstEpinephrineDelayMs ?? null, t),
-    longestPause: formatNullable(summary.longestPause, (pause) =>
-      t("review.pauseAt", {
-        duration: formatPause(pause.durationMs, t),
-        offset: formatTime(pause.startMs),
-      }),
-    ),
-    longPauses: formatNullable(summary.longPauseCount, String),
-    details: describeArrestDetails(details, t) || NO_VALUE,
-  };
+  const rhythm = t(`rhythms.${firstRhythm}.name`);
+  return hasArrest ? t("review.cases.arrest", { rhythm }) : rhythm;
+}
+
+/** `VF arrest, ROSC after 9 min 36 s` or `SVT, converted`. */
+export function describeHeadline(
+  { firstRhythm, episodes, resultId }: SessionSummary,
+  t: TFunction,
+): string {
+  const [episode] = episodes;
+  const lastEnd = episodes.at(-1)?.end;
+  const parts = [describeCase(firstRhythm, episode !== undefined, t)];
+
+  if (episodes.length > 1)
+    parts.push(t(`review.lastEnds.${lastEnd?.kind ?? "none"}`, { episodeCount: episodes.length }));
+  else if (episode) parts.push(describeEpisodeEnd(episode, t));
+  else if (resultId) parts.push(t(`findings.observations.${resultId}`).toLowerCase());
+  return parts.join(t("review.clauseSeparator"));
+}
+
+/** `ROSC after 9 min 36 s`. */
+export function describeEpisodeEnd(episode: EpisodeSummary, t: TFunction): string {
+  const durationMs = getEpisodeDurationMs(episode);
+  const duration =
+    durationMs === null ? t("summary.durationUnknown") : formatWordedDuration(durationMs, t);
+  return t(`review.ends.${episode.end?.kind ?? "none"}`, { duration });
 }
 
 export function describeOutcome(
@@ -59,8 +58,48 @@ export function describeOutcome(
   return t(`review.outcomes.${outcome ?? (hasArrested ? "unrecorded" : "none")}`);
 }
 
-function describeDelay(delayMs: Delay, t: TFunction): string {
-  return delayMs === "unknown" ? t("review.unknown") : formatNullable(delayMs, formatDuration);
+interface DescribedDelay extends LabeledValue {
+  actionId: keyof EpisodeSummary["firstTimesMs"];
+  /** What the delay counts from. Absent if there is no figure. */
+  basis?: string;
+}
+
+/** The times to an episode's first CPR, shock and epinephrine. */
+export function describeDelays(episode: EpisodeSummary, t: TFunction): DescribedDelay[] {
+  const delays = [
+    ["cpr", episode.firstCprDelayMs],
+    ["shock", episode.firstShockDelayMs],
+    ["epinephrine", episode.firstEpinephrineDelayMs],
+  ] as const;
+
+  return delays.map(([actionId, delayMs]) => {
+    const label = t(`review.firstActions.${actionId}`);
+    if (typeof delayMs !== "number")
+      return { actionId, label, value: t(delayMs ? "review.unknown" : "review.noneLogged") };
+
+    const onsetId = episode.onsetMs === 0 ? "start" : "arrest";
+    const basisId = actionId === "shock" && episode.isShockTimedFromRhythm ? "rhythm" : onsetId;
+    return {
+      actionId,
+      label,
+      value: formatWordedDuration(delayMs, t),
+      basis: t(`review.delayBases.${basisId}`),
+    };
+  });
+}
+
+/** `26 s at 04:57`, or `null` if there was no pause. */
+export function describeLongestPause(
+  { longestPause, originMs }: SessionSummary,
+  t: TFunction,
+): string | null {
+  return (
+    longestPause &&
+    t("review.pauseAt", {
+      duration: formatPause(longestPause.durationMs, t),
+      offset: formatOffset(longestPause.startMs - originMs),
+    })
+  );
 }
 
 /** Empty if no detail was given. */
@@ -75,21 +114,4 @@ export function describeArrestDetails(
       t(isMonitored ? "end.details.monitored" : "end.details.unmonitored"),
     locationId && t(`end.details.locations.${locationId}`),
   ]);
-}
-
-/** Returns one text per drug given by bolus, then one per infusion. */
-export function describeDrugsGiven(patient: PatientState, t: TFunction): string[] {
-  const infusions = patient.doses
-    .filter(({ type }) => type === "infusion")
-    .map(({ payload }) => t("events.infusionOf", { drug: getGivenDrugName(payload) }));
-  return [
-    ...getDrugTotals(patient).map((total) =>
-      `${getGivenDrugName(total.lastDose.payload)} ${describeDrugTotal(total, t)}`.trim(),
-    ),
-    ...new Set(infusions),
-  ];
-}
-
-function formatNullable<Value>(value: Value | null, formatValue: (value: Value) => string): string {
-  return value === null ? NO_VALUE : formatValue(value);
 }

@@ -1,4 +1,5 @@
 import type { RhythmCode } from "../clinical/rhythms";
+import type { EventTime } from "../record/sessionEvent";
 import { getDisplayedRhythm } from "../session/patient/patientState";
 import type { Timeline } from "../session/timeline";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../time/time";
@@ -10,10 +11,8 @@ const TICK_STEPS_MS = [
   ...[1, 2, 4, 5, 10, 15, 30].map((minutes) => minutes * MINUTE_MS),
 ];
 
-export interface RhythmSpan {
+export interface RhythmSpan extends TimeSpan {
   rhythm: RhythmCode;
-  startMs: number;
-  durationMs: number;
 }
 
 interface MarkerCluster {
@@ -21,13 +20,36 @@ interface MarkerCluster {
   eventCount: number;
 }
 
-/** Returns at most five round times from 0 to `durationMs`. */
-export function getAxisTicksMs(durationMs: number): number[] {
+export interface TimeSpan {
+  startMs: number;
+  durationMs: number;
+}
+
+/** Returns at most five round offsets within `span`. */
+export function getAxisTicksMs({ startMs, durationMs }: TimeSpan): number[] {
   const minStepMs = durationMs / MAX_TICK_INTERVAL_COUNT;
   const stepMs =
     TICK_STEPS_MS.find((candidateMs) => candidateMs >= minStepMs) ??
     Math.ceil(minStepMs / HOUR_MS) * HOUR_MS;
-  return Array.from({ length: Math.floor(durationMs / stepMs) + 1 }, (_, index) => index * stepMs);
+  const firstMs = Math.ceil(startMs / stepMs) * stepMs;
+  return Array.from(
+    { length: Math.floor((startMs + durationMs - firstMs) / stepMs) + 1 },
+    (_, index) => firstMs + index * stepMs,
+  );
+}
+
+/** Returns the part of `span` inside `view`, timed from the view's start, or `null` if there is none. */
+export function clipSpan<Span extends TimeSpan>(span: Span, view: TimeSpan): Span | null {
+  const startMs = Math.max(span.startMs - view.startMs, 0);
+  const endMs = Math.min(span.startMs + span.durationMs - view.startMs, view.durationMs);
+  return endMs > startMs ? { ...span, startMs, durationMs: endMs - startMs } : null;
+}
+
+/** Returns the timed events inside `view`, timed from its start. */
+export function clipEvents<Event extends EventTime>(events: Event[], view: TimeSpan): Event[] {
+  return events
+    .map((event) => ({ ...event, tMs: event.tMs - view.startMs }))
+    .filter(({ tMs, timing }) => timing !== "untimed" && tMs >= 0 && tMs <= view.durationMs);
 }
 
 /** Returns the spans over which the rhythm on record stayed the same. */

@@ -28,6 +28,6 @@ export function describeDay(session: SessionStart, todayNumber: number, t: TFunc
   return ageDays === 1 ? t("history.yesterday") : formatSessionDate(session, t);
 }
 
-function getStartDayNumber({ startedAt, utcOffsetMinutes }: SessionStart): number {
+export function getStartDayNumber({ startedAt, utcOffsetMinutes }: SessionStart): number {
   return getDayNumber(Date.parse(startedAt), utcOffsetMinutes);
 }

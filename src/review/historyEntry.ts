@@ -1,9 +1,13 @@
 import { z } from "zod";
+import { RHYTHM_CODES } from "../clinical/rhythms";
 import { isPassingScore } from "../megacode/verdict";
 import { baseSessionSchema, type SessionRecord } from "../record/sessionRecord";
-import { summarizeRecord } from "../session/sessionSummary";
+import { RESULT_IDS } from "../session/sessionSummary";
+import { isRosc } from "../session/timeline";
+import { reviewRecord } from "./sessionReview";
+import { TARGET_IDS, TARGET_STATUSES } from "./targets";
 
-/** What a History row shows of an ended session. */
+/** What History shows and counts of an ended session. */
 export const historyEntrySchema = baseSessionSchema
   .pick({ id: true, startedAt: true, utcOffsetMinutes: true, outcome: true })
   .extend({
@@ -11,6 +15,11 @@ export const historyEntrySchema = baseSessionSchema
     studentLabel: z.string().nullable(),
     durationMs: z.number(),
     ccfPercent: z.number().nullable(),
+    firstRhythm: z.enum(RHYTHM_CODES).nullable(),
+    resultId: z.enum(RESULT_IDS).nullable(),
+    hasArrest: z.boolean(),
+    hasRosc: z.boolean(),
+    targets: z.partialRecord(z.enum(TARGET_IDS), z.enum(TARGET_STATUSES)),
     result: z.object({ total: z.number(), isPassed: z.boolean() }).nullable(),
   });
 
@@ -19,9 +28,10 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 export function createHistoryEntry(record: SessionRecord): HistoryEntry {
   const { session } = record;
   const { id, kind, startedAt, utcOffsetMinutes, outcome, studentLabel } = session;
-  const { durationMs, ccfPercent } = summarizeRecord(record);
+  const { timeline, summary, targets } = reviewRecord(record);
+  const { durationMs, ccfPercent, firstRhythm, resultId, episodes } = summary;
   const score = session.kind === "megacode" ? session.score : null;
-  const result = score && { total: score.total, isPassed: isPassingScore(score) };
+
   return {
     id,
     kind,
@@ -31,7 +41,12 @@ export function createHistoryEntry(record: SessionRecord): HistoryEntry {
     studentLabel,
     durationMs,
     ccfPercent,
-    result,
+    firstRhythm,
+    resultId,
+    targets,
+    hasArrest: episodes.length > 0,
+    hasRosc: timeline.some(isRosc),
+    result: score && { total: score.total, isPassed: isPassingScore(score) },
   };
 }
 

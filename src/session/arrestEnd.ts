@@ -1,5 +1,5 @@
 import type { Outcome } from "../record/sessionRecord";
-import type { TimeRange } from "../record/timeLimits";
+import { clampTimeMs, type TimeRange } from "../record/timeLimits";
 import { MINUTE_MS } from "../time/time";
 import { getNextPhase } from "./patient/applyCirculation";
 import type { PatientState } from "./patient/patientState";
@@ -46,4 +46,18 @@ export function getArrestEndRange(timeline: Timeline, nowMs: number): TimeRange 
       getNextPhase("pulse", event) === "arrest",
   );
   return { minMs: Math.max(lastArrestEvent?.tMs ?? 0, 0), maxMs: nowMs };
+}
+
+/** Returns when the arrest ended if `outcome` closes one that has no entry for it, and otherwise `null`. */
+export function resolveArrestEndMs(
+  timeline: Timeline,
+  outcome: Outcome | null,
+  nowMs: number,
+  requestedEndMs?: number,
+): number | null {
+  if (!needsArrestEnd(getPatientState(timeline), outcome)) return null;
+  return clampTimeMs(
+    requestedEndMs ?? suggestArrestEndMs(timeline, nowMs),
+    getArrestEndRange(timeline, nowMs),
+  );
 }

@@ -44,7 +44,7 @@ export function getCprCycle(timeline: Timeline, elapsedMs: number): CprCycle {
 }
 
 /** Partitions the recording up to `endMs`. The first span has no event, and starts at 0. */
-function getCycleSpans(timeline: Timeline, endMs: number): CycleSpan[] {
+export function getCycleSpans(timeline: Timeline, endMs: number): CycleSpan[] {
   const liveEvents = timeline.filter(isLive);
   const firstCprStart = liveEvents.find((event) => event.type === "cpr_start");
   const startPhase = (liveEvents[0]?.before ?? getPatientState(timeline)).phase;
@@ -102,9 +102,12 @@ export function advanceCycle(cycle: CprCycle, fromMs: number, toMs: number): Cpr
   };
 }
 
+export function isCountedCycle({ remainingMs }: CprCycle): boolean {
+  return CYCLE_MS - remainingMs >= MIN_COUNTED_CYCLE_MS;
+}
+
 function restartCycle(cycle: CprCycle): CprCycle {
-  const isCounted = CYCLE_MS - cycle.remainingMs >= MIN_COUNTED_CYCLE_MS;
-  return { ...FIRST_CYCLE, number: isCounted ? cycle.number + 1 : cycle.number };
+  return { ...FIRST_CYCLE, number: isCountedCycle(cycle) ? cycle.number + 1 : cycle.number };
 }
 
 function clearsRhythmCheck(event: TimelineEvent): boolean {

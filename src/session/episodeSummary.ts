@@ -14,6 +14,8 @@ export interface EpisodeSummary {
   /** `null` if the record ends in this arrest. Its `tMs` is `null` if that is unknown. */
   end: { kind: "rosc" | "stop"; tMs: number | null } | null;
   firstRhythm: RhythmCode | null;
+  /** When each action was first done; `null` if it was not logged or its time is unknown. */
+  firstTimesMs: Record<"cpr" | "shock" | "epinephrine", number | null>;
   firstCprDelayMs: Delay;
   firstShockDelayMs: Delay;
   /** True if the first rhythm was not shockable, so the shock is timed from when it became so. */
@@ -28,18 +30,24 @@ export function summarizeEpisode({ onsetMs, events, endEvent }: Episode): Episod
   // After a late start, the first tap on Start CPR says nothing about when CPR began.
   const isCprStartUnknown = !events.every(isLive) && cprStarts.every(isLive);
   const isShockTimedFromRhythm = isNonShockable(firstRhythm);
+  const epinephrineDoses = getDoseEvents(events, "epinephrineArrest");
 
   return {
     onsetMs,
     end: endEvent && { kind: isRosc(endEvent) ? "rosc" : "stop", tMs: getKnownTimeMs(endEvent) },
     firstRhythm: firstRhythm ?? null,
+    firstTimesMs: {
+      cpr: isCprStartUnknown ? null : getFirstTimeMs(cprStarts),
+      shock: getFirstTimeMs(shocks),
+      epinephrine: getFirstTimeMs(epinephrineDoses),
+    },
     firstCprDelayMs: isCprStartUnknown ? "unknown" : getDelay(onsetMs, cprStarts),
     firstShockDelayMs: getDelay(
       isShockTimedFromRhythm ? getShockableOnsetMs(events) : onsetMs,
       shocks,
     ),
     isShockTimedFromRhythm,
-    firstEpinephrineDelayMs: getDelay(onsetMs, getDoseEvents(events, "epinephrineArrest")),
+    firstEpinephrineDelayMs: getDelay(onsetMs, epinephrineDoses),
   };
 }
 
@@ -47,12 +55,16 @@ function getKnownTimeMs({ tMs, timing }: EventTime): number | null {
   return timing === "untimed" ? null : tMs;
 }
 
+/** An action with no time may have been the first. */
+function getFirstTimeMs(actions: Timeline): number | null {
+  return actions.some(({ timing }) => timing === "untimed") ? null : (actions[0]?.tMs ?? null);
+}
+
 function getDelay(startMs: number | null, actions: Timeline): Delay {
-  const [firstAction] = actions;
-  if (!firstAction) return null;
-  return startMs === null || actions.some(({ timing }) => timing === "untimed")
-    ? "unknown"
-    : firstAction.tMs - startMs;
+  if (actions.length === 0) return null;
+
+  const firstMs = getFirstTimeMs(actions);
+  return startMs === null || firstMs === null ? "unknown" : firstMs - startMs;
 }
 
 /** A shock before any rhythm shows that it was shockable. A late entry of the rhythm names it. */
@@ -78,4 +90,10 @@ function getShockableOnsetMs(events: Timeline): number | null {
       isShockable(getEventRhythm(candidate)) || isDefibrillation(candidate, candidate.after),
   );
   return event && event.type !== "shock" ? getKnownTimeMs(event) : null;
+}
+
+/** Returns `null` if the episode has not ended, or if either of its times is unknown. */
+export function getEpisodeDurationMs({ onsetMs, end }: EpisodeSummary): number | null {
+  const endMs = end?.tMs ?? null;
+  return onsetMs === null || endMs === null ? null : endMs - onsetMs;
 }

@@ -1,4 +1,4 @@
-import type { RhythmCode } from "../clinical/rhythms";
+import { getRhythmCategory, type RhythmCode } from "../clinical/rhythms";
 import { getRecordedMs, type SessionRecord } from "../record/sessionRecord";
 import {
   calculateCcfPercent,
@@ -12,6 +12,18 @@ import { type EpisodeSummary, summarizeEpisode } from "./episodeSummary";
 import type { PatientState } from "./patient/patientState";
 import { buildRecordTimeline, getOriginMs, getPatientState, type Timeline } from "./timeline";
 
+/** The observations that state how a treatment with a pulse turned out. */
+export const RESULT_IDS = [
+  "converted",
+  "notConverted",
+  "improved",
+  "notImproved",
+  "rateControlled",
+  "stillFast",
+  "settling",
+  "noRecurrence",
+] as const;
+
 /** A `null` figure does not apply to the session. */
 export interface SessionSummary {
   /** The `tMs` that the duration and all offsets count from. */
@@ -21,6 +33,8 @@ export interface SessionSummary {
   episodes: EpisodeSummary[];
   /** The first rhythm of the first arrest, or the first one named if there was no arrest. */
   firstRhythm: RhythmCode | null;
+  /** The last result, unless a rhythm other than sinus was named after it. */
+  resultId: (typeof RESULT_IDS)[number] | null;
   cycleCount: number | null;
   ccfPercent: number | null;
   longestPause: CprInterval | null;
@@ -40,12 +54,23 @@ export function summarizeSession(timeline: Timeline, recordedMs: number): Sessio
     patient: getPatientState(timeline),
     episodes,
     firstRhythm: episodes[0] ? episodes[0].firstRhythm : firstNamedRhythm,
+    resultId: getResultId(timeline),
     cycleCount: episodes.length === 0 ? null : countCprCycles(timeline, recordedMs),
     ccfPercent,
     longestPause:
       [...pauses].sort((first, second) => second.durationMs - first.durationMs)[0] ?? null,
     longPauseCount: ccfPercent === null ? null : pauses.filter(isLongPause).length,
   };
+}
+
+function getResultId(timeline: Timeline): SessionSummary["resultId"] {
+  let resultId: SessionSummary["resultId"] = null;
+  for (const { type, payload } of timeline) {
+    if (type === "rhythm" && getRhythmCategory(payload.rhythm) !== "organized") resultId = null;
+    if (type === "observation")
+      resultId = RESULT_IDS.find((id) => id === payload.observationId) ?? resultId;
+  }
+  return resultId;
 }
 
 export function summarizeRecord(record: SessionRecord): SessionSummary {

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { type HistoryEntry, historyEntrySchema, isFinalEntry } from "../review/historyEntry";
 
 /** Raise it with any change to a row's fields, or to a rule behind one of its figures. */
-const INDEX_VERSION = 2;
+const INDEX_VERSION = 3;
 
 const indexSchema = z.object({
   version: z.literal(INDEX_VERSION),

@@ -4,6 +4,9 @@ import { getRegimen, isArrestRegimen, REGIMEN_IDS } from "../drugs/regimens";
 import { normalizeInput } from "../input/parseInput";
 import { IO_ACCESS, IV_ACCESS, PACING_STARTED, TWELVE_LEAD_ECG } from "../record/eventFactories";
 import type { Correction, EventChange } from "../record/sessionEvent";
+import { getRecordedMs, type SessionRecord } from "../record/sessionRecord";
+import { resolveArrestEndMs } from "../session/arrestEnd";
+import { buildTimeline } from "../session/timeline";
 
 const PRESET_NOTES = {
   ivAccess: IV_ACCESS,
@@ -56,6 +59,16 @@ export function migrateVersion1(storedRecord: unknown): unknown {
     corrections: events.flatMap(extractCorrections),
     protocol: null,
   };
+}
+
+/** Format 1 stored no time with an outcome, so it gets the time that End would have offered. */
+export function addArrestEnd(record: SessionRecord): SessionRecord {
+  const arrestEndMs = resolveArrestEndMs(
+    buildTimeline(record),
+    record.session.outcome,
+    getRecordedMs(record),
+  );
+  return { ...record, session: { ...record.session, arrestEndMs } };
 }
 
 /** Format 1 did not time its corrections, so each takes the entry time of its event. */

@@ -9,7 +9,7 @@ import {
 import { getAirwayMode, type PatientState } from "../session/patient/patientState";
 import { deriveSession, getSessionSnapshot } from "../session/sessionSnapshot";
 import { buildTimeline } from "../session/timeline";
-import { migrateVersion1 } from "./migrateVersion1";
+import { addArrestEnd, migrateVersion1 } from "./migrateVersion1";
 
 const RECORD_VERSION = 2;
 
@@ -50,7 +50,7 @@ export function parseRecord(json: string): SessionRecord {
   const { version, ...record } = storedRecordSchema.parse(
     stored.version === 1 ? migrateVersion1(stored) : stored,
   );
-  return record;
+  return stored.version === 1 ? addArrestEnd(record) : record;
 }
 
 function getSessionState(session: Session, patient: PatientState): "active" | "paused" | "ended" {

@@ -16,7 +16,7 @@ import { parseRecord } from "./recordFormat";
 import { parseSettings } from "./settingsFormat";
 
 const READ_TIMEOUT_MS = 4000;
-const MAX_CONCURRENT_READS = 16;
+export const MAX_CONCURRENT_READS = 16;
 
 interface StoredSessions {
   entries: HistoryEntry[];

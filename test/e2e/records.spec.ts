@@ -14,7 +14,7 @@ test("a History row can be swiped away", async ({ app, page }) => {
 
 test("an exported CSV downloads and parses", async ({ app }) => {
   await app.openApp({ query: "samples" });
-  await app.tapControl("Today");
+  await app.tapControl("VF arrest");
   const rows = parse(await app.downloadExport("Export CSV"), { bom: true, columns: true });
   expect(rows[3]).toEqual({
     offset: "00:00:46",
@@ -51,4 +51,16 @@ test("a Megacode can be run, scored and exported", async ({ app, page }) => {
   expect(await app.downloadExport("Export text")).toMatch(
     /TRAINING.*Student: Student 8.*Not passed.*Leadership: 10\/20/s,
   );
+});
+
+test("swiping a second History row closes the first", async ({ app, page }) => {
+  await app.openApp({ query: "samples" });
+  await app.tapControl("History", "tab");
+  const { x } = await app.getControl("Student 4").boundingBox();
+  await swipeRowLeft(page, app.getControl("Student 4"));
+  await swipeRowLeft(page, app.getControl("Student 3"));
+
+  await expect
+    .poll(async () => (await app.getControl("Student 4").boundingBox()).x)
+    .toBeCloseTo(x, 0);
 });

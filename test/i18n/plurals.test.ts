@@ -3,9 +3,9 @@ delete Intl.PluralRules;
 const { createI18n } = jest.requireActual("../../src/i18n/createI18n");
 
 it.each([
-  ["en", 1, "1 shock"],
-  ["en", 2, "2 shocks"],
-  ["zh-Hant", 1, "電擊 1 次"],
+  ["en", 1, "1 cycle"],
+  ["en", 2, "2 cycles"],
+  ["zh-Hant", 1, "1 輪"],
 ])("in %s writes a count of %i as %j", (language, count, expected) => {
-  expect(createI18n(language).t("review.shockCount", { count })).toBe(expected);
+  expect(createI18n(language).t("review.cycleCount", { count })).toBe(expected);
 });

@@ -42,11 +42,7 @@ it("writes no dose or energy into a string", () => {
 });
 
 it("resolves every shared figure", () => {
-  expect(
-    ENGLISH_STRINGS.filter(([key]) =>
-      /{{(dose|firstDose|laterDose|infusion|maximum|joules)\./.test(tEnglish(key)),
-    ),
-  ).toEqual([]);
+  expect(ENGLISH_STRINGS.filter(([key]) => /{{\w+\./.test(tEnglish(key)))).toEqual([]);
 });
 
 it("uses every dose figure", () => {

@@ -8,7 +8,11 @@ it.each([
   ["96:00", "0:00 30:00 1:00:00 1:30:00"],
   ["600:00", "0:00 3:00:00 6:00:00 9:00:00"],
 ])("labels an axis of %s with %s", (duration, expected) => {
-  expect(getAxisTicksMs(parseTime(duration)).map(formatDuration).join(" ")).toBe(expected);
+  expect(
+    getAxisTicksMs({ startMs: 0, durationMs: parseTime(duration) })
+      .map(formatDuration)
+      .join(" "),
+  ).toBe(expected);
 });
 
 it("merges markers that would overlap", () => {

@@ -45,7 +45,7 @@ it("shows a ROSC time in Review for a session ended as ROSC with no entry for it
 
   await endSessionAs("ROSC");
 
-  expect(screen.getByText("ROSC at 02:03")).toBeOnTheScreen();
+  expect(screen.getByText("Cardiac arrest, ROSC after 2 min 3 s")).toBeOnTheScreen();
 });
 
 it("stores a changed time of the stop", async () => {

@@ -27,14 +27,15 @@ describe("Session Review", () => {
 
   it("shows the summary figures", () => {
     const expectedTexts = [
-      "12:40",
-      "ROSC at 09:36",
-      "4 cycles · 4 shocks · 3 doses",
-      "Epinephrine 2 mg, 2 doses",
+      "VF arrest, ROSC after 9 min 36 s",
+      "12 min 40 s in all · 4 cycles",
+      "4 · 200 J",
+      "2 mg, 2 doses",
       "90%",
-      "0:46",
-      "3:20",
-      "1 pause over 10 s: 26 s at 04:57",
+      "4 s",
+      "46 s",
+      "3 min 20 s",
+      "At +04:57 · 1 over 10 s",
     ];
     expect(expectedTexts.filter((text) => screen.queryByText(text) === null)).toEqual([]);
   });
@@ -53,6 +54,14 @@ describe("Session Review", () => {
   it("keeps the saved notes when the text passes the limit", async () => {
     await typeText("Notes", "x".repeat(MAX_SESSION_NOTES_LENGTH + 1));
     expect(device.getStoredRecords()[0].session.notes).toBe("Witnessed");
+  });
+
+  it("says why it does not export while the notes pass the limit", async () => {
+    await typeText("Notes", "x".repeat(MAX_SESSION_NOTES_LENGTH + 1));
+    await pressControl("Export text");
+
+    expect(screen.getByText("Not exported: the notes are too long")).toBeOnTheScreen();
+    expect(device.sharedFiles).toEqual([]);
   });
 
   it.each([

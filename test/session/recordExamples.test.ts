@@ -2,8 +2,8 @@ import { parse } from "csv-parse/sync";
 import { buildRecord } from "../../dev/samples/buildRecord";
 import { parseEntries, parseTime } from "../../dev/samples/eventScript";
 import { createLongArrestScript } from "../../dev/samples/sampleScripts";
-import { createCsv } from "../../src/export/createCsv";
-import { createHandoverNote } from "../../src/export/createHandoverNote";
+import { createCodeRecord } from "../../src/export/createCodeRecord";
+import { createEventCsv } from "../../src/export/createEventCsv";
 import { MAX_EVENT_COUNT } from "../../src/input/limits";
 import { findEntryRefusal } from "../../src/record/entryRules";
 import { getImpliedOutcome, suggestArrestEndMs } from "../../src/session/arrestEnd";
@@ -61,7 +61,7 @@ describe("a pause at 2:03 in a session ended as ROSC at 3:30", () => {
   });
 
   it("has its ROSC at 2:03 in the text export", () => {
-    expect(createHandoverNote(record, tEnglish)).toMatch(/ROSC.*02:03/);
+    expect(createCodeRecord(record, tEnglish)).toMatch(/End: 15:02:03 · ROSC after 2 min 3 s/);
   });
 
   it("has a CCF of 100", () => {
@@ -69,7 +69,7 @@ describe("a pause at 2:03 in a session ended as ROSC at 3:30", () => {
   });
 
   it("adds no CSV row", () => {
-    expect(parse(createCsv(record, tEnglish), { columns: true })).toHaveLength(2);
+    expect(parse(createEventCsv(record, tEnglish), { columns: true })).toHaveLength(2);
   });
 });
 
@@ -141,7 +141,7 @@ describe("a start 4 min after the arrest, and 2 min after a shock and epinephrin
   });
 
   it("counts offsets from the arrest, and changes no clock time", () => {
-    expect(createCsv(buildRecord({ script }), tEnglish)).toContain(
+    expect(createEventCsv(buildRecord({ script }), tEnglish)).toContain(
       "00:04:02,2027-01-09T14:30:07+08:00,cpr_start",
     );
   });
@@ -164,7 +164,7 @@ describe("a reported shock and dose with no times", () => {
   });
 
   it("are exported with no time", () => {
-    expect(createCsv(buildRecord({ script }), tEnglish)).toContain(
+    expect(createEventCsv(buildRecord({ script }), tEnglish)).toContain(
       '\n,,shock,"Shock 200 J [Reported, time unknown]"',
     );
   });

@@ -1,5 +1,5 @@
 import { parse } from "csv-parse/sync";
-import { createCsv } from "../../src/export/createCsv";
+import { createEventCsv } from "../../src/export/createEventCsv";
 import { applyCorrections } from "../../src/record/sessionEvent";
 import { buildTimeline, getPatientState } from "../../src/session/timeline";
 import { parseRecord } from "../../src/storage/recordFormat";
@@ -21,7 +21,7 @@ function openRecord(storedRecord) {
 }
 
 function exportRows(storedRecord) {
-  return parse(createCsv(openRecord(storedRecord), tEnglish), { columns: true });
+  return parse(createEventCsv(openRecord(storedRecord), tEnglish), { columns: true });
 }
 
 function launchWithFixture(changedValues = {}) {

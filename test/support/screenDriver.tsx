@@ -22,7 +22,7 @@ export function launchIntoSession(script, duration, { settings, ...recordOptions
 
 export async function launchIntoReview(recordOptions) {
   const device = await launchApp(createFakeDevice({ records: [buildRecord(recordOptions)] }));
-  await pressControl(/^Today/);
+  await pressControl(/^Today \d/);
   return device;
 }
 

@@ -56,6 +56,10 @@ export const common = {
       title: "Not logged: this session is idle",
       message: "Resume it, or start a new one.",
     },
+    notesTooLong: {
+      title: "Not exported: the notes are too long",
+      message: "Shorten them, then export again.",
+    },
   },
   recovery: {
     title: "This screen stopped working",

@@ -1,7 +1,6 @@
 export const history = {
   today: "Today",
   yesterday: "Yesterday",
-  noCpr: "no CPR",
   open: "Open",
   inProgress: "In progress",
   empty: { title: "No sessions yet", message: "Sessions you end are kept on this phone." },
@@ -11,5 +10,28 @@ export const history = {
     subtitle: "It has been left untouched",
     message:
       "It may be damaged, or saved by a newer version of CodeTempo. It has been left untouched: update or reopen the app to try again.",
+    notCounted_one: "{{count}} unreadable record is not counted.",
+    notCounted_other: "{{count}} unreadable records are not counted.",
   },
+  export: "Export",
+  views: { all: "All", patients: "Patients", training: "Training" },
+  periods: {
+    today: "Today",
+    month: "30 days",
+    quarter: "90 days",
+    year: "1 year",
+    all: "All time",
+  },
+  arrests_one: "{{count}} arrest · {{roscCount}} with ROSC",
+  arrests_other: "{{count}} arrests · {{roscCount}} with ROSC",
+  noArrests: {
+    title: "No arrests",
+    message: "Figures appear here once an arrest is recorded in this period.",
+  },
+  medianCcf: "CCF, median {{percent}}%",
+  ccfTrend: "CCF of the latest arrests in percent, oldest first: {{percents}}",
+  tally: "{{metCount}} of {{totalCount}}",
+  unknownCount: "{{unknownCount}} unknown",
+  missed: "Missed: {{target}}",
+  showAll: "Back to all patients",
 };

@@ -25,13 +25,12 @@ export const onboarding = {
     name: "Quick Start",
     position: "Quick Start · {{pageNumber}} of {{pageCount}}",
     skip: "Skip",
-    practiceOnly: "Nothing in this guide is recorded",
     soundCheck: "Play a sound check",
     breathCheck: "Hear the breath tone",
     pages: {
       start: {
         title: "One tap starts the clock",
-        body: "Tap the red button on Home, then Start CPR. Every tap after that is saved with its time, and Undo takes one back.",
+        body: "Then tap Start CPR. Each tap is saved with its time, and can be undone or corrected. If you arrived late, tap the title to add what came before.",
       },
       rhythmCheck: {
         title: "Check every 2 minutes",
@@ -39,7 +38,7 @@ export const onboarding = {
       },
       metronome: {
         title: "Metronome and rate",
-        body: "Clicks play while CPR is on, even in silent mode, so media volume must be up. Tap the dashed tile six times with compressions to measure their rate.",
+        body: "Clicks play during CPR, even in silent mode, at media volume. Tap the dashed tile with six compressions to measure their rate.",
       },
       ccf: {
         title: "Keep pauses short",
@@ -51,16 +50,17 @@ export const onboarding = {
       },
       reminders: {
         title: "Drug reminders",
-        body: "Log a dose and its clock starts. When the next is due you get a tone and a banner, or a notification if the app is in the background.",
+        body: "Log a dose and its clock starts. The next one gets a tone and a row of its own, unless the record rules it out.",
       },
       protocols: {
-        title: "Protocols and Megacode",
-        body: "Protocols take you through one decision at a time, and log doses to the session. Megacode runs a practice scenario and scores it.",
+        title: "Protocols and training",
+        body: "Read an algorithm on one page, or answer it step by step: your answers go into the record. To train, run a Megacode or practise alone.",
       },
       debrief: {
         title: "Debrief and hand over",
-        body: "End the session to see pauses, shocks and doses on one chart. Export it as a handover note or a CSV file.",
+        body: "Summary reads as a handover at any time. After End, see the targets and the chart, and export a code record to sign.",
       },
     },
+    demo: "Demo · nothing is recorded",
   },
 };

@@ -1,12 +1,12 @@
 const PERSISTENT_SHOCKABLE_ACTIONS = [
   "Shock unsynchronised, with 2 min of CPR after each",
-  "After shock 2: epinephrine {{regimen.epinephrineArrest.doses.0}}",
-  "After shock 3: amiodarone {{regimen.amiodaroneArrest.doses.0}}, or lidocaine",
+  "After shock 2: epinephrine {{firstDose.epinephrineArrest}}",
+  "After shock 3: amiodarone {{firstDose.amiodaroneArrest}}, or lidocaine",
 ];
 
 const NON_SHOCKABLE_ACTIONS = [
   "CPR for 2 min, with no shock",
-  "Epinephrine {{regimen.epinephrineArrest.doses.0}} every 3–5 min",
+  "Epinephrine {{firstDose.epinephrineArrest}} every 3–5 min",
   "Name the reversible causes",
 ];
 
@@ -54,7 +54,7 @@ export const scenarios = {
       cue: "She is sweaty and slow to answer.",
       actions: [
         "Oxygen, monitor, IV and 12-lead ECG",
-        "Atropine {{regimen.atropineBradycardia.doses.0}} IV",
+        "Atropine {{firstDose.atropineBradycardia}} IV",
         "Get pacing or an infusion ready",
       ],
     },
@@ -81,7 +81,7 @@ export const scenarios = {
       actions: [
         "Monitor, IV and 12-lead ECG",
         "Modified Valsalva",
-        "Adenosine {{regimen.adenosineStandard.doses.0}}, then {{regimen.adenosineStandard.doses.1}}",
+        "Adenosine {{firstDose.adenosineStandard}}, then {{laterDose.adenosineStandard}}",
       ],
     },
     unstableSvt: {

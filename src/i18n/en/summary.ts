@@ -17,4 +17,10 @@ export const summary = {
   noAdvancedAirway: "No advanced airway",
   access: "Access",
   notRecorded: "Not recorded",
+  causes: {
+    suspected: "Cause suspected",
+    treated: "Cause treated",
+    excluded: "Cause excluded",
+    considered: "Cause considered",
+  },
 };

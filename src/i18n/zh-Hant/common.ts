@@ -46,6 +46,7 @@ export const common: Translation<typeof source> = {
       message: "已有的 {{maxEventCount}} 筆均已保留。請結束後另開新紀錄。",
     },
     sessionIdle: { title: "未記錄：這份紀錄已閒置", message: "請先繼續這份紀錄，或另開新紀錄。" },
+    notesTooLong: { title: "未匯出：備註太長", message: "請先縮短備註再匯出。" },
   },
   recovery: {
     title: "此畫面發生錯誤",

@@ -4,7 +4,6 @@ import type { Translation } from "../translation";
 export const history: Translation<typeof source> = {
   today: "今天",
   yesterday: "昨天",
-  noCpr: "未做 CPR",
   open: "進行中",
   inProgress: "尚未結束",
   empty: { title: "尚無急救紀錄", message: "結束後的紀錄會留在這支手機。" },
@@ -14,5 +13,17 @@ export const history: Translation<typeof source> = {
     subtitle: "原始資料並未更動",
     message:
       "紀錄可能已損毀，或由較新版本的 CodeTempo 儲存。原始資料並未更動，請更新或重新開啟 App 後再試。",
+    notCounted_other: "有 {{count}} 筆無法讀取的紀錄未列入統計。",
   },
+  export: "匯出",
+  views: { all: "全部", patients: "病人", training: "訓練" },
+  periods: { today: "今天", month: "30 天", quarter: "90 天", year: "1 年", all: "不限期間" },
+  arrests_other: "心跳停止 {{count}} 例 · ROSC {{roscCount}} 例",
+  noArrests: { title: "沒有心跳停止紀錄", message: "這段期間有心跳停止紀錄後，統計會顯示在這裡。" },
+  medianCcf: "CCF 中位數 {{percent}}%",
+  ccfTrend: "最近幾例的 CCF 百分比，由舊到新：{{percents}}",
+  tally: "{{metCount}} / {{totalCount}}",
+  unknownCount: "{{unknownCount}} 例不明",
+  missed: "未達成：{{target}}",
+  showAll: "回到所有病人",
 };

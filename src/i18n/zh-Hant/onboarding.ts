@@ -22,13 +22,12 @@ export const onboarding: Translation<typeof source> = {
     name: "快速入門",
     position: "快速入門 · {{pageNumber}}／{{pageCount}}",
     skip: "略過",
-    practiceOnly: "導覽中的操作不會留下紀錄",
     soundCheck: "試聽節拍聲",
     breathCheck: "試聽給氣提示音",
     pages: {
       start: {
         title: "點一下就開始計時",
-        body: "點首頁的紅色按鈕，再點「開始 CPR」。之後每次點按都會連同時間儲存，按錯可以「復原」。",
+        body: "接著按「開始 CPR」。每次點按都會連同時間儲存，也可復原或更正。較晚抵達時，點標題即可補上先前的處置。",
       },
       rhythmCheck: {
         title: "每 2 分鐘分析心律",
@@ -36,7 +35,7 @@ export const onboarding: Translation<typeof source> = {
       },
       metronome: {
         title: "節拍器與按壓頻率",
-        body: "CPR 進行時會播放節拍，靜音模式下也會響，請調高媒體音量。跟著按壓點虛線方塊六下，即可測得頻率。",
+        body: "CPR 時以媒體音量播放節拍，靜音模式也會響。跟著按壓點虛線方塊六次，即可測得按壓頻率。",
       },
       ccf: {
         title: "盡量不中斷按壓",
@@ -48,16 +47,17 @@ export const onboarding: Translation<typeof source> = {
       },
       reminders: {
         title: "給藥提醒",
-        body: "記錄給藥後即開始計時。下一劑時間到時會有提示音與橫幅；App 在背景時則會收到通知。",
+        body: "記錄給藥後即開始計時。下一劑到時會有提示音並顯示於專屬欄位；紀錄中有禁忌時則不提醒。",
       },
       protocols: {
-        title: "處置流程與 Megacode",
-        body: "處置流程一次帶您做一個決定，並可直接記錄給藥。Megacode 提供演練情境並計算分數。",
+        title: "處置流程與訓練",
+        body: "可閱讀單頁流程圖，或逐步作答，答案會寫入紀錄。訓練時可進行 Megacode 或獨自練習。",
       },
       debrief: {
         title: "事後回顧與交班",
-        body: "結束後可在同一張圖上檢視中斷、電擊與給藥，並匯出成交班紀錄或 CSV 檔。",
+        body: "隨時可開啟摘要進行交班。結束後可檢視品質目標與圖表，並匯出可簽核的急救紀錄。",
       },
     },
+    demo: "示範 · 不會留下紀錄",
   },
 };

@@ -3,13 +3,13 @@ import type { Translation } from "../translation";
 
 const PERSISTENT_SHOCKABLE_ACTIONS = [
   "非同步電擊，每次電擊後 CPR 2 分鐘",
-  "第 2 次電擊後：Epinephrine {{regimen.epinephrineArrest.doses.0}}",
-  "第 3 次電擊後：Amiodarone {{regimen.amiodaroneArrest.doses.0}} 或 Lidocaine",
+  "第 2 次電擊後：Epinephrine {{firstDose.epinephrineArrest}}",
+  "第 3 次電擊後：Amiodarone {{firstDose.amiodaroneArrest}} 或 Lidocaine",
 ];
 
 const NON_SHOCKABLE_ACTIONS = [
   "CPR 2 分鐘，不電擊",
-  "每 3–5 分鐘給 Epinephrine {{regimen.epinephrineArrest.doses.0}}",
+  "每 3–5 分鐘給 Epinephrine {{firstDose.epinephrineArrest}}",
   "說出可逆病因",
 ];
 
@@ -52,7 +52,7 @@ export const scenarios: Translation<typeof source> = {
       cue: "病人冒冷汗，回答遲緩。",
       actions: [
         "給氧、監視器、IV 與 12 導程心電圖",
-        "Atropine {{regimen.atropineBradycardia.doses.0}} IV",
+        "Atropine {{firstDose.atropineBradycardia}} IV",
         "備妥 TCP 或藥物滴注",
       ],
     },
@@ -76,7 +76,7 @@ export const scenarios: Translation<typeof source> = {
       actions: [
         "監視器、IV 與 12 導程心電圖",
         "改良式 Valsalva",
-        "Adenosine 先給 {{regimen.adenosineStandard.doses.0}}，再給 {{regimen.adenosineStandard.doses.1}}",
+        "Adenosine 先給 {{firstDose.adenosineStandard}}，再給 {{laterDose.adenosineStandard}}",
       ],
     },
     unstableSvt: {

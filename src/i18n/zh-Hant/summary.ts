@@ -20,4 +20,10 @@ export const summary: Translation<typeof source> = {
   noAdvancedAirway: "無進階呼吸道",
   access: "給藥途徑",
   notRecorded: "未記錄",
+  causes: {
+    suspected: "疑似病因",
+    treated: "已治療病因",
+    excluded: "已排除病因",
+    considered: "已考慮病因",
+  },
 };

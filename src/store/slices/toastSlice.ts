@@ -1,7 +1,13 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 type ToastId =
-  "saveFailed" | "loadFailed" | "exportFailed" | "linkFailed" | "entryLimit" | "sessionIdle";
+  | "saveFailed"
+  | "loadFailed"
+  | "exportFailed"
+  | "linkFailed"
+  | "entryLimit"
+  | "sessionIdle"
+  | "notesTooLong";
 
 /** The toast that is waiting to be shown. */
 export const toastSlice = createSlice({

@@ -6,9 +6,7 @@ import {
   type Session,
   type SessionRecord,
 } from "../../record/sessionRecord";
-import { clampTimeMs } from "../../record/timeLimits";
-import { getArrestEndRange, needsArrestEnd, suggestArrestEndMs } from "../../session/arrestEnd";
-import { getPatientState } from "../../session/timeline";
+import { resolveArrestEndMs } from "../../session/arrestEnd";
 import type { AppThunk } from "../createStore";
 import { selectSessionEndMs, selectTimeline } from "../selectors/sessionSelectors";
 import { idleSessionResumed, sessionEnded, sessionOpened } from "../slices/activeRecordSlice";
@@ -51,12 +49,12 @@ export function endSession(outcome: Outcome | null, requestedEndMs?: number): Ap
     if (!activeRecord) return;
 
     const recordedMs = selectSessionEndMs(getState());
-    const timeline = selectTimeline(getState());
-    const endMs = clampTimeMs(
-      requestedEndMs ?? suggestArrestEndMs(timeline, recordedMs),
-      getArrestEndRange(timeline, recordedMs),
+    const arrestEndMs = resolveArrestEndMs(
+      selectTimeline(getState()),
+      outcome,
+      recordedMs,
+      requestedEndMs,
     );
-    const arrestEndMs = needsArrestEnd(getPatientState(timeline), outcome) ? endMs : null;
     dispatch(closeRecord(activeRecord, recordedMs, { outcome, arrestEndMs }));
   };
 }

@@ -1,5 +1,6 @@
 import { buildRecord } from "../../../dev/samples/buildRecord";
 import {
+  BRADYCARDIA_SCRIPT,
   createLongArrestScript,
   REARREST_SCRIPT,
   REFRACTORY_VF_SCRIPT,
@@ -39,6 +40,11 @@ const UNSCORED = createEndedSession({
   ...MEGACODE,
   script: `${REFRACTORY_VF_SCRIPT}, 7:40 pea, 7:50 shock`,
 });
+const DELAYED_CPR = createEndedSession({
+  script:
+    "0:05 vf, 1:35 on, 2:20 off, 2:24 shock, 2:27 on, 4:27 off, 4:30 vf, 4:33 shock, 4:35 on, 5:00 epinephrine, 6:52 off, 7:00 rosc, 50:00 vitals 110 70 96 97",
+  duration: "60:00",
+});
 const SAMPLES = { query: "samples" };
 const UNREADABLE = { ...SAMPLES, storage: { "session:damaged": "{" } };
 
@@ -58,6 +64,10 @@ function pressKeys(keys) {
 
 function tapText(text, role) {
   return (app) => app.tapControl(text, role);
+}
+
+function openLastSession(app) {
+  return app.page.getByRole("button", { name: app.t("history.today") }).click();
 }
 
 function openTab(tabKey) {
@@ -241,7 +251,7 @@ export const SCREEN_CATALOG = {
     (app) => app.tapControl(app.t("megacode.stagePosition", { stageNumber: 1, stageCount: 4 })),
     "megacode.rubric",
   ],
-  "sheet-next-student": [UNSCORED, "history.today", "megacode.nextStudent"],
+  "sheet-next-student": [UNSCORED, openLastSession, "megacode.nextStudent"],
   "sheet-getting-worse": [
     {},
     openTab("protocols"),
@@ -270,7 +280,7 @@ export const SCREEN_CATALOG = {
     typeText("sheets.note.textField", "Family called"),
     "common.close",
   ],
-  "dialog-delete": [SAMPLES, "history.today", "common.delete"],
+  "dialog-delete": [SAMPLES, openLastSession, "common.delete"],
   protocols: [{}, openTab("protocols")],
   "algorithm-tachycardia": [RATE_CONTROLLED, "session.minimize", ...openAlgorithm("tachycardia")],
   "algorithm-bradycardia": [{}, ...openAlgorithm("bradycardia")],
@@ -358,6 +368,36 @@ export const SCREEN_CATALOG = {
     "drugs.viewLabel",
   ],
   "history-empty": [{}, openTab("history")],
+  "history-quality": [UNREADABLE, openTab("history"), "history.views.patients"],
+  "history-periods": [
+    UNSCORED,
+    openTab("history"),
+    "history.views.patients",
+    "history.periods.quarter",
+  ],
+  "history-misses": [
+    DELAYED_CPR,
+    openTab("history"),
+    "history.views.patients",
+    "review.targets.cpr",
+  ],
+  "review-focused": [DELAYED_CPR, openLastSession],
+  "review-late-start": [
+    createEndedSession({
+      script: `${LATE_START.session.script}, 2:02 off, 2:06 rosc`,
+      duration: "3:00",
+    }),
+    openLastSession,
+  ],
+  "review-no-arrest": [
+    createEndedSession({ script: BRADYCARDIA_SCRIPT, duration: "9:05", outcome: null }),
+    openLastSession,
+  ],
+  "review-episodes": [
+    createEndedSession({ script: REARREST_SCRIPT, duration: "18:20" }),
+    openLastSession,
+    waitForText("review.care"),
+  ],
   "history-swiped": [
     SAMPLES,
     openTab("history"),
@@ -368,34 +408,34 @@ export const SCREEN_CATALOG = {
     "session.minimize",
     openTab("history"),
   ],
-  review: [SAMPLES, "history.today"],
-  "review-timeline": [SAMPLES, "history.today", waitForText("events.access.iv")],
+  review: [SAMPLES, openLastSession],
+  "review-timeline": [SAMPLES, openLastSession, waitForText("events.cpr_start")],
   "review-rearrest": [
     createEndedSession({ script: REARREST_SCRIPT, duration: "18:20" }),
-    "history.today",
+    openLastSession,
   ],
   "review-96-minutes": [
     createEndedSession({ ...createLongArrestScript(201), outcome: "terminated" }),
-    "history.today",
+    openLastSession,
   ],
   "review-30-seconds": [
     createEndedSession({
       script: "0:02 on, 0:12 off, 0:14 vf, 0:17 shock, 0:25 rosc",
       duration: "0:30",
     }),
-    "history.today",
+    openLastSession,
   ],
-  "review-no-events": [createEndedSession({ duration: "0:12", outcome: null }), "history.today"],
+  "review-no-events": [createEndedSession({ duration: "0:12", outcome: null }), openLastSession],
   "review-unreadable": [UNREADABLE, openTab("history"), "history.unreadable.title"],
   "review-export-failed": [
     { query: "samples&fault=export" },
-    "history.today",
+    openLastSession,
     "review.exportCsv",
     finishToastEntrance,
   ],
   "megacode-setup": [{}, "home.megacode"],
-  "megacode-unscored": [UNSCORED, "history.today"],
-  "megacode-score": [UNSCORED, "history.today", "megacode.scoreNow"],
+  "megacode-unscored": [UNSCORED, openLastSession],
+  "megacode-score": [UNSCORED, openLastSession, "megacode.scoreNow"],
   "megacode-passed": [SAMPLES, openTab("history"), tapText("Student 4")],
   "megacode-not-passed": [SAMPLES, openTab("history"), tapText("Student 3")],
   settings: [{}, openTab("settings")],

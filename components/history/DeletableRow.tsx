@@ -1,30 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { createStylesHook, useTheme } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
+import { useDeleteSession } from "../review/useDeleteSession";
 import { AppText } from "../ui/AppText";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
-import { useDeleteSession } from "./useDeleteSession";
 
 interface Props {
   sessionId: string;
+  /** The list keeps one row swiped at most. */
+  isSwiped: boolean;
+  onSwipeChange: (sessionId: string, isSwiped: boolean) => void;
   children: ReactNode;
 }
 
 /** A History row: a tap opens the review; a swipe or a screen-reader action offers Delete. */
-export function DeletableRow({ sessionId, children }: Props): ReactElement {
+export function DeletableRow({
+  sessionId,
+  isSwiped,
+  onSwipeChange,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { onSolid } = useTheme().tones.danger;
   const navigation = useNavigation();
   const deleteSession = useDeleteSession();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  useEffect(() => {
+    const row = swipeable.current;
+    return isSwiped ? () => row?.close() : undefined;
+  }, [isSwiped]);
 
   async function requestDeletion(): Promise<void> {
     if (!(await deleteSession(sessionId))) swipeable.current?.close();
@@ -56,8 +67,8 @@ export function DeletableRow({ sessionId, children }: Props): ReactElement {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => onSwipeChange(sessionId, true)}
+      onSwipeableClose={() => onSwipeChange(sessionId, false)}
     >
       <Touchable
         accessibilityActions={[{ name: "delete", label: t("common.delete") }]}

@@ -1,14 +1,17 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { isShockable } from "../../src/clinical/rhythms";
+import { describeOutcome } from "../../src/format/describeSummary";
 import { formatApproximateDuration } from "../../src/format/formatDuration";
 import { formatClockMinute } from "../../src/format/formatSessionTime";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import type { Session } from "../../src/record/sessionRecord";
+import { describeEntry } from "../../src/review/describeEntry";
 import type { HistoryEntry } from "../../src/review/historyEntry";
 import { OUTCOME_STYLES } from "../session/eventStyles";
 import { Badge, type BadgeProps } from "../ui/Badge";
-import { ItemLayout } from "../ui/ItemLayout";
+import { ItemLayout, type ItemLayoutProps } from "../ui/ItemLayout";
 
 const KIND_STYLES = {
   live: { icon: "fitness-outline", tone: "danger" },
@@ -17,20 +20,21 @@ const KIND_STYLES = {
 
 interface Props {
   entry: HistoryEntry;
-  /** Replaces the student label or the session kind. */
-  title?: string;
+  /** Comes before the time, where no section names the day. */
+  day?: string;
 }
 
-export function EndedSessionItem({ entry, title }: Props): ReactElement {
+export function EndedSessionItem({ entry, day }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <ItemLayout
-      {...KIND_STYLES[entry.kind]}
-      title={title ?? entry.studentLabel ?? t(`review.kinds.${entry.kind}`)}
+      {...getEntryStyle(entry)}
+      title={describeEntry(entry, t)}
       subtitle={joinTextParts([
-        formatClockMinute(entry),
+        [day, formatClockMinute(entry)].join(" ").trim(),
         formatApproximateDuration(entry.durationMs, t),
-        entry.ccfPercent === null ? t("history.noCpr") : `CCF\u00A0${entry.ccfPercent}%`,
+        !day && entry.ccfPercent !== null && `CCF\u00A0${entry.ccfPercent}%`,
+        !entry.hasArrest && entry.resultId && t(`findings.observations.${entry.resultId}`),
       ])}
       accessory={<Badge {...getResultBadge(entry, t)} />}
     />
@@ -49,11 +53,30 @@ export function OpenSessionItem({ session }: { session: Session }): ReactElement
   );
 }
 
-function getResultBadge({ kind, outcome, result }: HistoryEntry, t: TFunction): BadgeProps {
-  if (kind === "live") {
-    const outcomeKey = outcome ?? "none";
-    return { label: t(`review.outcomes.${outcomeKey}`), tone: OUTCOME_STYLES[outcomeKey].tone };
-  }
+function getEntryStyle({
+  kind,
+  hasArrest,
+  firstRhythm,
+}: HistoryEntry): Pick<ItemLayoutProps, "icon" | "tone"> {
+  if (kind !== "live") return KIND_STYLES[kind];
+  if (!hasArrest)
+    return firstRhythm
+      ? { icon: "heart", tone: "success" }
+      : { icon: "stopwatch-outline", tone: "neutral" };
+  return isShockable(firstRhythm ?? undefined)
+    ? { icon: "flash", tone: "warning" }
+    : { icon: "pulse", tone: "primary" };
+}
+
+function getResultBadge(
+  { kind, outcome, hasArrest, result }: HistoryEntry,
+  t: TFunction,
+): BadgeProps {
+  if (kind === "live")
+    return {
+      label: describeOutcome(outcome, hasArrest, t),
+      tone: OUTCOME_STYLES[outcome ?? "none"].tone,
+    };
   if (!result) return { label: t("megacode.notScored"), tone: "neutral" };
   return result.isPassed
     ? { label: `${t("megacode.pass")} ${result.total}`, tone: "success" }
