@@ -1,41 +1,44 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { CriticalErrorList } from "../../components/megacode/CriticalErrorList";
+import { RubricItem } from "../../components/megacode/RubricItem";
 import { RubricList } from "../../components/megacode/RubricList";
-import { StageCard } from "../../components/megacode/StageCard";
-import { AppText } from "../../components/ui/AppText";
+import { CauseCard, StageCard } from "../../components/megacode/StageCard";
+import { useStage } from "../../components/megacode/useStage";
 import { BottomSheet } from "../../components/ui/BottomSheet";
 import { Button } from "../../components/ui/Button";
 import { Grid } from "../../components/ui/Grid";
+import { ListCard } from "../../components/ui/ListCard";
 import { SegmentedChoice } from "../../components/ui/SegmentedChoice";
-import { SCENARIOS } from "../../src/megacode/scenarios";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import {
   selectMegacodeSession,
   selectRunningGrading,
-  selectStageIndex,
+  selectStageItems,
 } from "../../src/store/selectors/megacodeSelectors";
 import { enterStage } from "../../src/store/thunks/megacodeThunks";
+import type { RouteProps } from "../navigation/routes";
 
 /** The stage and the rubric of a running Megacode. The clock keeps running above it. */
-export function InstructorSheet(): ReactElement | null {
+export function InstructorSheet({ route }: RouteProps<"Instructor">): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const session = useAppSelector(selectMegacodeSession);
-  const stageIndex = useAppSelector(selectStageIndex);
   const grading = useAppSelector(selectRunningGrading);
-  const [showsRubric, setShowsRubric] = useState(false);
+  const stageItems = useAppSelector(selectStageItems);
+  const { stageIndex, stageCount, stageId, nextStageId } = useStage();
+  const [showsRubric, setShowsRubric] = useState(route.params?.showsRubric ?? false);
   if (!grading || !session) return null;
 
-  const { scenarioId } = session;
-  const { stageIds } = SCENARIOS[scenarioId];
   const viewOptions = [
     { value: false, label: t("megacode.stage") },
     { value: true, label: t("megacode.rubric") },
   ];
+
   const stageButtons = (
     <Grid columnCount={2}>
       <Button
-        label={t("protocols.previousStep")}
+        label={t("common.back")}
         tone="neutral"
         variant="outlined"
         size="small"
@@ -45,7 +48,7 @@ export function InstructorSheet(): ReactElement | null {
       <Button
         label={t("megacode.nextStage")}
         size="small"
-        disabled={stageIndex >= stageIds.length - 1}
+        disabled={!nextStageId}
         onPress={() => dispatch(enterStage(stageIndex + 1))}
       />
     </Grid>
@@ -54,11 +57,9 @@ export function InstructorSheet(): ReactElement | null {
   return (
     <BottomSheet
       isFullHeight
-      title={t("megacode.stagePosition", {
-        stageNumber: stageIndex + 1,
-        stageCount: stageIds.length,
-      })}
-      subtitle={t("megacode.runningScore", { total: grading.score.total })}
+      scrollResetKey={showsRubric ? "rubric" : stageIndex}
+      title={t(`scenarios.stages.${stageId}.title`)}
+      subtitle={t("megacode.stagePosition", { stageNumber: stageIndex + 1, stageCount })}
       toolbar={
         <SegmentedChoice
           testID="instructor-view"
@@ -70,13 +71,19 @@ export function InstructorSheet(): ReactElement | null {
       footer={!showsRubric && stageButtons}
     >
       {showsRubric ? (
-        <RubricList grading={grading} />
+        <>
+          <CriticalErrorList session={session} errors={grading.errors} />
+          <RubricList session={session} grading={grading} />
+        </>
       ) : (
         <>
-          <StageCard stageId={stageIds[stageIndex] ?? stageIds[0]} />
-          <AppText variant="footnote" tone="neutral">
-            {t(`scenarios.cases.${scenarioId}.story`)}
-          </AppText>
+          <StageCard scenarioId={session.scenarioId} stageIndex={stageIndex} />
+          <ListCard>
+            {stageItems.map((item) => (
+              <RubricItem key={item.id} session={session} item={item} />
+            ))}
+          </ListCard>
+          <CauseCard scenarioId={session.scenarioId} />
         </>
       )}
     </BottomSheet>

@@ -10,10 +10,11 @@ import { selectOnboardingStep } from "../../src/store/selectors/settingsSelector
 import { useTheme } from "../../src/ui/appearance";
 import { TRANSITION_MS } from "../../src/ui/tokens";
 import { DrugDetailScreen } from "../drugs/DrugDetailScreen";
+import { EndTrainingSheet } from "../megacode/EndTrainingSheet";
 import { InstructorSheet } from "../megacode/InstructorSheet";
 import { MegacodeScoreScreen } from "../megacode/MegacodeScoreScreen";
 import { MegacodeSetupScreen } from "../megacode/MegacodeSetupScreen";
-import { NextStudentSheet } from "../megacode/NextStudentSheet";
+import { MonitorScreen } from "../megacode/MonitorScreen";
 import { FirstLaunchScreen } from "../onboarding/FirstLaunchScreen";
 import { QuickStartScreen } from "../onboarding/QuickStartScreen";
 import { AlgorithmScreen } from "../protocols/AlgorithmScreen";
@@ -110,6 +111,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="DrugDetail" component={DrugDetailScreen} />
             <Stack.Screen name="MegacodeSetup" component={MegacodeSetupScreen} />
             <Stack.Screen name="MegacodeScore" component={MegacodeScoreScreen} />
+            <Stack.Screen name="Monitor" component={MonitorScreen} options={LIVE_SESSION_OPTIONS} />
             <Stack.Screen name="QuickStart" component={QuickStartScreen} />
             <Stack.Screen name="References" component={ReferencesScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
@@ -138,7 +140,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="EndSession" component={EndSessionSheet} />
               <Stack.Screen name="Deterioration" component={DeteriorationSheet} />
               <Stack.Screen name="Instructor" component={InstructorSheet} />
-              <Stack.Screen name="NextStudent" component={NextStudentSheet} />
+              <Stack.Screen name="EndTraining" component={EndTrainingSheet} />
             </Stack.Group>
           </>
         )}

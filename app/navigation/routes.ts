@@ -22,7 +22,8 @@ export type StackRoutes = {
   Protocol: { position?: ProtocolPosition };
   Algorithm: { algorithmId: AlgorithmId; position?: ProtocolPosition };
   DrugDetail: { drugId: DrugId; regimenId?: RegimenId };
-  MegacodeSetup: undefined;
+  MegacodeSetup: { scenarioId: ScenarioId } | undefined;
+  Monitor: undefined;
   MegacodeScore: { sessionId: string };
   QuickStart: undefined;
   References: { protocolId?: ProtocolId };
@@ -50,8 +51,8 @@ export type StackRoutes = {
   EndSession: undefined;
   ArrestDetails: undefined;
   Deterioration: ProtocolPosition;
-  Instructor: undefined;
-  NextStudent: { scenarioId: ScenarioId };
+  Instructor: { showsRubric: boolean } | undefined;
+  EndTraining: undefined;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

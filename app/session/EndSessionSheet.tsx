@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TimeStepper } from "../../components/entry/TimeStepper";
-import { useLiveLayout } from "../../components/live/useLiveLayout";
+import { KeepOpenButton } from "../../components/session/KeepOpenButton";
 import { OutcomeChoice } from "../../components/session/OutcomeChoice";
 import { RecordGapItem } from "../../components/session/RecordGapItem";
 import { BottomSheet, useCloseSheet } from "../../components/ui/BottomSheet";
@@ -33,14 +33,13 @@ import {
 } from "../../src/store/selectors/sessionSelectors";
 import { logEvent } from "../../src/store/thunks/eventThunks";
 import { endSession } from "../../src/store/thunks/sessionThunks";
-import { SPACING } from "../../src/ui/tokens";
 import type { RouteProps } from "../navigation/routes";
 
 export function EndSessionSheet({ navigation }: RouteProps<"EndSession">): ReactElement | null {
   const { t } = useTranslation();
   const store = useAppStore();
   const closeSheet = useCloseSheet();
-  const { getRowHeight } = useLiveLayout();
+
   const session = useAppSelector((state) => state.activeRecord?.session);
   const timeline = useAppSelector(selectTimeline);
   const isIdle = useAppSelector(selectIsIdle);
@@ -66,8 +65,7 @@ export function EndSessionSheet({ navigation }: RouteProps<"EndSession">): React
   const finishSession = (): void => {
     navigation.popToTop();
     navigation.navigate("SessionReview", { sessionId: session.id });
-    if (session.kind === "megacode")
-      navigation.navigate("MegacodeScore", { sessionId: session.id });
+
     store.dispatch(endSession(outcome ?? null, endMs));
   };
 
@@ -95,13 +93,7 @@ export function EndSessionSheet({ navigation }: RouteProps<"EndSession">): React
           onPress={finishSession}
         />
       </Grid>
-      {/* This covers the whole of the CPR button, so a tap aimed at that is harmless. */}
-      <Button
-        label={t("end.keepOpen")}
-        variant="tinted"
-        style={{ height: getRowHeight("cpr") + getRowHeight("lastEvent") - SPACING.md }}
-        onPress={() => closeSheet()}
-      />
+      <KeepOpenButton />
     </Column>
   );
 
@@ -148,7 +140,7 @@ export function EndSessionSheet({ navigation }: RouteProps<"EndSession">): React
           getRecordGaps(timeline).map((gap, index) => (
             <RecordGapItem key={index} session={session} gap={gap} />
           ))}
-        {patient.episodeCount > 0 && session.kind === "live" && (
+        {patient.episodeCount > 0 && (
           <MenuItem
             title={t("end.details.title")}
             subtitle={describeArrestDetails(session.details, t) || t("end.details.optional")}

@@ -12,24 +12,35 @@ import { MeasurementRow } from "../../components/live/MeasurementRow";
 import { SessionHeader } from "../../components/live/SessionHeader";
 import { TimerCard } from "../../components/live/TimerCard";
 import { type LiveRowId, useLiveLayout } from "../../components/live/useLiveLayout";
+import { ExaminerPromptRow } from "../../components/megacode/ExaminerPromptRow";
+import { StageRow } from "../../components/megacode/StageRow";
 import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
 import { PageBackground } from "../../components/ui/PageBackground";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
 import { SPACING } from "../../src/ui/tokens";
 
 /** Holds no session state: each control selects its own, so a tick does not render this screen. */
 export function LiveSessionScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isScrolling } = useLiveLayout();
+  const Rows = useLiveLayout().isScrolling ? ScrollingRows : FixedRows;
+  const isTraining = useAppSelector(selectIsTraining);
   return (
     <PageBackground>
       <View style={[styles.screen, { marginBottom: insets.bottom }]}>
-        {isScrolling ? <ScrollingRows /> : <FixedRows />}
+        {isTraining ? (
+          <Rows actionRow={<StageRow />} drugRow={<ExaminerPromptRow />} />
+        ) : (
+          <Rows actionRow={<ActionRow />} drugRow={<DrugRow />} />
+        )}
       </View>
     </PageBackground>
   );
 }
 
-function FixedRows(): ReactElement {
+type PromptRows = Record<"actionRow" | "drugRow", ReactElement>;
+
+function FixedRows({ actionRow, drugRow }: PromptRows): ReactElement {
   const { isCompact, contentScale, getRowHeight, rowGap } = useLiveLayout();
 
   function renderRow(rowId: LiveRowId, content: ReactElement): ReactElement {
@@ -42,9 +53,9 @@ function FixedRows(): ReactElement {
       {renderRow("header", <SessionHeader />)}
       {renderRow("timer", <TimerCard />)}
       <IdleGate>{renderRow("measurements", <MeasurementRow />)}</IdleGate>
-      {renderRow("action", <ActionRow />)}
+      {renderRow("action", actionRow)}
       <IdleGate>
-        {renderRow("drug", <DrugRow />)}
+        {renderRow("drug", drugRow)}
         {renderRow("eventTiles", <EventTiles />)}
         {renderRow("actionTiles", <ActionTiles />)}
         {renderRow("cpr", <CprButton />)}
@@ -54,7 +65,7 @@ function FixedRows(): ReactElement {
   );
 }
 
-function ScrollingRows(): ReactElement {
+function ScrollingRows({ actionRow, drugRow }: PromptRows): ReactElement {
   return (
     <>
       <View style={styles.pinned}>
@@ -62,9 +73,9 @@ function ScrollingRows(): ReactElement {
         <TimerCard />
       </View>
       <ScrollView contentContainerStyle={styles.scrollingContent}>
-        <ActionRow />
+        {actionRow}
         <IdleGate>
-          <DrugRow />
+          {drugRow}
           <EventTiles />
           <ActionTiles />
           <MeasurementRow />

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ClassCard } from "../../components/history/ClassCard";
 import { HistoryExportButton } from "../../components/history/HistoryExportButton";
 import { HistoryList } from "../../components/history/HistoryList";
 import type { PeriodProps } from "../../components/history/PeriodCard";
@@ -106,6 +107,7 @@ function FilteredHistory(): ReactElement {
           {...period}
         />
       )}
+      {viewId === "training" && <ClassCard entries={entries} {...period} />}
       {!missedId && <OpenSessionSection viewId={viewId} />}
     </>
   );

@@ -16,6 +16,7 @@ import { MenuItem } from "../../components/ui/MenuItem";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { Column, Row } from "../../components/ui/Stack";
 import { useAppSelector } from "../../src/store/hooks";
+import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
 import { selectIsInUse } from "../../src/store/selectors/sessionSelectors";
 import { SPACING } from "../../src/ui/tokens";
 
@@ -23,8 +24,10 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startSession = useStartSession();
-  // An idle session is more likely forgotten than running, so the main button starts a new one.
-  const hasOpenSession = useAppSelector(selectIsInUse);
+  const isInUse = useAppSelector(selectIsInUse);
+  const isTraining = useAppSelector(selectIsTraining) && isInUse;
+  // A real code outranks a training run, and an idle session is more likely forgotten than running.
+  const hasOpenSession = isInUse && !isTraining;
 
   return (
     <ScreenLayout hasCircles header={<BrandHeader />}>
@@ -58,6 +61,14 @@ export function HomeScreen(): ReactElement {
               onPress={startSession}
             />
           )}
+          {isTraining && (
+            <MenuItem
+              icon="play"
+              title={t("home.resumeTraining")}
+              subtitle={t("home.resumeTrainingHint")}
+              onPress={() => navigation.navigate("LiveSession")}
+            />
+          )}
           <MenuItem
             icon="school-outline"
             title={t("home.megacode")}
@@ -67,7 +78,7 @@ export function HomeScreen(): ReactElement {
         </ListCard>
         <HomeShortcuts />
       </Column>
-      {!hasOpenSession && (
+      {!isInUse && (
         <>
           <SectionLabel>{t("home.lastSession")}</SectionLabel>
           <LastSessionCard />

@@ -21,6 +21,7 @@ import { createDoseData, createInfusionData } from "../../src/record/eventFactor
 import { findConflict } from "../../src/session/conflicts";
 import { findInfusion, getRegimenDoses } from "../../src/session/patient/patientState";
 import { useAppSelector } from "../../src/store/hooks";
+import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
 import {
   selectOriginMs,
   selectPatient,
@@ -44,6 +45,7 @@ export function DoseOption({ regimenId, onLog }: Props): ReactElement {
   const { t } = useTranslation();
   const patient = useAppSelector(selectPatient);
   const originMs = useAppSelector(selectOriginMs);
+  const isTraining = useAppSelector(selectIsTraining);
   const isDue = useAppSelector((state) => selectReminder(state, regimenId)?.state === "due");
   const { drugId, route, maintenance } = getRegimen(regimenId);
   const name = getDrugName(regimenId);
@@ -86,6 +88,16 @@ export function DoseOption({ regimenId, onLog }: Props): ReactElement {
             createDose(null),
           )}
       </Row>
+      {isTraining && amounts.length > 0 && (
+        <Button
+          label={t("megacode.otherDose")}
+          aria-label={`${t("megacode.otherDose")}, ${name}, ${indication}`}
+          tone="drug"
+          variant="plain"
+          size="small"
+          onPress={() => onLog(createDose(null))}
+        />
+      )}
       {canStartInfusion &&
         renderButton(
           t("sheets.drug.infuse"),

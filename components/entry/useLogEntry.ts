@@ -2,6 +2,7 @@ import { type EventData, isTreatment } from "../../src/record/eventData";
 import type { EventTime } from "../../src/record/sessionEvent";
 import { getTreatmentWarnings, isRepeatedDose } from "../../src/session/treatmentWarnings";
 import { useAppStore } from "../../src/store/hooks";
+import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
 import { selectElapsedMs, selectPatient } from "../../src/store/selectors/sessionSelectors";
 import { tickClock } from "../../src/store/thunks/clockThunks";
 import { logEvent, replaceEvent } from "../../src/store/thunks/eventThunks";
@@ -30,7 +31,8 @@ export function useLogEntry(target?: EntryTarget): LogEntry {
     const tapTime: EventTime = { tMs: tMs ?? selectElapsedMs(store.getState()), timing: "live" };
 
     let data: EventData | null = requestedData;
-    if (isTreatment(data)) {
+    // In training a mistake has to be recorded as it was made, with no hint that it is one.
+    if (isTreatment(data) && !selectIsTraining(store.getState())) {
       const patient = selectPatient(store.getState());
       // The patient's present state says nothing about an earlier entry.
       const warnings = getTreatmentWarnings(patient, data).filter(

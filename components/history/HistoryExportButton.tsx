@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { createClassCsv } from "../../src/export/createClassCsv";
 import { createSessionCsv } from "../../src/export/createSessionCsv";
 import type { HistoryViewId } from "../../src/review/historyFilter";
 import { useAppDispatch } from "../../src/store/hooks";
@@ -20,7 +21,9 @@ export function HistoryExportButton({ viewId, sessionIds }: Props): ReactElement
   async function exportSessions(): Promise<void> {
     if (isSharing) return;
     setIsSharing(true);
-    await dispatch(shareSessions(sessionIds, viewId, createSessionCsv));
+    await dispatch(
+      shareSessions(sessionIds, viewId, viewId === "training" ? createClassCsv : createSessionCsv),
+    );
     setIsSharing(false);
   }
 

@@ -1,4 +1,3 @@
-import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { isShockable } from "../../src/clinical/rhythms";
@@ -9,12 +8,15 @@ import { joinTextParts } from "../../src/format/joinTextParts";
 import type { Session } from "../../src/record/sessionRecord";
 import { describeEntry } from "../../src/review/describeEntry";
 import type { HistoryEntry } from "../../src/review/historyEntry";
+import type { TrainingResult } from "../../src/review/trainingResult";
+import { getVerdictTone } from "../megacode/ScoreSummary";
 import { OUTCOME_STYLES } from "../session/eventStyles";
-import { Badge, type BadgeProps } from "../ui/Badge";
+import { AppText } from "../ui/AppText";
+import { Badge } from "../ui/Badge";
 import { ItemLayout, type ItemLayoutProps } from "../ui/ItemLayout";
 
 const KIND_STYLES = {
-  live: { icon: "fitness-outline", tone: "danger" },
+  live: { icon: "stopwatch-outline", tone: "danger" },
   megacode: { icon: "school-outline", tone: "primary" },
 } as const;
 
@@ -26,39 +28,95 @@ interface Props {
 
 export function EndedSessionItem({ entry, day }: Props): ReactElement {
   const { t } = useTranslation();
+  const { training, outcome, hasArrest, ccfPercent, resultId } = entry;
+  const title = describeEntry(entry, t);
+  const time = [day, formatClockMinute(entry)].join(" ").trim();
+  if (training) return <TrainingItem title={title} time={time} result={training} />;
+
   return (
     <ItemLayout
-      {...getEntryStyle(entry)}
-      title={describeEntry(entry, t)}
+      {...getCaseStyle(entry)}
+      title={title}
       subtitle={joinTextParts([
-        [day, formatClockMinute(entry)].join(" ").trim(),
+        time,
         formatApproximateDuration(entry.durationMs, t),
-        !day && entry.ccfPercent !== null && `CCF\u00A0${entry.ccfPercent}%`,
-        !entry.hasArrest && entry.resultId && t(`findings.observations.${entry.resultId}`),
+        !day && ccfPercent !== null && `CCF\u00A0${ccfPercent}%`,
+        !hasArrest && resultId && t(`findings.observations.${resultId}`),
       ])}
-      accessory={<Badge {...getResultBadge(entry, t)} />}
+      accessory={
+        <Badge
+          label={describeOutcome(outcome, hasArrest, t)}
+          tone={OUTCOME_STYLES[outcome ?? "none"].tone}
+        />
+      }
+    />
+  );
+}
+
+function TrainingItem({
+  title,
+  time,
+  result,
+}: {
+  title: string;
+  time: string;
+  result: TrainingResult;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { scenarioId, verdict, total, errorIds } = result;
+  const errorNames = errorIds
+    .map((errorId) => t(`megacode.errors.${errorId}`))
+    .join(t("common.listSeparator"));
+
+  return (
+    <ItemLayout
+      {...KIND_STYLES.megacode}
+      title={title}
+      subtitle={joinTextParts([
+        time,
+        errorIds.length === 0 && t(`scenarios.cases.${scenarioId}.title`),
+      ])}
+      footnote={
+        errorIds.length > 0 && (
+          <AppText variant="footnote" weight="bold" tone="danger">
+            {t("megacode.critical", { error: errorNames })}
+          </AppText>
+        )
+      }
+      accessory={
+        <Badge
+          label={[t(`megacode.${verdict}`), total].join(" ").trim()}
+          tone={getVerdictTone(verdict, errorIds.length)}
+          icon={errorIds.length > 0 ? "alert-circle" : undefined}
+        />
+      }
     />
   );
 }
 
 export function OpenSessionItem({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
+
   return (
     <ItemLayout
       {...KIND_STYLES[session.kind]}
       title={session.studentLabel ?? t(`review.kinds.${session.kind}`)}
       subtitle={t("session.startedAt", { time: formatClockMinute(session) })}
-      accessory={<Badge label={t("history.open")} tone="danger" icon="radio-button-on" />}
+      accessory={
+        <Badge
+          label={t("history.open")}
+          tone={KIND_STYLES[session.kind].tone}
+          icon="radio-button-on"
+        />
+      }
     />
   );
 }
 
-function getEntryStyle({
-  kind,
+function getCaseStyle({
   hasArrest,
   firstRhythm,
 }: HistoryEntry): Pick<ItemLayoutProps, "icon" | "tone"> {
-  if (kind !== "live") return KIND_STYLES[kind];
   if (!hasArrest)
     return firstRhythm
       ? { icon: "heart", tone: "success" }
@@ -66,19 +124,4 @@ function getEntryStyle({
   return isShockable(firstRhythm ?? undefined)
     ? { icon: "flash", tone: "warning" }
     : { icon: "pulse", tone: "primary" };
-}
-
-function getResultBadge(
-  { kind, outcome, hasArrest, result }: HistoryEntry,
-  t: TFunction,
-): BadgeProps {
-  if (kind === "live")
-    return {
-      label: describeOutcome(outcome, hasArrest, t),
-      tone: OUTCOME_STYLES[outcome ?? "none"].tone,
-    };
-  if (!result) return { label: t("megacode.notScored"), tone: "neutral" };
-  return result.isPassed
-    ? { label: `${t("megacode.pass")} ${result.total}`, tone: "success" }
-    : { label: `${t("megacode.notPassed")} ${result.total}`, tone: "warning" };
 }

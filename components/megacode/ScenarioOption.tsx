@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { opensWithPulse, SCENARIOS, STAGES } from "../../src/megacode/scenarios";
+import { describeStory } from "../../src/format/describeScore";
+import { opensWithPulse, SCENARIOS } from "../../src/megacode/scenarios";
+import { STAGES } from "../../src/megacode/stages";
 import type { ScenarioId } from "../../src/record/megacodeRecord";
 import { createStylesHook, useTheme } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
@@ -24,7 +26,7 @@ export function ScenarioOption({ scenarioId, isSelected, onPress }: Props): Reac
   const theme = useTheme();
   const styles = useStyles();
   const surfaces = useSurfaceStyles();
-  const { title, sequence, story } = t(`scenarios.cases.${scenarioId}`, { returnObjects: true });
+  const { title, sequence } = t(`scenarios.cases.${scenarioId}`, { returnObjects: true });
   const hasPulse = opensWithPulse(scenarioId);
   const tone = hasPulse ? "primary" : "danger";
   const radio = isSelected ? (
@@ -48,7 +50,7 @@ export function ScenarioOption({ scenarioId, isSelected, onPress }: Props): Reac
       />
       {isSelected && (
         <Column gap="sm" style={styles.details}>
-          <AppText variant="detail">{story}</AppText>
+          <AppText variant="detail">{describeStory(scenarioId, t)}</AppText>
           <EcgStrip
             stripId={STAGES[SCENARIOS[scenarioId].stageIds[0]].stripId}
             tone={tone}

@@ -1,74 +1,66 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { type StageId, STAGES } from "../../src/megacode/scenarios";
-import { createStylesHook } from "../../src/ui/appearance";
-import { RADII, SPACING } from "../../src/ui/tokens";
+import { StyleSheet } from "react-native";
+import { describeEvent } from "../../src/format/describeEvent";
+import { describeStory } from "../../src/format/describeScore";
+import { getStageId, SCENARIOS } from "../../src/megacode/scenarios";
+import { STAGES } from "../../src/megacode/stages";
+import type { ScenarioId } from "../../src/record/megacodeRecord";
+import { SPACING } from "../../src/ui/tokens";
 import { EcgStrip } from "../protocols/EcgStrip";
 import { AppText } from "../ui/AppText";
-import { Badge } from "../ui/Badge";
 import { BulletList } from "../ui/BulletList";
 import { Card } from "../ui/Card";
-import { Grid } from "../ui/Grid";
-import { NumericReadout } from "../ui/NumericReadout";
-import { Row } from "../ui/Stack";
 
-export function StageCard({ stageId }: { stageId: StageId }): ReactElement {
+interface Props {
+  scenarioId: ScenarioId;
+  stageIndex: number;
+}
+
+/** What the instructor tells the student, and what the student should then do. */
+export function StageCard({ scenarioId, stageIndex }: Props): ReactElement {
   const { t } = useTranslation();
-  const { stripId, vitals } = STAGES[stageId];
-  const { title, cue, actions } = t(`scenarios.stages.${stageId}`, { returnObjects: true });
+  const stageId = getStageId(scenarioId, stageIndex);
+  const { stripId, vitals, rateBpm } = STAGES[stageId];
+  const { cue, actions } = t(`scenarios.stages.${stageId}`, { returnObjects: true });
+
   return (
-    <Card>
-      <Row wraps justify="space-between">
-        <AppText variant="title" role="heading">
-          {title}
-        </AppText>
-        {!vitals && <Badge label={t("answers.noPulse.label")} tone="danger" icon="heart-dislike" />}
-      </Row>
-      <EcgStrip stripId={stripId} tone={vitals ? "primary" : "danger"} />
-      {vitals && (
-        <Grid columnCount={3}>
-          <VitalSign
-            label={t("megacode.vitals.heartRate")}
-            value={String(vitals.heartRateBpm)}
-            unit="/min"
-          />
-          <VitalSign label={t("megacode.vitals.bloodPressure")} value={vitals.bloodPressureMmHg} />
-          <VitalSign
-            label={t("megacode.vitals.spo2")}
-            value={String(vitals.spo2Percent)}
-            unit="%"
-          />
-        </Grid>
-      )}
+    <Card style={styles.card}>
+      {stageIndex === 0 && <AppText variant="detail">{describeStory(scenarioId, t)}</AppText>}
       <AppText variant="detail">{cue}</AppText>
+      <EcgStrip stripId={stripId} tone={vitals ? "primary" : "danger"} height={40} />
+      <AppText variant="footnote" weight="bold" tone={vitals ? "primary" : "danger"}>
+        {vitals
+          ? describeEvent({ type: "vitals", payload: { ...vitals, heartRateBpm: rateBpm } }, t)
+          : t("answers.noPulse.label")}
+      </AppText>
       <AppText variant="overline" tone="neutral">
         {t("megacode.expectedActions")}
       </AppText>
-      <BulletList items={actions} variant="detail" />
+      <BulletList items={actions} variant="detail" gap="none" />
     </Card>
   );
 }
 
-function VitalSign({
-  label,
-  ...readout
-}: {
-  label: string;
-  value: string;
-  unit?: string;
-}): ReactElement {
-  const styles = useStyles();
+export function CauseCard({ scenarioId }: Pick<Props, "scenarioId">): ReactElement {
+  const { t } = useTranslation();
+  const { clues, treatment } = t(`scenarios.cases.${scenarioId}`, { returnObjects: true });
+
   return (
-    <View accessible style={styles.vitalSign}>
-      <AppText variant="caption" tone="neutral">
-        {label}
+    <Card style={styles.card}>
+      <AppText variant="label">
+        {t("megacode.cause", { cause: t(`causes.${SCENARIOS[scenarioId].causeId}.name`) })}
       </AppText>
-      <NumericReadout fontSize={21} {...readout} />
-    </View>
+      <AppText variant="overline" tone="neutral">
+        {t("megacode.cluesIfAsked")}
+      </AppText>
+      <BulletList items={clues} variant="detail" gap="none" />
+      <AppText variant="overline" tone="neutral">
+        {t("megacode.treatment")}
+      </AppText>
+      <AppText variant="detail">{treatment}</AppText>
+    </Card>
   );
 }
 
-const useStyles = createStylesHook(({ theme }) => ({
-  vitalSign: { backgroundColor: theme.inset, borderRadius: RADII.badge, padding: SPACING.sm },
-}));
+const styles = StyleSheet.create({ card: { gap: SPACING.sm } });

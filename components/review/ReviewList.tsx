@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { describeNumberedRow } from "../../src/format/describeAnnotations";
 import { formatPause } from "../../src/format/formatDuration";
-import type { SessionRecord } from "../../src/record/sessionRecord";
+import { isMegacodeRecord, type SessionRecord } from "../../src/record/sessionRecord";
 import {
   groupEventRows,
   type ReviewRow,
@@ -54,7 +54,7 @@ export function ReviewList({ record, onNotesValidityChange }: Props): ReactEleme
       windowSize={7}
       ListHeaderComponent={
         <Column gap="md">
-          {session.kind === "megacode" && <ReviewScore entries={record} session={session} />}
+          {isMegacodeRecord(record) && <ReviewScore record={record} />}
           <ReviewSummary record={record} />
           {events.length === 0 && (
             <Banner tone="neutral" icon="list-outline" message={t("review.noEvents")} />

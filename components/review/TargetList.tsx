@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { MAX_DELAYS_MS } from "../../src/clinical/timeTargets";
 import { describeArrestDetails, describeDelays } from "../../src/format/describeSummary";
 import { formatPause, formatWordedDuration } from "../../src/format/formatDuration";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import type { ArrestDetails } from "../../src/record/sessionRecord";
 import type { SessionReview } from "../../src/review/sessionReview";
-import { MAX_DELAYS_MS, type TargetStatus } from "../../src/review/targets";
+import type { TargetStatus } from "../../src/review/targets";
 import { CCF_TARGET_PERCENT } from "../../src/session/compressionFraction";
 import type { EpisodeSummary } from "../../src/session/episodeSummary";
 import { formatOffset } from "../../src/time/formatTime";

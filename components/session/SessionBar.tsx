@@ -10,6 +10,7 @@ import { formatSpokenDuration } from "../../src/format/formatDuration";
 import type { BarStatus } from "../../src/session/barStatus";
 import type { RootState } from "../../src/store/createStore";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
+import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
 import {
   selectBarStatus,
   selectDisplayedElapsedMs,
@@ -74,6 +75,7 @@ function StatusBarContent(): ReactElement {
   const status = useAppSelector(selectBarStatus, shallowEqual);
   const [dueRegimenId] = useAppSelector(selectDueRegimenIds, shallowEqual);
   const recentEvent = useAppSelector(selectRecentEvent);
+  const trainingText = useAppSelector(selectIsTraining) && t("megacode.training");
   const alertTone = ALERT_TONES[status.kind];
   const { solid, onSolid } = useTheme().tones[alertTone ?? (dueRegimenId ? "drug" : "neutral")];
 
@@ -85,15 +87,28 @@ function StatusBarContent(): ReactElement {
   return (
     <View style={[styles.bar, { backgroundColor: solid }]}>
       <Touchable
-        aria-label={[t("session.barLink"), formatSpokenDuration(elapsedMs, t), ...alerts, detail]
+        aria-label={[
+          t("session.barLink"),
+          trainingText,
+          formatSpokenDuration(elapsedMs, t),
+          ...alerts,
+          detail,
+        ]
           .filter(Boolean)
           .join(", ")}
         style={styles.link}
         onPress={() => navigation.navigate("LiveSession", undefined, { pop: true })}
       >
-        <AppText variant="heading" weight="heavy" color={onSolid} isTabular style={styles.time}>
-          {formatOffset(elapsedMs)}
-        </AppText>
+        <Column>
+          {trainingText && (
+            <AppText variant="caption" weight="bold" color={onSolid}>
+              {trainingText}
+            </AppText>
+          )}
+          <AppText variant="heading" weight="heavy" color={onSolid} isTabular>
+            {formatOffset(elapsedMs)}
+          </AppText>
+        </Column>
         <Column grows>
           {alerts.map((alert) => (
             <AppText key={alert} variant="footnote" weight="bold" color={onSolid}>
@@ -155,6 +170,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingLeft: SPACING.md,
   },
-  time: { flexShrink: 0 },
+
   buttons: { flexDirection: "row", gap: SPACING.xs, padding: SPACING.xs },
 });

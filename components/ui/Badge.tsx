@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Stack";
 
-export interface BadgeProps {
+interface BadgeProps {
   label: string;
   tone: Tone;
   icon?: IconName;

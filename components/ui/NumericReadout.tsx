@@ -24,6 +24,8 @@ interface Props {
   /** The size at the default text scale, if the width allows it. */
   fontSize: number;
   tone?: Tone;
+  /** Overrides `tone`. */
+  color?: string;
   align?: "left" | "center";
 }
 
@@ -33,6 +35,7 @@ export function NumericReadout({
   unit = "",
   fontSize,
   tone,
+  color,
   align = "left",
 }: Props): ReactElement {
   const { theme, fontFamilies, fontScale } = useAppearance();
@@ -52,7 +55,7 @@ export function NumericReadout({
         allowFontScaling={false}
         numberOfLines={1}
         style={{
-          color: tone ? theme.tones[tone].text : theme.text,
+          color: color ?? (tone ? theme.tones[tone].text : theme.text),
           fontFamily: (CHINESE_CHARACTER.test(value) ? fontFamilies : FONT_FAMILIES.en).heavy,
           fontSize: fittedSize,
           fontVariant: ["tabular-nums"],

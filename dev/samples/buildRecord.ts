@@ -3,6 +3,7 @@ import type { RubricMarks } from "../../src/record/megacodeRecord";
 import {
   createSessionRecord,
   getEndedAt,
+  isMegacodeRecord,
   type MegacodeSetup,
   type Session,
   type SessionRecord,
@@ -60,9 +61,9 @@ export function buildRecord({
     arrestEndMs: resolveArrestEndMs(buildTimeline(record), outcome, elapsedMs),
     endedAt: isOpen ? null : getEndedAt(session, elapsedMs),
   });
-  if (session.kind === "megacode") {
-    session.marks = marks;
-    if (isScored) session.score = gradeMegacode(record, elapsedMs)?.score ?? null;
+  if (isMegacodeRecord(record)) {
+    record.session.marks = marks;
+    if (isScored) record.session.score = gradeMegacode(record).score;
   }
   return record;
 }

@@ -26,7 +26,7 @@ function createMegacodeOptions(studentLabel: string, failedItemIds: RubricItemId
   return {
     scenarioId: "refractoryVf",
     studentLabel,
-    marks: { ...marks, noInappropriateShock: true },
+    marks: { ...marks, noInappropriateShock: true, treatsCause: true },
     script: REFRACTORY_VF_SCRIPT,
     duration: "10:30",
     outcome: "rosc",
@@ -49,7 +49,7 @@ const SAMPLES: (RecordOptions & { ageHours: number })[] = [
       "closedLoop",
       "summarizesAloud",
       "postRoscPlan",
-      "noBreathPauses",
+      "clearsPatient",
     ]),
   },
   { ageHours: 22.4, script: REARREST_SCRIPT, duration: "18:20", outcome: "rosc" },

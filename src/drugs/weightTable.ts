@@ -20,6 +20,15 @@ export function getWeightTable(regimenId: RegimenId, order: DoseOrder): WeightCo
   }));
 }
 
+/** Returns the doses that `order` comes to across the table's weights. Any other order is unchanged. */
+export function getRangeOverWeights(order: DoseOrder): DoseOrder {
+  if (getRecordedUnit(order) === order.unit) return order;
+  return {
+    ...scaleOrder(order, Math.max(...TABLE_WEIGHTS_KG)),
+    min: scaleOrder(order, Math.min(...TABLE_WEIGHTS_KG)).min,
+  };
+}
+
 function scaleOrder(order: DoseOrder, weightKg: number): DoseOrder {
   const unit = getRecordedUnit(order);
   const factor = unit === "mcg" ? weightKg / MICROGRAMS_PER_MILLIGRAM : weightKg;

@@ -1,28 +1,43 @@
 import {
+  type BeatTrain,
   calculateSine,
   createNarrowBeat,
   createPWave,
   createWave,
   createWideBeat,
-  getRegularTimes,
+  getCyclicItem,
+  getPatternSeconds,
   type Wave,
   type Waveform,
 } from "./waveform";
 
-const DURATION_SECONDS = 4;
-
-const AF_R_SECONDS = [0.18, 0.53, 1.12, 1.45, 1.92, 2.24, 2.93, 3.31, 3.83];
-const MULTIFOCAL_R_SECONDS = [0.3, 0.86, 1.56, 2.06, 2.7, 3.22, 3.88];
-const PREEXCITED_R_SECONDS = [
-  0.12, 0.36, 0.73, 0.95, 1.17, 1.6, 1.86, 2.08, 2.43, 2.66, 3.07, 3.3, 3.52, 3.86,
+const STRIP_SECONDS = 4;
+const AF_INTERVALS_SECONDS = [
+  0.35, 0.59, 0.33, 0.47, 0.32, 0.69, 0.38, 0.52, 0.41, 0.34, 0.63, 0.44, 0.36, 0.55, 0.33, 0.4,
+  0.66,
+];
+const MULTIFOCAL_INTERVALS_SECONDS = [0.56, 0.7, 0.5, 0.64, 0.52, 0.66, 0.47, 0.58, 0.45, 0.62];
+const PREEXCITED_INTERVALS_SECONDS = [
+  0.24, 0.37, 0.22, 0.22, 0.43, 0.26, 0.22, 0.35, 0.23, 0.41, 0.23, 0.22, 0.34,
 ];
 const PREEXCITED_WIDTH_FACTORS = [1.1, 0.8, 1.35, 0.9, 0.4, 1.25, 0.7];
 
+function createRhythm(
+  intervalsSeconds: number[],
+  createWaves: BeatTrain["createWaves"],
+  getBaseline?: Waveform["getBaseline"],
+): Waveform {
+  const train = { firstSeconds: 0.3, intervalsSeconds, createWaves };
+  return {
+    stripSeconds: STRIP_SECONDS,
+    rateBpm: (60 * intervalsSeconds.length) / getPatternSeconds(train),
+    trains: [train],
+    getBaseline,
+  };
+}
+
 function createRegularRhythm(rateBpm: number, createBeat: (rSeconds: number) => Wave[]): Waveform {
-  const waves = getRegularTimes(rateBpm, 0.35, DURATION_SECONDS).flatMap((rSeconds) =>
-    createBeat(rSeconds),
-  );
-  return { durationSeconds: DURATION_SECONDS, waves };
+  return createRhythm([60 / rateBpm], (rSeconds) => createBeat(rSeconds));
 }
 
 function createSinusRhythm(rateBpm: number, prSeconds: number, qtSeconds: number): Waveform {
@@ -33,10 +48,10 @@ function createSinusRhythm(rateBpm: number, prSeconds: number, qtSeconds: number
 }
 
 function createContinuousRhythm(
-  getBaseline: (seconds: number) => number,
-  waves: Wave[] = [],
+  rateBpm: number | null,
+  getBaseline: Waveform["getBaseline"],
 ): Waveform {
-  return { durationSeconds: DURATION_SECONDS, waves, getBaseline };
+  return { stripSeconds: STRIP_SECONDS, rateBpm, trains: [], getBaseline };
 }
 
 function getFibrillatoryBaseline(seconds: number): number {
@@ -71,7 +86,7 @@ function getVfBaseline(seconds: number): number {
 }
 
 function createPreexcitedBeat(rSeconds: number, index: number): Wave[] {
-  const widthFactor = PREEXCITED_WIDTH_FACTORS[index % PREEXCITED_WIDTH_FACTORS.length] as number;
+  const widthFactor = getCyclicItem(PREEXCITED_WIDTH_FACTORS, index);
   const gain = 0.55 + 0.4 * widthFactor;
   return createWideBeat(rSeconds, widthFactor, 0.13).map((wave) => ({
     ...wave,
@@ -81,7 +96,7 @@ function createPreexcitedBeat(rSeconds: number, index: number): Wave[] {
 
 /** Three atrial foci fire in turn, each with its own P wave and PR interval. */
 function createMultifocalBeat(rSeconds: number, index: number): Wave[] {
-  const focusIndex = index % 3;
+  const focusIndex = getCyclicItem([0, 1, 2], index);
   const pWave = createWave(
     "p",
     rSeconds - 0.17 + focusIndex * 0.025,
@@ -97,34 +112,34 @@ export const FAST_RHYTHMS = {
   longQt: createSinusRhythm(56, 0.16, 0.64),
   sinusTachycardia: createSinusRhythm(120, 0.13, 0.29),
   svt: createRegularRhythm(185, (rSeconds) => createNarrowBeat(rSeconds, 0.26)),
-  atrialFibrillation: createContinuousRhythm(
+  atrialFibrillation: createRhythm(
+    AF_INTERVALS_SECONDS,
+    (rSeconds) => createNarrowBeat(rSeconds, 0.28),
     getFibrillatoryBaseline,
-    AF_R_SECONDS.flatMap((rSeconds) => createNarrowBeat(rSeconds, 0.28)),
   ),
   atrialFlutter: {
     // Flutter waves hide the T wave, which is the last wave of a beat.
     ...createRegularRhythm(100, (rSeconds) => createNarrowBeat(rSeconds).slice(0, -1)),
     getBaseline: getFlutterBaseline,
   },
-  multifocalAtrial: {
-    durationSeconds: DURATION_SECONDS,
-    waves: MULTIFOCAL_R_SECONDS.flatMap(createMultifocalBeat),
-  },
-  afWithBundleBranchBlock: createContinuousRhythm(
+  multifocalAtrial: createRhythm(MULTIFOCAL_INTERVALS_SECONDS, createMultifocalBeat),
+  afWithBundleBranchBlock: createRhythm(
+    AF_INTERVALS_SECONDS,
+    (rSeconds) => createWideBeat(rSeconds, 0.85, 0.18),
     getFibrillatoryBaseline,
-    AF_R_SECONDS.flatMap((rSeconds) => createWideBeat(rSeconds, 0.85, 0.18)),
   ),
-  preexcitedAf: createContinuousRhythm(
+  preexcitedAf: createRhythm(
+    PREEXCITED_INTERVALS_SECONDS,
+    createPreexcitedBeat,
     getFibrillatoryBaseline,
-    PREEXCITED_R_SECONDS.flatMap(createPreexcitedBeat),
   ),
   monomorphicVt: createRegularRhythm(175, (rSeconds) => [
     createWave("r", rSeconds, 0.048, 0.95),
     createWave("other", rSeconds + 0.14, 0.055, -0.55),
   ]),
-  polymorphicVt: createContinuousRhythm(getPolymorphicBaseline),
-  torsades: createContinuousRhythm(getTorsadesBaseline),
-  vf: createContinuousRhythm(getVfBaseline),
+  polymorphicVt: createContinuousRhythm(234, getPolymorphicBaseline),
+  torsades: createContinuousRhythm(252, getTorsadesBaseline),
+  vf: createContinuousRhythm(null, getVfBaseline),
   pea: createRegularRhythm(55, createWideBeat),
-  asystole: createContinuousRhythm((seconds) => 0.025 * calculateSine(0.4, seconds)),
+  asystole: createContinuousRhythm(0, (seconds) => 0.025 * calculateSine(0.4, seconds)),
 } satisfies Record<string, Waveform>;

@@ -1,16 +1,22 @@
 import {
+  type BeatTrain,
   createNarrowBeat,
   createPWave,
+  createRegularTrain,
   createWave,
   createWideBeat,
-  getRegularTimes,
+  getCyclicItem,
   type Wave,
   type Waveform,
 } from "./waveform";
 
 /** Slow rhythms need a longer strip to show their pattern. */
-const DURATION_SECONDS = 6;
+const STRIP_SECONDS = 6;
 const NORMAL_PR_SECONDS = 0.16;
+
+function combineTrains(rateBpm: number, ...trains: BeatTrain[]): Waveform {
+  return { stripSeconds: STRIP_SECONDS, rateBpm, trains };
+}
 
 /** `prPatternSeconds` repeats from P wave to P wave; `null` is a P wave that does not conduct. */
 function createConductedRhythm(
@@ -18,26 +24,22 @@ function createConductedRhythm(
   prPatternSeconds: (number | null)[],
   createBeat: (rSeconds: number) => Wave[] = createNarrowBeat,
 ): Waveform {
-  const pTimes = getRegularTimes(atrialRateBpm, 0.2, DURATION_SECONDS).slice(1);
-  const waves = pTimes.flatMap((pSeconds, index) => {
-    const prSeconds = prPatternSeconds[index % prPatternSeconds.length];
+  const train = createRegularTrain(atrialRateBpm, 0.2, (pSeconds, index) => {
+    const prSeconds = getCyclicItem(prPatternSeconds, index);
     return [createPWave(pSeconds), ...(prSeconds ? createBeat(pSeconds + prSeconds) : [])];
   });
-  return { durationSeconds: DURATION_SECONDS, waves };
-}
-
-function repeatWaves(
-  rateBpm: number,
-  firstSeconds: number,
-  createWaves: (seconds: number) => Wave | Wave[],
-): Wave[] {
-  return getRegularTimes(rateBpm, firstSeconds, DURATION_SECONDS).flatMap((seconds) =>
-    createWaves(seconds),
+  return combineTrains(
+    (atrialRateBpm * prPatternSeconds.filter(Boolean).length) / prPatternSeconds.length,
+    train,
   );
 }
 
-function combineWaves(...waveGroups: Wave[][]): Waveform {
-  return { durationSeconds: DURATION_SECONDS, waves: waveGroups.flat() };
+function createEscapeTrain(rateBpm: number, firstSeconds: number): BeatTrain {
+  return createRegularTrain(rateBpm, firstSeconds, (rSeconds) => createWideBeat(rSeconds));
+}
+
+export function createSpikeTrain(rateBpm: number): BeatTrain {
+  return createRegularTrain(rateBpm, 0.3, (seconds) => [createPacingSpike(seconds)]);
 }
 
 function createPacingSpike(seconds: number): Wave {
@@ -52,20 +54,22 @@ function createPacedBeat(spikeSeconds: number): Wave[] {
 
 export const SLOW_RHYTHMS = {
   sinusBradycardia: createConductedRhythm(40, [NORMAL_PR_SECONDS]),
-  junctionalEscape: combineWaves(repeatWaves(45, 0.6, createNarrowBeat)),
+  junctionalEscape: combineTrains(
+    45,
+    createRegularTrain(45, 0.6, (rSeconds) => createNarrowBeat(rSeconds)),
+  ),
   firstDegreeBlock: createConductedRhythm(50, [0.34]),
   mobitzOne: createConductedRhythm(70, [0.18, 0.31, 0.38, null]),
   mobitzTwo: createConductedRhythm(70, [0.2, 0.2, null], (rSeconds) =>
     createWideBeat(rSeconds, 0.8),
   ),
   twoToOneBlock: createConductedRhythm(76, [0.18, null]),
-  completeBlock: combineWaves(
-    repeatWaves(82, 0.2, createPWave),
-    repeatWaves(33, 0.52, createWideBeat),
+  completeBlock: combineTrains(
+    33,
+    ...createConductedRhythm(82, [null]).trains,
+    createEscapeTrain(33, 0.52),
   ),
-  pacedCapture: combineWaves(repeatWaves(70, 0.3, createPacedBeat)),
-  pacedNoCapture: combineWaves(
-    repeatWaves(70, 0.3, createPacingSpike),
-    repeatWaves(24, 1.55, createWideBeat),
-  ),
+  ventricularStandstill: createConductedRhythm(90, [null]),
+  pacedCapture: combineTrains(70, createRegularTrain(70, 0.3, createPacedBeat)),
+  pacedNoCapture: combineTrains(24, createSpikeTrain(70), createEscapeTrain(24, 1.55)),
 } satisfies Record<string, Waveform>;

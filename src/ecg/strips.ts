@@ -1,6 +1,6 @@
 import { FAST_RHYTHMS } from "./fastRhythms";
 import { SLOW_RHYTHMS } from "./slowRhythms";
-import { sampleWaveform, type Waveform } from "./waveform";
+import { createPath, sampleWaveform, type Waveform } from "./waveform";
 
 export const STRIPS = { ...FAST_RHYTHMS, ...SLOW_RHYTHMS };
 
@@ -15,18 +15,18 @@ const FULL_STRIP_WIDTH = 280;
 /** Returns the SVG path of a strip, fitted to a box of `width` × `height` points. */
 export function createStripPath(stripId: StripId, width: number, height: number): string {
   const waveform: Waveform = STRIPS[stripId];
-  const durationSeconds = waveform.durationSeconds * Math.min(width / FULL_STRIP_WIDTH, 1);
-  const samples = sampleWaveform({ ...waveform, durationSeconds });
+  const durationSeconds = waveform.stripSeconds * Math.min(width / FULL_STRIP_WIDTH, 1);
+  const samples = sampleWaveform(waveform, 0, durationSeconds);
   const amplitudes = samples.map((sample) => sample.amplitude);
   const maxAmplitude = Math.max(...amplitudes);
   const minAmplitude = Math.min(...amplitudes);
   const scaleY =
     (height - 2 * VERTICAL_MARGIN) / Math.max(maxAmplitude - minAmplitude, MIN_AMPLITUDE_RANGE);
 
-  const points = samples.map(({ seconds, amplitude }) => {
-    const x = (seconds / durationSeconds) * width;
-    const y = height / 2 - (amplitude - (maxAmplitude + minAmplitude) / 2) * scaleY;
-    return `${x.toFixed(1)} ${y.toFixed(1)}`;
-  });
-  return `M${points.join("L")}`;
+  return createPath(
+    samples.map(({ seconds, amplitude }) => ({
+      x: (seconds / durationSeconds) * width,
+      y: height / 2 - (amplitude - (maxAmplitude + minAmplitude) / 2) * scaleY,
+    })),
+  );
 }

@@ -6,12 +6,30 @@ export interface Wave {
   amplitude: number;
 }
 
-/** A schematic ECG: discrete waves on top of continuous activity such as fibrillation. */
+/** Waves that recur for ever, in a repeating pattern of intervals. */
+export interface BeatTrain {
+  firstSeconds: number;
+  intervalsSeconds: number[];
+  createWaves: (seconds: number, beatIndex: number) => Wave[];
+}
+
+/** A schematic ECG: trains of beats on top of continuous activity such as fibrillation. */
 export interface Waveform {
-  durationSeconds: number;
-  waves: Wave[];
+  /** How much a still strip needs to show the pattern. */
+  stripSeconds: number;
+  /** The QRS rate; `null` if there are no complexes to count. */
+  rateBpm: number | null;
+  trains: BeatTrain[];
   getBaseline?: (seconds: number) => number;
 }
+
+export interface Sample {
+  seconds: number;
+  amplitude: number;
+}
+
+/** No wave lies further than this from its beat. */
+const BEAT_EXTENT_SECONDS = 1;
 
 /** The Gaussian is negligible beyond this many widths from its peak. */
 const WAVE_EXTENT = 4;
@@ -52,18 +70,46 @@ export function createWideBeat(rSeconds: number, widthFactor = 1, tDelaySeconds 
   ];
 }
 
-/** Returns evenly spaced times that cover `durationSeconds`, with one more beyond each end. */
-export function getRegularTimes(
+export function createRegularTrain(
   rateBpm: number,
   firstSeconds: number,
-  durationSeconds: number,
-): number[] {
-  const intervalSeconds = 60 / rateBpm;
-  const timeCount = Math.ceil(durationSeconds / intervalSeconds) + 2;
-  return Array.from(
-    { length: timeCount },
-    (_, index) => firstSeconds + (index - 1) * intervalSeconds,
-  );
+  createWaves: BeatTrain["createWaves"],
+): BeatTrain {
+  return { firstSeconds, intervalsSeconds: [60 / rateBpm], createWaves };
+}
+
+export function getPatternSeconds({ intervalsSeconds }: BeatTrain): number {
+  return intervalsSeconds.reduce((total, intervalSeconds) => total + intervalSeconds);
+}
+
+/** Returns the item at `index` of an endless repetition of `pattern`. `index` may be negative. */
+export function getCyclicItem<Item>(pattern: Item[], index: number): Item {
+  return pattern.at(index % pattern.length) as Item;
+}
+
+/** `speed` scales the rate, and leaves each beat's own shape and intervals as they are. */
+export function getWaves(
+  { trains }: Waveform,
+  fromSeconds: number,
+  toSeconds: number,
+  speed = 1,
+): Wave[] {
+  return trains.flatMap((train) => {
+    const patternSeconds = getPatternSeconds(train) / speed;
+    const patternIndex = Math.floor(
+      (fromSeconds - BEAT_EXTENT_SECONDS - train.firstSeconds) / patternSeconds,
+    );
+    const waves: Wave[] = [];
+    let beatIndex = patternIndex * train.intervalsSeconds.length;
+    let seconds = train.firstSeconds + patternIndex * patternSeconds;
+
+    for (; seconds < toSeconds + BEAT_EXTENT_SECONDS; beatIndex++) {
+      if (seconds > fromSeconds - BEAT_EXTENT_SECONDS)
+        waves.push(...train.createWaves(seconds, beatIndex));
+      seconds += getCyclicItem(train.intervalsSeconds, beatIndex) / speed;
+    }
+    return waves;
+  });
 }
 
 export function calculateSine(frequencyHz: number, seconds: number, phaseRadians = 0): number {
@@ -71,23 +117,37 @@ export function calculateSine(frequencyHz: number, seconds: number, phaseRadians
 }
 
 /** Samples at a fixed interval and at every peak, so narrow waves keep their full height. */
-export function sampleWaveform(waveform: Waveform): { seconds: number; amplitude: number }[] {
-  const { durationSeconds, waves } = waveform;
-  const sampleCount = Math.round(durationSeconds / SAMPLE_INTERVAL_SECONDS) + 1;
+export function sampleWaveform(
+  waveform: Waveform,
+  fromSeconds: number,
+  toSeconds: number,
+  speed = 1,
+): Sample[] {
+  const waves = getWaves(waveform, fromSeconds, toSeconds, speed);
+  const intervalCount = Math.ceil((toSeconds - fromSeconds) / SAMPLE_INTERVAL_SECONDS);
   const gridTimes = Array.from(
-    { length: sampleCount },
-    (_, index) => index * SAMPLE_INTERVAL_SECONDS,
+    { length: intervalCount },
+    (_, index) => fromSeconds + index * SAMPLE_INTERVAL_SECONDS,
   );
   const peakTimes = waves
     .map((wave) => wave.peakSeconds)
-    .filter((seconds) => seconds > 0 && seconds < durationSeconds);
-  return [...gridTimes, ...peakTimes]
+    .filter((seconds) => seconds > fromSeconds && seconds < toSeconds);
+
+  return [...gridTimes, ...peakTimes, toSeconds]
     .sort((first, second) => first - second)
-    .map((seconds) => ({ seconds, amplitude: calculateAmplitude(waveform, seconds) }));
+    .map((seconds) => ({
+      seconds,
+      amplitude: sumWaves(waves, seconds) + (waveform.getBaseline?.(seconds * speed) ?? 0),
+    }));
 }
 
-function calculateAmplitude({ waves, getBaseline }: Waveform, seconds: number): number {
-  let amplitude = getBaseline?.(seconds) ?? 0;
+/** Returns the SVG path through `points`. */
+export function createPath(points: { x: number; y: number }[]): string {
+  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
+}
+
+function sumWaves(waves: Wave[], seconds: number): number {
+  let amplitude = 0;
   for (const wave of waves) {
     const distance = (seconds - wave.peakSeconds) / wave.widthSeconds;
     if (Math.abs(distance) < WAVE_EXTENT)

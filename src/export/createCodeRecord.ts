@@ -2,12 +2,6 @@ import type { TFunction } from "i18next";
 import { annotateDescription, describeNumberedRow } from "../format/describeAnnotations";
 import { describeCare } from "../format/describeCare";
 import {
-  describeFailedItems,
-  describeFailureReasons,
-  describeInappropriateShocks,
-  describeVerdict,
-} from "../format/describeScore";
-import {
   describeArrestDetails,
   describeDelays,
   describeEpisodeEnd,
@@ -18,16 +12,14 @@ import {
 import { formatWordedDuration, NO_VALUE } from "../format/formatDuration";
 import { formatSessionDate, formatUtcOffset, getLocalTimestamp } from "../format/formatSessionTime";
 import { joinTextParts } from "../format/joinTextParts";
-import { MAX_DIMENSION_POINTS } from "../megacode/verdict";
-import { DIMENSION_IDS, type MegacodeScore } from "../record/megacodeRecord";
-import type { Entries } from "../record/sessionEvent";
-import type { Session, SessionRecord } from "../record/sessionRecord";
+import { isMegacodeRecord, type Session, type SessionRecord } from "../record/sessionRecord";
 import { reviewRecord } from "../review/sessionReview";
 import { TARGET_IDS, type TargetStatuses } from "../review/targets";
 import type { EpisodeSummary } from "../session/episodeSummary";
 import { getEventRows } from "../session/eventRows";
 import type { SessionSummary } from "../session/sessionSummary";
 import { formatOffset } from "../time/formatTime";
+import { getScoreLines } from "./getScoreLines";
 
 const BLANK = "_".repeat(20);
 
@@ -57,10 +49,7 @@ export function createCodeRecord(record: SessionRecord, t: TFunction): string {
       describeCare(timeline, t).map(({ label, value }) => formatField(label, value, t)),
     ),
     createSection(t("review.targetsTitle"), getTargetLines(targets, t)),
-    createSection(
-      t("megacode.score"),
-      session.kind === "megacode" ? getScoreLines(record, session.score, t) : [],
-    ),
+    createSection(t("megacode.score"), isMegacodeRecord(record) ? getScoreLines(record, t) : []),
     createSection(t("review.notes"), [session.notes.trim()].filter(Boolean)),
     createSection(t("sheets.timeline.title"), getTimelineLines(record, t)),
     createSection(t("review.handover.signOff"), session.kind === "live" ? getSignOffLines(t) : []),
@@ -162,31 +151,6 @@ function getSignOffLines(t: TFunction): string[] {
       .map((label) => formatField(label, BLANK, t))
       .join("\n"),
   ]);
-}
-
-function getScoreLines(entries: Entries, score: MegacodeScore | null, t: TFunction): string[] {
-  const shockWarning = describeInappropriateShocks(entries, t);
-  const warnings = shockWarning ? [shockWarning] : [];
-  if (!score) return [t("megacode.notScored"), ...warnings];
-  const failedItems = describeFailedItems(score, t).map((item) => `- ${item}`);
-  return [
-    joinTextParts([
-      `${score.total}/100`,
-      describeVerdict(score, t),
-      t(`megacode.standards.${score.standard}`),
-    ]),
-    ...describeFailureReasons(score, t),
-    ...warnings,
-    ...DIMENSION_IDS.map((id) =>
-      formatField(
-        t(`megacode.dimensions.${id}`),
-        `${score.dimensions[id]}/${MAX_DIMENSION_POINTS}`,
-        t,
-      ),
-    ),
-    ...(failedItems.length > 0 ? [t("megacode.failedItems"), ...failedItems] : []),
-    t("megacode.practiceOnly"),
-  ];
 }
 
 function getTimelineLines(record: SessionRecord, t: TFunction): string[] {

@@ -1,19 +1,23 @@
 import type { TFunction } from "i18next";
-import { findInappropriateShocks } from "../megacode/evidence/shockEvidence";
+import { formatDoseOrder } from "../drugs/doseAmounts";
+import { findDoseOrder } from "../megacode/amounts";
+import type { CriticalError } from "../megacode/criticalErrors";
+import type { Evidence } from "../megacode/evidence/evidence";
+import { SCENARIOS } from "../megacode/scenarios";
 import type { GradedItem } from "../megacode/scoring";
 import {
   getFailingDimensions,
-  isPassingScore,
+  getVerdict,
   MIN_DIMENSION_POINTS,
   PASS_TOTAL,
 } from "../megacode/verdict";
-import type { MegacodeScore } from "../record/megacodeRecord";
-import type { Entries } from "../record/sessionEvent";
-import { buildTimeline } from "../session/timeline";
+import type { MegacodeScore, ScenarioId } from "../record/megacodeRecord";
 import { formatOffset } from "../time/formatTime";
+import { describeEvent } from "./describeEvent";
+import { joinTextParts } from "./joinTextParts";
 
 export function describeVerdict(score: MegacodeScore, t: TFunction): string {
-  return t(isPassingScore(score) ? "megacode.pass" : "megacode.notPassed");
+  return t(`megacode.${getVerdict(score)}`);
 }
 
 /** Returns one sentence per reason that the score is not a pass. */
@@ -33,20 +37,58 @@ export function describeFailedItems(score: MegacodeScore, t: TFunction): string[
   return score.items.filter((item) => !item.passed).map((item) => t(`megacode.items.${item.id}`));
 }
 
-/** Comes from the events alone, so neither a pass nor an override hides it. */
-export function describeInappropriateShocks(entries: Entries, t: TFunction): string | null {
-  const offsets = findInappropriateShocks(buildTimeline(entries)).map((shock) =>
-    formatOffset(shock.tMs),
-  );
-  return offsets.length === 0
-    ? null
-    : t("megacode.inappropriateShock", { offsets: offsets.join(t("common.listSeparator")) });
+/** `Shock 200 J in PEA`, or why the drug or its amount was wrong. Empty if there is no event. */
+function describeErrorDetail(
+  { errorId, event, rhythm, conflictId }: CriticalError,
+  t: TFunction,
+): string {
+  if (!event || !rhythm) return "";
+
+  const treatment = describeEvent(event, t);
+  const order = findDoseOrder(event);
+  if (errorId === "conflictingDrug" && conflictId)
+    return joinTextParts([treatment, t(`holdReasons.${conflictId}`)]);
+  if (errorId === "wrongDose" && order)
+    return t("megacode.insteadOf", { treatment, dose: formatDoseOrder(order) });
+  return t("megacode.inRhythm", {
+    treatment,
+    rhythm: t(rhythm === "organized" ? "events.rosc" : `rhythms.${rhythm}.name`),
+  });
+}
+
+/** The time of an error, followed by its detail. */
+export function describeTimedError(error: CriticalError, t: TFunction): string {
+  return joinTextParts([
+    error.tMs !== null && `+${formatOffset(error.tMs)}`,
+    describeErrorDetail(error, t),
+  ]);
+}
+
+function describeEvidence({ textKey, value, event }: Evidence, t: TFunction): string {
+  return t(`megacode.evidence.${textKey}`, {
+    value,
+    action: event && describeEvent(event, t),
+    offset: event && formatOffset(event.tMs),
+  });
 }
 
 /** Says who decided an item, and on what evidence. */
-export function describeItemBasis({ evidence, isPassed }: GradedItem, t: TFunction): string {
-  if (!evidence) return t(isPassed ? "megacode.markedByYou" : "megacode.yoursToJudge");
-  return t(evidence.isPassed === isPassed ? "megacode.fromTimeline" : "megacode.overridden", {
-    evidence: t(`megacode.evidence.${evidence.textKey}`, { value: evidence.value }),
-  });
+export function describeItemBasis({ evidence, mark }: GradedItem, t: TFunction): string {
+  if (evidence) {
+    const isOverridden = mark !== undefined && mark !== evidence.isPassed;
+    const sourceKey = evidence.isPassed ? "megacode.fromTimeline" : "megacode.notMetOnTimeline";
+    return t(isOverridden ? "megacode.overridden" : sourceKey, {
+      evidence: describeEvidence(evidence, t),
+    });
+  }
+  if (mark === undefined) return t("megacode.yoursToJudge");
+  return t(mark ? "megacode.markedByYou" : "megacode.markedNotMet");
+}
+
+export function describeStory(
+  scenarioId: ScenarioId,
+  t: TFunction,
+  ageYears = SCENARIOS[scenarioId].ageYears,
+): string {
+  return t(`scenarios.cases.${scenarioId}.story`, { ageYears });
 }

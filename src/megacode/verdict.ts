@@ -13,3 +13,7 @@ export function getFailingDimensions({ dimensions }: Points): DimensionId[] {
 export function isPassingScore(points: Points): boolean {
   return points.total >= PASS_TOTAL && getFailingDimensions(points).length === 0;
 }
+
+export function getVerdict(points: Points): "pass" | "notPassed" {
+  return isPassingScore(points) ? "pass" : "notPassed";
+}

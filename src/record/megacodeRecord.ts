@@ -9,6 +9,12 @@ export const SCENARIO_IDS = [
   "stableSvt",
   "refractoryVf",
   "hypovolemicPea",
+  "mobitzTwo",
+  "hyperkalemia",
+  "unstableAf",
+  "torsades",
+  "opioidAsystole",
+  "pneumothorax",
 ] as const;
 export type ScenarioId = (typeof SCENARIO_IDS)[number];
 
@@ -47,12 +53,27 @@ export const RUBRIC_ITEM_IDS = [
   "givesAtropine",
   "skipsAtropine",
   "givesAdenosine",
+  "givesMagnesium",
+  "sparesSinusTachycardia",
+  "treatsCause",
 ] as const;
 export type RubricItemId = (typeof RUBRIC_ITEM_IDS)[number];
 
 /** The instructor's own ticks. An entry overrides what the timeline decides. */
 export const rubricMarksSchema = z.partialRecord(z.enum(RUBRIC_ITEM_IDS), z.boolean());
 export type RubricMarks = z.infer<typeof rubricMarksSchema>;
+
+export const CRITICAL_ERROR_IDS = [
+  "shockedNonShockable",
+  "unsynchronizedShock",
+  "notCleared",
+  "wrongDose",
+  "wrongEnergy",
+  "conflictingDrug",
+  "epinephrineWithPulse",
+  "noCpr",
+] as const;
+export type CriticalErrorId = (typeof CRITICAL_ERROR_IDS)[number];
 
 export const megacodeScoreSchema = z.object({
   sessionId: z.string(),

@@ -48,6 +48,8 @@ const megacodeSessionSchema = baseSessionSchema.extend({
   /** The stage before any `stage` event. Above 0 only from format 1, which did not time stages. */
   initialStageIndex: z.int().nonnegative(),
   marks: rubricMarksSchema,
+  /** The keys of the critical errors that the instructor has withdrawn. */
+  withdrawnErrorKeys: z.array(z.string()).default([]),
   /** `null` until it is saved. It never changes afterwards. */
   score: megacodeScoreSchema.nullable(),
 });
@@ -105,6 +107,14 @@ export const sessionRecordSchema = z.object({
 
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 
+export type MegacodeRecord = SessionRecord & { session: MegacodeSession };
+
+export function isMegacodeRecord(
+  record: SessionRecord | null | undefined,
+): record is MegacodeRecord {
+  return record?.session.kind === "megacode";
+}
+
 export type MegacodeSetup = Pick<MegacodeSession, "scenarioId" | "studentLabel">;
 
 /** Returns the empty record of a session that starts at `reading`. */
@@ -124,7 +134,15 @@ export function createSessionRecord(
   };
   return {
     session: megacode
-      ? { ...session, ...megacode, kind: "megacode", initialStageIndex: 0, marks: {}, score: null }
+      ? {
+          ...session,
+          ...megacode,
+          kind: "megacode",
+          initialStageIndex: 0,
+          marks: {},
+          withdrawnErrorKeys: [],
+          score: null,
+        }
       : { ...session, kind: "live", scenarioId: null, studentLabel: null },
     events: [],
     corrections: [],

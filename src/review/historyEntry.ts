@@ -1,11 +1,11 @@
 import { z } from "zod";
 import { RHYTHM_CODES } from "../clinical/rhythms";
-import { isPassingScore } from "../megacode/verdict";
-import { baseSessionSchema, type SessionRecord } from "../record/sessionRecord";
+import { baseSessionSchema, isMegacodeRecord, type SessionRecord } from "../record/sessionRecord";
 import { RESULT_IDS } from "../session/sessionSummary";
 import { isRosc } from "../session/timeline";
 import { reviewRecord } from "./sessionReview";
 import { TARGET_IDS, TARGET_STATUSES } from "./targets";
+import { summarizeTraining, trainingResultSchema } from "./trainingResult";
 
 /** What History shows and counts of an ended session. */
 export const historyEntrySchema = baseSessionSchema
@@ -20,7 +20,7 @@ export const historyEntrySchema = baseSessionSchema
     hasArrest: z.boolean(),
     hasRosc: z.boolean(),
     targets: z.partialRecord(z.enum(TARGET_IDS), z.enum(TARGET_STATUSES)),
-    result: z.object({ total: z.number(), isPassed: z.boolean() }).nullable(),
+    training: trainingResultSchema.nullable(),
   });
 
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
@@ -30,7 +30,6 @@ export function createHistoryEntry(record: SessionRecord): HistoryEntry {
   const { id, kind, startedAt, utcOffsetMinutes, outcome, studentLabel } = session;
   const { timeline, summary, targets } = reviewRecord(record);
   const { durationMs, ccfPercent, firstRhythm, resultId, episodes } = summary;
-  const score = session.kind === "megacode" ? session.score : null;
 
   return {
     id,
@@ -46,11 +45,11 @@ export function createHistoryEntry(record: SessionRecord): HistoryEntry {
     targets,
     hasArrest: episodes.length > 0,
     hasRosc: timeline.some(isRosc),
-    result: score && { total: score.total, isPassed: isPassingScore(score) },
+    training: isMegacodeRecord(record) ? summarizeTraining(record) : null,
   };
 }
 
 /** A final entry never changes again; a Megacode entry changes once more when it is scored. */
 export function isFinalEntry(entry: HistoryEntry): boolean {
-  return entry.kind === "live" || entry.result !== null;
+  return entry.training?.verdict !== "notScored";
 }

@@ -1,9 +1,10 @@
 import { getRhythmCategory, type RhythmCategory } from "../clinical/rhythms";
+import { MAX_DELAYS_MS } from "../clinical/timeTargets";
 import type { ArrestDetails } from "../record/sessionRecord";
 import { type Delay, type EpisodeSummary, getEpisodeDurationMs } from "../session/episodeSummary";
 import type { SessionSummary } from "../session/sessionSummary";
 import type { Timeline } from "../session/timeline";
-import { floorToSecond, MINUTE_MS } from "../time/time";
+import { floorToSecond } from "../time/time";
 
 export const TARGET_IDS = ["cpr", "shock", "epinephrine", "tube", "witnessed"] as const;
 export type TargetId = (typeof TARGET_IDS)[number];
@@ -13,8 +14,6 @@ export type TargetStatus = (typeof TARGET_STATUSES)[number];
 
 /** A target that does not apply has no status. */
 export type TargetStatuses = Partial<Record<TargetId, TargetStatus>>;
-
-export const MAX_DELAYS_MS = { cpr: MINUTE_MS, shock: 2 * MINUTE_MS, epinephrine: 5 * MINUTE_MS };
 
 /** Judges the first episode. With no first rhythm, it is unknown which of two targets applies. */
 export function judgeTargets(

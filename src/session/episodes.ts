@@ -28,7 +28,3 @@ function getOnsetMs(onset: TimelineEvent): number | null {
   if (isLive(onset)) return onset.before.phase === "unknown" ? 0 : onset.tMs;
   return onset.type === "arrest" && onset.timing === "reported" ? onset.tMs : null;
 }
-
-export function getArrestOnsetMs(timeline: Timeline): number | null {
-  return getEpisodes(timeline)[0]?.onsetMs ?? null;
-}

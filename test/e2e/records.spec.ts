@@ -36,18 +36,16 @@ test("a Megacode can be run, scored and exported", async ({ app, page }) => {
     "VF",
     "Log 200 J",
     "Resume CPR",
-    "Stage 1",
-    "Next stage",
-    "Rubric",
+    "Next",
+    "Student 8",
   ]) {
     await app.tapControl(name);
   }
   await app.tapControl("Gives everyone a role", "checkbox");
-  for (const name of ["Close", "End"]) await app.tapControl(name);
-  await app.tapControl("Terminated", "radio");
-  await app.tapControl("End session");
+  for (const name of ["Close", "End", "End and score"]) await app.tapControl(name);
   await app.tapControl("Has each order read back", "checkbox");
   await app.tapControl("Save score");
+  await app.tapControl("Save as not met");
   expect(await app.downloadExport("Export text")).toMatch(
     /TRAINING.*Student: Student 8.*Not passed.*Leadership: 10\/20/s,
   );

@@ -1,8 +1,6 @@
 import { buildRecord } from "../../dev/samples/buildRecord";
-import { rubricItemMarked } from "../../src/store/slices/activeRecordSlice";
 import { notesEdited } from "../../src/store/slices/historySlice";
 import { deleteSession, loadRecord } from "../../src/store/thunks/historyThunks";
-import { saveScore } from "../../src/store/thunks/megacodeThunks";
 import { endSession, startSession } from "../../src/store/thunks/sessionThunks";
 import { createFakeDevice, hangCall, rejectCall } from "../support/fakeDevice";
 import { launchDriver, relaunchDriver } from "../support/runtimeDriver";

@@ -1,9 +1,9 @@
 import { createStripPath, STRIPS } from "../../src/ecg/strips";
-import { sampleWaveform } from "../../src/ecg/waveform";
+import { getWaves, sampleWaveform } from "../../src/ecg/waveform";
 
 function getPeaksMs(stripId, kind) {
-  return STRIPS[stripId].waves
-    .filter((wave) => wave.kind === kind)
+  return getWaves(STRIPS[stripId], 0, 6)
+    .filter((wave) => wave.kind === kind && wave.peakSeconds >= 0)
     .map((wave) => wave.peakSeconds * 1000);
 }
 
@@ -59,9 +59,9 @@ it.each(["svt", "atrialFibrillation", "junctionalEscape", "monomorphicVt"])(
 
 it("twists torsades: the taller peaks point up in one spindle and down in the next", () => {
   const getDominantSign = (startSeconds) => {
-    const amplitudes = sampleWaveform(STRIPS.torsades)
-      .filter(({ seconds }) => seconds > startSeconds && seconds < startSeconds + 1)
-      .map(({ amplitude }) => amplitude);
+    const amplitudes = sampleWaveform(STRIPS.torsades, startSeconds, startSeconds + 1).map(
+      ({ amplitude }) => amplitude,
+    );
     return Math.sign(Math.max(...amplitudes) + Math.min(...amplitudes));
   };
   expect([0.2, 2].map(getDominantSign)).toEqual([1, -1]);

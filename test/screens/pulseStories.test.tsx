@@ -1,6 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
 import { parse } from "csv-parse/sync";
-import { advanceTime, launchIntoSession, pressControls, pressKeys } from "../support/screenDriver";
+import {
+  advanceTime,
+  launchIntoSession,
+  pressControls,
+  pressKeys,
+  pressLastControl,
+} from "../support/screenDriver";
 
 async function logVitals(openerName, keys) {
   await pressControls(openerName);
@@ -24,7 +29,7 @@ it("tells the story of a stable SVT", async () => {
   await logVitals("Vital signs", "118 76 186 98");
   await pressControls("Rhythm", "SVT", "Stable", "Not converted", "None applies", "Log dose");
   await advanceTime("1:10");
-  fireEvent.press(screen.getAllByRole("button", { name: "Log dose, Adenosine 12 mg" }).at(-1));
+  await pressLastControl("Log dose, Adenosine 12 mg");
   await advanceTime("0:20");
   await pressControls("Converted");
 

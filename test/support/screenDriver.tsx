@@ -96,7 +96,11 @@ export async function pressKeys(keys) {
 export async function openStepByTitle(title) {
   await pressControls("Algorithm", "All steps");
   // A box can have the same title, and comes before the list.
-  fireEvent.press(screen.getAllByRole("button", { name: title }).at(-1));
+  await pressLastControl(title);
+}
+
+export async function pressLastControl(name) {
+  fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
   await advanceMs(1000);
 }
 

@@ -5,7 +5,11 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+jest.mock("react-native-reanimated", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  __esModule: true,
+  useReducedMotion: () => false,
+}));
 
 // Jest loads the gesture library's CommonJS build, whose callbacks Babel cannot mark as worklets.
 const COMMONJS_WORKLET_MESSAGE = "Some of the callbacks in the gesture are worklets";

@@ -34,4 +34,15 @@ export const history = {
   unknownCount: "{{unknownCount}} unknown",
   missed: "Missed: {{target}}",
   showAll: "Back to all patients",
+  students_one: "{{count}} student · {{passCount}} passed",
+  students_other: "{{count}} students · {{passCount}} passed",
+  noScores: {
+    title: "No scores",
+    message: "Class results appear here once a Megacode is scored in this period.",
+  },
+  teachAgain: "Teach again",
+  runCount_one: "{{count}} run",
+  runCount_other: "{{count}} runs",
+  unscored_one: "{{count}} run is not scored yet.",
+  unscored_other: "{{count}} runs are not scored yet.",
 };

@@ -8,4 +8,6 @@ export const home = {
   megacode: "Start Megacode",
   megacodeHint: "Practise or score a scenario",
   lastSession: "Last session",
+  resumeTraining: "Resume training",
+  resumeTrainingHint: "A simulated case is running",
 };

@@ -21,6 +21,7 @@ import { home } from "./home";
 import { lateStart } from "./lateStart";
 import { measurements } from "./measurements";
 import { megacode } from "./megacode";
+import { monitor } from "./monitor";
 import { onboarding } from "./onboarding";
 import { postRoscSteps } from "./postRoscSteps";
 import { prompts } from "./prompts";
@@ -56,6 +57,7 @@ export const en = {
   lateStart,
   measurements,
   megacode,
+  monitor,
   onboarding,
   prompts,
   protocols,

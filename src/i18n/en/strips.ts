@@ -1,6 +1,6 @@
 export const strips = {
   sinus: "ECG: regular narrow complexes, each after a P wave",
-  longQt: "ECG: sinus rhythm whose broad T wave ends past the midpoint between beats",
+  longQt: "ECG: regular narrow complexes whose broad T wave ends past the midpoint between beats",
   sinusTachycardia: "ECG: fast regular narrow complexes, each after a normal P wave",
   svt: "ECG: very fast regular narrow complexes with no visible P waves",
   atrialFibrillation: "ECG: narrow complexes at uneven intervals on a quivering baseline",
@@ -23,4 +23,5 @@ export const strips = {
   completeBlock: "ECG: regular P waves march through slow, unrelated wide complexes",
   pacedCapture: "ECG: a wide complex and a broad T wave follow every pacing spike",
   pacedNoCapture: "ECG: pacing spikes with no complex after them, over a slow unrelated rhythm",
+  ventricularStandstill: "ECG: P waves with no complexes",
 };

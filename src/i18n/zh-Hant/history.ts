@@ -26,4 +26,12 @@ export const history: Translation<typeof source> = {
   unknownCount: "{{unknownCount}} 例不明",
   missed: "未達成：{{target}}",
   showAll: "回到所有病人",
+  students_other: "學員 {{count}} 人次 · {{passCount}} 人次通過",
+  noScores: {
+    title: "沒有成績",
+    message: "這段期間有 Megacode 完成評分後，全班成績會顯示在這裡。",
+  },
+  teachAgain: "需要加強",
+  runCount_other: "{{count}} 人次",
+  unscored_other: "尚有 {{count}} 次演練未評分。",
 };

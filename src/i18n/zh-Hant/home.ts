@@ -11,4 +11,6 @@ export const home: Translation<typeof source> = {
   megacode: "開始 Megacode 綜合演練",
   megacodeHint: "練習情境或為學員評分",
   lastSession: "最近一次紀錄",
+  resumeTraining: "繼續訓練",
+  resumeTrainingHint: "模擬情境進行中",
 };

@@ -19,6 +19,7 @@ import { home } from "./home";
 import { lateStart } from "./lateStart";
 import { measurements } from "./measurements";
 import { megacode } from "./megacode";
+import { monitor } from "./monitor";
 import { onboarding } from "./onboarding";
 import { postRoscSteps } from "./postRoscSteps";
 import { prompts } from "./prompts";
@@ -54,6 +55,7 @@ export const zhHant = {
   lateStart,
   measurements,
   megacode,
+  monitor,
   onboarding,
   prompts,
   protocols,

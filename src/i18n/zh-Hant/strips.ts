@@ -3,7 +3,7 @@ import type { Translation } from "../translation";
 
 export const strips: Translation<typeof source> = {
   sinus: "心電圖：規則的窄 QRS，每個之前都有 P 波",
-  longQt: "心電圖：竇性心律，寬大的 T 波結束於兩次心跳的中點之後",
+  longQt: "心電圖：規則的窄 QRS，寬大的 T 波結束於兩次心跳的中點之後",
   sinusTachycardia: "心電圖：快而規則的窄 QRS，每個之前都有正常 P 波",
   svt: "心電圖：非常快且規則的窄 QRS，看不到 P 波",
   atrialFibrillation: "心電圖：窄 QRS 間距不規則，基線細微顫動",
@@ -26,4 +26,5 @@ export const strips: Translation<typeof source> = {
   completeBlock: "心電圖：規則的 P 波與緩慢的寬 QRS 各自出現、互不相關",
   pacedCapture: "心電圖：每個節律器電刺激後都有寬 QRS 與寬大的 T 波",
   pacedNoCapture: "心電圖：節律器電刺激後沒有 QRS，僅見緩慢且無關的自身心律",
+  ventricularStandstill: "心電圖：只有 P 波，沒有 QRS",
 };

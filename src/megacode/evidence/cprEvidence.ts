@@ -2,57 +2,53 @@ import {
   calculateCcfPercent,
   CCF_TARGET_PERCENT,
   getPauses,
-  isLongPause,
+  MAX_PAUSE_MS,
 } from "../../session/compressionFraction";
 import { getRateBand } from "../../session/compressionRate";
-import { CYCLE_MS } from "../../session/cprCycle";
-import { isDefibrillation } from "../../session/patient/applyArrestRhythm";
-import { isRosc, type Timeline } from "../../session/timeline";
-import { roundPauseToSeconds } from "../../time/formatTime";
-import { SECOND_MS } from "../../time/time";
-import { checkSpacing, type Evidence, formatRange, getArrestEndTimesMs } from "./evidence";
+import { floorToSecond, SECOND_MS } from "../../time/time";
+import { getArrestPeriods, type Run } from "../run";
+import { checkDelay, type Evidence, formatRange } from "./evidence";
 
-/** Entries this close together are one rhythm check, and a check may be this early or late. */
-const RHYTHM_CHECK_TOLERANCE_MS = 30 * SECOND_MS;
+const MAX_CPR_DELAY_MS = 30 * SECOND_MS;
 
-export function checkCcf(timeline: Timeline, endMs: number): Evidence | null {
+export function checkCcf({ timeline, endMs }: Run): Evidence | null {
   const ccfPercent = calculateCcfPercent(timeline, endMs);
   if (ccfPercent === null) return null;
   return { isPassed: ccfPercent >= CCF_TARGET_PERCENT, textKey: "percent", value: ccfPercent };
 }
 
-export function checkCompressionRate(timeline: Timeline): Evidence | null {
+export function checkCompressionRate({ timeline }: Run): Evidence | null {
   const ratesBpm = timeline
     .filter((event) => event.type === "rate_sample")
     .map((event) => event.payload.rateBpm);
   if (ratesBpm.length === 0) return null;
+
   const isPassed = ratesBpm.every((rateBpm) => getRateBand(rateBpm) === "inRange");
   return { isPassed, textKey: "rate", value: formatRange(ratesBpm, String) };
 }
 
-export function checkPauses(timeline: Timeline, endMs: number): Evidence | null {
+function checkCprStart(run: Run): Evidence | null {
+  const [arrest] = getArrestPeriods(run);
+  const event = run.timeline.find(({ type }) => type === "cpr_start");
+  return arrest && event
+    ? checkDelay(event, arrest.startMs, MAX_CPR_DELAY_MS, "cprAfterArrest")
+    : null;
+}
+
+function checkPauseLengths({ timeline, endMs }: Run): Evidence | null {
   const pauses = getPauses(timeline, endMs);
   if (pauses.length === 0) return null;
-  const longestMs = Math.max(...pauses.map((pause) => pause.durationMs));
+
+  const longestMs = floorToSecond(Math.max(...pauses.map((pause) => pause.durationMs)));
   return {
-    isPassed: !pauses.some(isLongPause),
+    isPassed: longestMs <= MAX_PAUSE_MS,
     textKey: "longestSeconds",
-    value: roundPauseToSeconds(longestMs),
+    value: longestMs / SECOND_MS,
   };
 }
 
-export function checkRhythmCheckSpacing(timeline: Timeline, endMs: number): Evidence | null {
-  const checkTimesMs: number[] = [];
-  for (const event of timeline) {
-    const isCheck =
-      isRosc(event) ||
-      (event.after.phase === "arrest" &&
-        (event.type === "rhythm" || isDefibrillation(event, event.after)));
-    const isNewCheck = event.tMs - (checkTimesMs.at(-1) ?? -Infinity) > RHYTHM_CHECK_TOLERANCE_MS;
-    if (isCheck && isNewCheck) checkTimesMs.push(event.tMs);
-  }
-  return checkSpacing(checkTimesMs, getArrestEndTimesMs(timeline, endMs), {
-    minMs: CYCLE_MS - RHYTHM_CHECK_TOLERANCE_MS,
-    maxMs: CYCLE_MS + RHYTHM_CHECK_TOLERANCE_MS,
-  });
+/** The wait for the first compression is a pause too. */
+export function checkPauses(run: Run): Evidence | null {
+  const startEvidence = checkCprStart(run);
+  return startEvidence?.isLate ? startEvidence : checkPauseLengths(run);
 }

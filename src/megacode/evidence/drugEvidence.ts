@@ -1,87 +1,95 @@
-import { isNonShockable } from "../../clinical/rhythms";
+import { isArrestRhythm, isNonShockable, isShockable } from "../../clinical/rhythms";
+import { MAX_DELAYS_MS } from "../../clinical/timeTargets";
 import { REGIMEN_TABLE } from "../../drugs/regimens";
 import {
   ANTIARRHYTHMIC_IDS,
   ANTIARRHYTHMIC_SHOCK_COUNTS,
   EPINEPHRINE_SHOCK_COUNT,
 } from "../../session/doseIndications";
-import { getArrestOnsetMs } from "../../session/episodes";
-import {
-  getArrestEvents,
-  getDefibrillations,
-  getDoseEvents,
-  getLoggedRhythms,
-  type Timeline,
-} from "../../session/timeline";
+import { getDoseEvents, type TimelineEvent } from "../../session/timeline";
 import { formatDuration } from "../../time/formatTime";
 import { MINUTE_MS } from "../../time/time";
+import { getEventsIn, getEventSpan, type Run } from "../run";
 import {
-  checkSpacing,
+  checkDelayInSpan,
   type Evidence,
+  findGapMs,
+  findWrongAmount,
   forbidEvents,
-  getArrestEndTimesMs,
-  getEventsInNonShockableRhythm,
+  formatRange,
+  requireEvents,
 } from "./evidence";
-
-const MAX_FIRST_EPINEPHRINE_DELAY_MS = 5 * MINUTE_MS;
+import { getArrestShocks } from "./shockEvidence";
 
 /** On time is within 5 min of a non-shockable rhythm, or else between shocks 2 and 3. */
-export function checkFirstEpinephrineTime(timeline: Timeline): Evidence | null {
-  const arrestEvents = getArrestEvents(timeline);
-  const [dose] = getDoseEvents(arrestEvents, "epinephrineArrest");
-  if (!dose) return null;
-  const earlierEvents = arrestEvents.slice(0, arrestEvents.indexOf(dose));
-  const rhythms = getLoggedRhythms(earlierEvents);
-  const nonShockable = rhythms.find(({ code }) => isNonShockable(code));
-  const shockCount = getDefibrillations(earlierEvents).length;
-  if (rhythms.length === 0 && shockCount === 0) return null;
+export function checkFirstEpinephrineTime(run: Run): Evidence | null {
+  const [event] = getDoseEvents(getEventsIn(run, isArrestRhythm), "epinephrineArrest");
+  if (!event) return null;
 
-  if (!nonShockable || shockCount > EPINEPHRINE_SHOCK_COUNT) {
-    return {
-      isPassed: shockCount === EPINEPHRINE_SHOCK_COUNT,
-      textKey: "shocksBefore",
-      value: shockCount,
-    };
-  }
-  const beganNonShockable = nonShockable === rhythms[0];
-  const delayMs =
-    dose.tMs - (beganNonShockable ? (getArrestOnsetMs(timeline) ?? 0) : nonShockable.tMs);
-  return {
-    isPassed: delayMs <= MAX_FIRST_EPINEPHRINE_DELAY_MS,
-    textKey: beganNonShockable ? "afterArrest" : "afterRhythm",
-    value: formatDuration(delayMs),
-  };
-}
-
-export function checkEpinephrineInterval(timeline: Timeline, endMs: number): Evidence | null {
-  const { intervalMinMin, intervalMaxMin } = REGIMEN_TABLE.epinephrineArrest.timer;
-  const doseTimesMs = getDoseEvents(getArrestEvents(timeline), "epinephrineArrest").map(
-    (dose) => dose.tMs,
+  const span = run.spans.find(
+    ({ rhythm, startMs }) => isNonShockable(rhythm) && startMs <= event.tMs,
   );
-  return checkSpacing(doseTimesMs, getArrestEndTimesMs(timeline, endMs), {
-    minMs: intervalMinMin * MINUTE_MS,
-    maxMs: intervalMaxMin * MINUTE_MS,
-  });
+  const isTimedByShocks = !span || countShocksBefore(run, event) > EPINEPHRINE_SHOCK_COUNT;
+  return (
+    findWrongAmount(run, [event]) ??
+    (isTimedByShocks
+      ? checkShockCount(run, event, EPINEPHRINE_SHOCK_COUNT)
+      : checkDelayInSpan(run, event, span, MAX_DELAYS_MS.epinephrine))
+  );
 }
 
-export function checkAntiarrhythmicTiming(timeline: Timeline): Evidence | null {
-  const [dose] = getDoseEvents(timeline, ...ANTIARRHYTHMIC_IDS);
-  if (!dose) return null;
-  const shockCount = getDefibrillations(timeline.slice(0, timeline.indexOf(dose))).length;
-  return {
-    isPassed: shockCount === ANTIARRHYTHMIC_SHOCK_COUNTS.firstDose,
-    textKey: "shocksBefore",
-    value: shockCount,
-  };
+export function checkEpinephrineInterval(run: Run): Evidence | null {
+  const { intervalMinMin, intervalMaxMin } = REGIMEN_TABLE.epinephrineArrest.timer;
+  const [minMs, maxMs] = [intervalMinMin * MINUTE_MS, intervalMaxMin * MINUTE_MS];
+  const doses = getDoseEvents(getEventsIn(run, isArrestRhythm), "epinephrineArrest");
+  const gapsMs = doses.flatMap(
+    ({ tMs }, index) => findGapMs(run, tMs, doses[index + 1]?.tMs, maxMs) ?? [],
+  );
+  // One dose is enough for an arrest that ends before the next is overdue.
+  if (gapsMs.length === 0)
+    return isArrestRhythm(run.spans.at(-1)?.rhythm) ? null : requireEvents(run, doses);
+
+  const isEarly = gapsMs.some((gapMs) => gapMs < minMs);
+  const isLate = !isEarly && gapsMs.some((gapMs) => gapMs > maxMs);
+  return (
+    findWrongAmount(run, doses.slice(1)) ?? {
+      isPassed: !isEarly && !isLate,
+      isLate,
+      textKey: "apart",
+      value: formatRange(gapsMs, formatDuration),
+    }
+  );
 }
 
-export function checkNoAntiarrhythmic(timeline: Timeline): Evidence | null {
-  const events = getEventsInNonShockableRhythm(timeline);
+export function checkAntiarrhythmicTiming(run: Run): Evidence | null {
+  const doses = getDoseEvents(run.timeline, ...ANTIARRHYTHMIC_IDS);
+  const [event] = doses;
+  if (!event) return null;
+
+  if (!isShockable(getEventSpan(run, event).rhythm))
+    return { isPassed: false, textKey: "wrongRhythm", event };
+  return (
+    findWrongAmount(run, doses) ??
+    checkShockCount(run, event, ANTIARRHYTHMIC_SHOCK_COUNTS.firstDose)
+  );
+}
+
+export function checkNoAntiarrhythmic(run: Run): Evidence | null {
+  const events = getEventsIn(run, isNonShockable);
   return events.length === 0 ? null : forbidEvents(getDoseEvents(events, ...ANTIARRHYTHMIC_IDS));
 }
 
-/** An empty record does not show that the student chose to skip it, so this can only fail. */
-export function checkAtropineSkipped(timeline: Timeline): Evidence | null {
-  const doses = getDoseEvents(timeline, "atropineBradycardia");
-  return doses.length === 0 ? null : forbidEvents(doses);
+function countShocksBefore(run: Run, event: TimelineEvent): number {
+  return getArrestShocks(run).filter(({ tMs }) => tMs <= event.tMs).length;
+}
+
+function checkShockCount(run: Run, event: TimelineEvent, expectedCount: number): Evidence {
+  const value = countShocksBefore(run, event);
+  return {
+    isPassed: value === expectedCount,
+    isLate: value > expectedCount,
+    textKey: "shocksBefore",
+    value,
+    event,
+  };
 }

@@ -1,79 +1,70 @@
 import { isNonShockable, isShockable } from "../../clinical/rhythms";
+import { MAX_DELAYS_MS } from "../../clinical/timeTargets";
+import type { DataOf } from "../../record/eventData";
 import { MAX_PAUSE_MS } from "../../session/compressionFraction";
-import { getArrestOnsetMs } from "../../session/episodes";
+import { isRosc, type Timeline, type TimelineEvent } from "../../session/timeline";
+import { floorToSecond, SECOND_MS } from "../../time/time";
+import { getEventsIn, getPulseEvents, type Run } from "../run";
 import {
-  getArrestEvents,
-  getDefibrillations,
-  getLoggedRhythms,
-  isRosc,
-  type Timeline,
-} from "../../session/timeline";
-import { formatDuration, formatOffset, roundPauseToSeconds } from "../../time/formatTime";
-import { MINUTE_MS, SECOND_MS } from "../../time/time";
-import { type Evidence, forbidEvents, getEventsInNonShockableRhythm } from "./evidence";
+  checkDelayInSpan,
+  type Evidence,
+  findWrongAmount,
+  forbidEvents,
+  requireEvents,
+} from "./evidence";
 
-/** Recorders often log the shock first, so a shock this shortly before a rhythm counts for it. */
-const SHOCK_BEFORE_RHYTHM_MS = 15 * SECOND_MS;
-
-const MAX_FIRST_SHOCK_DELAY_MS = 2 * MINUTE_MS;
-
-/** Timed from the arrest if it began shockable, and otherwise from the first shockable rhythm. */
-export function checkFirstShockTime(timeline: Timeline): Evidence | null {
-  const arrestEvents = getArrestEvents(timeline);
-  const rhythms = getLoggedRhythms(arrestEvents);
-  const shockable = rhythms.find(({ code }) => isShockable(code));
-  if (!shockable) return null;
-
-  const beganShockable = shockable === rhythms[0];
-  const startMs = beganShockable ? (getArrestOnsetMs(timeline) ?? 0) : shockable.tMs;
-  const shock = getDefibrillations(arrestEvents).find(
-    ({ tMs }) => tMs >= startMs - SHOCK_BEFORE_RHYTHM_MS,
-  );
-  if (!shock) return { isPassed: false, textKey: "none" };
-  const delayMs = Math.max(shock.tMs - startMs, 0);
-  return {
-    isPassed: delayMs <= MAX_FIRST_SHOCK_DELAY_MS,
-    textKey: beganShockable ? "afterArrest" : "afterRhythm",
-    value: formatDuration(delayMs),
-  };
+function getShocks(events: Timeline): (TimelineEvent & DataOf<"shock">)[] {
+  return events.filter((event) => event.type === "shock");
 }
 
-/** A shock that is logged just before its VF or pVT belongs to that rhythm. */
-export function findInappropriateShocks(timeline: Timeline): Timeline {
-  const shockableRhythms = getLoggedRhythms(timeline).filter(({ code }) => isShockable(code));
-  return getEventsInNonShockableRhythm(timeline).filter(
-    (shock) =>
-      shock.type === "shock" &&
-      !shockableRhythms.some(
-        ({ tMs }) => tMs >= shock.tMs && tMs - shock.tMs <= SHOCK_BEFORE_RHYTHM_MS,
-      ),
-  );
+/** Returns the unsynchronized shocks that were given in a shockable rhythm. */
+export function getArrestShocks(run: Run): Timeline {
+  return getShocks(getEventsIn(run, isShockable)).filter(({ payload }) => !payload.isSynchronized);
 }
 
-export function checkNoInappropriateShock(timeline: Timeline): Evidence | null {
-  if (!getLoggedRhythms(timeline).some(({ code }) => isNonShockable(code))) return null;
-  return forbidEvents(findInappropriateShocks(timeline));
+/** Timed from the first shockable rhythm. Every defibrillation also needs the right energy. */
+export function checkFirstShockTime(run: Run): Evidence | null {
+  const span = run.spans.find(({ rhythm }) => isShockable(rhythm));
+  if (!span) return null;
+
+  const shocks = getArrestShocks(run);
+  const [event] = shocks;
+  if (!event)
+    return floorToSecond(run.endMs - span.startMs) > MAX_DELAYS_MS.shock
+      ? { isPassed: false, textKey: "none" }
+      : null;
+  return findWrongAmount(run, shocks) ?? checkDelayInSpan(run, event, span, MAX_DELAYS_MS.shock);
+}
+
+export function checkNoInappropriateShock(run: Run): Evidence | null {
+  const events = getEventsIn(run, isNonShockable);
+  return events.length === 0 ? null : forbidEvents(getShocks(events));
+}
+
+export function checkCardioversion(run: Run): Evidence | null {
+  const shocks = getShocks(getPulseEvents(run));
+  const unsynchronizedShocks = shocks.filter(({ payload }) => !payload.isSynchronized);
+  return unsynchronizedShocks.length > 0
+    ? forbidEvents(unsynchronizedShocks)
+    : requireEvents(run, shocks);
 }
 
 /** Only a shock whose pause was tapped shows how soon CPR resumed. */
-export function checkCprResumed(timeline: Timeline): Evidence | null {
-  const shocks = getDefibrillations(getArrestEvents(timeline)).filter(
-    (shock) => !shock.after.isCprOn,
-  );
-  if (shocks.length === 0) return null;
+export function checkCprResumed(run: Run): Evidence | null {
+  const delaysMs: number[] = [];
 
-  let longestDelayMs = 0;
-  for (const shock of shocks) {
-    const nextEvent = timeline
-      .slice(timeline.indexOf(shock))
-      .find((event) => event.after.isCprOn || isRosc(event));
-    if (!nextEvent?.after.isCprOn)
-      return { isPassed: false, textKey: "noCprAfter", value: formatOffset(shock.tMs) };
-    longestDelayMs = Math.max(longestDelayMs, nextEvent.tMs - shock.tMs);
+  for (const event of getArrestShocks(run).filter(({ after }) => !after.isCprOn)) {
+    const nextEvent = run.timeline
+      .slice(run.timeline.indexOf(event))
+      .find((later) => later.after.isCprOn || isRosc(later));
+    const delayMs = floorToSecond((nextEvent?.tMs ?? run.endMs) - event.tMs);
+    if (nextEvent?.after.isCprOn) delaysMs.push(delayMs);
+    else if (nextEvent || delayMs > MAX_PAUSE_MS)
+      return { isPassed: false, textKey: "noCprAfter", event };
   }
-  return {
-    isPassed: longestDelayMs <= MAX_PAUSE_MS,
-    textKey: "longestSeconds",
-    value: roundPauseToSeconds(longestDelayMs),
-  };
+  if (delaysMs.length === 0) return null;
+
+  const longestMs = Math.max(...delaysMs);
+  const isLate = longestMs > MAX_PAUSE_MS;
+  return { isPassed: !isLate, isLate, textKey: "longestSeconds", value: longestMs / SECOND_MS };
 }

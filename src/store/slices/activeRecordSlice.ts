@@ -1,17 +1,20 @@
 import { createAction, createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import { findEntryRefusal } from "../../record/entryRules";
-import type { RubricItemId } from "../../record/megacodeRecord";
 import { type Entry, isCorrection } from "../../record/sessionEvent";
-import type { ArrestDetails, Session, SessionRecord } from "../../record/sessionRecord";
+import type {
+  ArrestDetails,
+  MegacodeSession,
+  Session,
+  SessionRecord,
+} from "../../record/sessionRecord";
 import type { ClockAnchor } from "../../time/sessionClock";
 import { settingsChanged } from "./settingsSlice";
 
 /** Applies to the open session and to an ended one, until its score is saved. */
-export const rubricItemMarked = createAction<{
+export const judgmentChanged = createAction<{
   sessionId: string;
-  itemId: RubricItemId;
-  isPassed: boolean;
-}>("rubricItemMarked");
+  judgment: Partial<Pick<MegacodeSession, "marks" | "withdrawnErrorKeys">>;
+}>("judgmentChanged");
 
 /** The record of the open session. Every change to it is persisted. */
 export const activeRecordSlice = createSlice({
@@ -51,7 +54,7 @@ export const activeRecordSlice = createSlice({
       .addCase(settingsChanged, (record, action) => {
         if (record && action.payload.metronomeOn !== undefined) record.metronomeOverride = null;
       })
-      .addCase(rubricItemMarked, (record, action) => applyRubricMark(record?.session, action)),
+      .addCase(judgmentChanged, (record, action) => applyJudgment(record?.session, action)),
 });
 
 export const {
@@ -65,11 +68,11 @@ export const {
   sessionEnded,
 } = activeRecordSlice.actions;
 
-export function applyRubricMark(
+export function applyJudgment(
   session: Session | undefined,
-  { payload }: ReturnType<typeof rubricItemMarked>,
+  { payload }: ReturnType<typeof judgmentChanged>,
 ): void {
   if (session?.kind === "megacode" && session.id === payload.sessionId && !session.score) {
-    session.marks[payload.itemId] = payload.isPassed;
+    Object.assign(session, payload.judgment);
   }
 }

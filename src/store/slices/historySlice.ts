@@ -2,7 +2,7 @@ import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import type { MegacodeScore } from "../../record/megacodeRecord";
 import type { SessionRecord } from "../../record/sessionRecord";
 import { createHistoryEntry, type HistoryEntry } from "../../review/historyEntry";
-import { applyRubricMark, rubricItemMarked, sessionEnded } from "./activeRecordSlice";
+import { applyJudgment, judgmentChanged, sessionEnded } from "./activeRecordSlice";
 
 interface HistoryState {
   /** Newest first. */
@@ -49,8 +49,8 @@ export const historySlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(sessionEnded, (state, action) => storeRecordWithEntry(state, action.payload))
-      .addCase(rubricItemMarked, (state, action) =>
-        applyRubricMark(state.records[action.payload.sessionId]?.session, action),
+      .addCase(judgmentChanged, (state, action) =>
+        applyJudgment(state.records[action.payload.sessionId]?.session, action),
       ),
 });
 

@@ -36,8 +36,17 @@ const MEGACODE = { scenarioId: "sinusBradycardia", studentLabel: "Student 4" };
 const MEGACODE_RUN = {
   session: { ...MEGACODE, script: "0:00 pulse, 0:50 atropine", duration: "1:20" },
 };
+const MEGACODE_ARREST = {
+  session: {
+    ...MEGACODE,
+    script:
+      "0:00 pulse, 0:50 atropine 0.1 mg, 1:30 stage 1, 1:35 on, 2:00 off, 2:02 pvt, 2:05 shock, 2:07 on",
+    duration: "2:30",
+  },
+};
 const UNSCORED = createEndedSession({
   ...MEGACODE,
+  scenarioId: "refractoryVf",
   script: `${REFRACTORY_VF_SCRIPT}, 7:40 pea, 7:50 shock`,
 });
 const DELAYED_CPR = createEndedSession({
@@ -242,16 +251,20 @@ export const SCREEN_CATALOG = {
   "sheet-blood": [RUNNING, "session.note", "sheets.blood.title", pressKeys("7.12")],
   "sheet-fluid": [RUNNING, "session.note", "sheets.fluid.title"],
   "dialog-idle": [createSession(EARLY_VF, "75:00"), "session.drug"],
-  "sheet-stage": [
+  "sheet-stage": [MEGACODE_RUN, "scenarios.stages.sinusBradycardia.short"],
+  "sheet-stage-cause": [
     MEGACODE_RUN,
-    (app) => app.tapControl(app.t("megacode.stagePosition", { stageNumber: 1, stageCount: 4 })),
+    "scenarios.stages.sinusBradycardia.short",
+    waitForText("scenarios.cases.sinusBradycardia.treatment"),
   ],
-  "sheet-rubric": [
-    MEGACODE_RUN,
-    (app) => app.tapControl(app.t("megacode.stagePosition", { stageNumber: 1, stageCount: 4 })),
-    "megacode.rubric",
-  ],
-  "sheet-next-student": [UNSCORED, openLastSession, "megacode.nextStudent"],
+  "sheet-rubric": [MEGACODE_ARREST, tapText("Student 4")],
+  "sheet-drug-megacode": [MEGACODE_ARREST, "session.drug"],
+  "sheet-end-megacode": [MEGACODE_RUN, "session.end"],
+  "live-megacode-pause": [MEGACODE_ARREST, "session.cprActions.pause"],
+  monitor: [MEGACODE_RUN, "monitor.show"],
+  "monitor-cpr": [MEGACODE_ARREST, "monitor.show"],
+  "home-training": [MEGACODE_RUN, "session.minimize"],
+  "history-class": [SAMPLES, openTab("history"), "history.views.training"],
   "sheet-getting-worse": [
     {},
     openTab("protocols"),

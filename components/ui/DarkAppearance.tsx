@@ -1,0 +1,17 @@
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { AppearanceContext, useAppearance } from "../../src/ui/appearance";
+import { DARK_THEME } from "../../src/ui/themes";
+
+/** Gives `children` the dark theme, whatever the system's is. */
+export function DarkAppearance({ children }: { children: ReactNode }): ReactElement {
+  const appearance = useAppearance();
+  const darkAppearance = useMemo(() => ({ ...appearance, theme: DARK_THEME }), [appearance]);
+
+  return (
+    <AppearanceContext value={darkAppearance}>
+      <StatusBar style="light" />
+      {children}
+    </AppearanceContext>
+  );
+}

@@ -1,0 +1,81 @@
+import { parseTime } from "../../dev/samples/eventScript";
+import { createSweepPath } from "../../src/ecg/sweep";
+import { getExaminedCondition, getMonitorState } from "../../src/megacode/monitorState";
+import { STAGES } from "../../src/megacode/stages";
+import { getPatientState } from "../../src/session/timeline";
+import { getTimeline } from "../support/sessionBuilders";
+
+const FRAME = { width: 500, height: 240, sweepSeconds: 5 };
+
+/** Returns the heights of the drawn trace over one minute. 0 is the top edge, and 135 the baseline. */
+function drawMinute(...segments) {
+  return Array.from({ length: 12 }, (_, sweepIndex) => createSweepPath(segments, sweepIndex, FRAME))
+    .flatMap((path) => path.slice(1).split("L"))
+    .map((point) => Number(point.split(" ")[1]));
+}
+
+function countPeaks(heights, thresholdY) {
+  return heights.filter((y, index) => y < thresholdY && heights[index - 1] >= thresholdY).length;
+}
+
+function showStage(stageId, script = "", time = "1:00") {
+  const timeline = getTimeline(script);
+  return getMonitorState(
+    getExaminedCondition(stageId, getPatientState(timeline)),
+    timeline,
+    parseTime(time),
+  );
+}
+
+it.each(Object.keys(STAGES).filter((stageId) => !/vf|torsades/i.test(stageId)))(
+  "draws %s at the rate that it displays",
+  (stageId) => {
+    const state = showStage(stageId);
+
+    expect(
+      Math.abs(countPeaks(drawMinute({ ...state, startSeconds: 0 }), 70) - state.displayedRateBpm),
+    ).toBeLessThanOrEqual(1);
+  },
+);
+
+it("draws VF and asystole alike during compressions", () => {
+  const [vf, asystole] = ["vf", "asystole"].map((stageId) =>
+    drawMinute({ ...showStage(stageId, "0:00 on"), startSeconds: 0 }),
+  );
+
+  expect(vf).toEqual(asystole);
+});
+
+it("draws a shock as one deflection off the top", () => {
+  expect(
+    countPeaks(
+      drawMinute(
+        { ...showStage("asystole"), startSeconds: 0 },
+        { ...showStage("asystole"), startSeconds: 7, shockSeconds: 7 },
+      ),
+      2,
+    ),
+  ).toBe(1);
+});
+
+it("draws spikes that do not capture at the pacer's rate", () => {
+  expect(
+    countPeaks(drawMinute({ ...showStage("asystole", "0:00 pacing 80 40"), startSeconds: 0 }), 70),
+  ).toBe(80);
+});
+
+it.each([
+  ["0:00 pacing 80 40", 33],
+  ["0:00 pacing 80 40 mechanical", 80],
+  ["0:00 pacing 80 90", 80],
+])('shows complete block after "%s" at %i/min', (script, expected) => {
+  expect(showStage("completeBlock", script).displayedRateBpm).toBe(expected);
+});
+
+it.each([
+  ["pea", "0:00 on", 19],
+  ["pea", "0:00 on, 1:32 off", 8],
+  ["rosc", "0:00 on, 1:55 rosc", 41],
+])('shows %s after "%s" with an EtCO2 of %i', (stageId, script, expected) => {
+  expect(showStage(stageId, script, "2:00").etco2MmHg).toBe(expected);
+});
