@@ -17,6 +17,7 @@ const PURE_DIRECTORIES = [
   "protocols",
   "references",
   "megacode",
+  "practice",
   "i18n",
   "format",
   "search",

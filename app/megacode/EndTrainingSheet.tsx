@@ -1,25 +1,18 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useFinishTraining } from "../../components/megacode/useFinishTraining";
 import { KeepOpenButton } from "../../components/session/KeepOpenButton";
 import { BottomSheet } from "../../components/ui/BottomSheet";
 import { Button } from "../../components/ui/Button";
-import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
+import { useAppSelector } from "../../src/store/hooks";
 import { selectMegacodeSession } from "../../src/store/selectors/megacodeSelectors";
-import { endTraining } from "../../src/store/thunks/megacodeThunks";
-import type { RouteProps } from "../navigation/routes";
 
 /** A training run takes its outcome from its record. */
-export function EndTrainingSheet({ navigation }: RouteProps<"EndTraining">): ReactElement | null {
+export function EndTrainingSheet(): ReactElement | null {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const finishTraining = useFinishTraining();
   const session = useAppSelector(selectMegacodeSession);
   if (!session) return null;
-
-  const finishRun = (): void => {
-    navigation.popToTop();
-    navigation.navigate("MegacodeScore", { sessionId: session.id });
-    dispatch(endTraining());
-  };
 
   return (
     <BottomSheet
@@ -27,7 +20,10 @@ export function EndTrainingSheet({ navigation }: RouteProps<"EndTraining">): Rea
       subtitle={t(`scenarios.cases.${session.scenarioId}.title`)}
       footer={<KeepOpenButton />}
     >
-      <Button label={t("megacode.endAndScore")} onPress={finishRun} />
+      <Button
+        label={t(session.practice ? "practice.endAndDebrief" : "megacode.endAndScore")}
+        onPress={finishTraining}
+      />
     </BottomSheet>
   );
 }

@@ -4,6 +4,8 @@ import { ScreenLayout } from "../../components/layout/ScreenLayout";
 import { ScenarioOption } from "../../components/megacode/ScenarioOption";
 import { useStartSession } from "../../components/session/useStartSession";
 import { Button } from "../../components/ui/Button";
+import { ListCard } from "../../components/ui/ListCard";
+import { MenuItem } from "../../components/ui/MenuItem";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { Column } from "../../components/ui/Stack";
 import { TextField } from "../../components/ui/TextField";
@@ -15,7 +17,10 @@ import { SCENARIO_IDS } from "../../src/record/megacodeRecord";
 import type { RouteProps } from "../navigation/routes";
 
 /** For the next student, it opens on the scenario that was just run. */
-export function MegacodeSetupScreen({ route }: RouteProps<"MegacodeSetup">): ReactElement {
+export function MegacodeSetupScreen({
+  navigation,
+  route,
+}: RouteProps<"MegacodeSetup">): ReactElement {
   const { t } = useTranslation();
   const startSession = useStartSession();
   const [scenarioId, setScenarioId] = useState(route.params?.scenarioId ?? SCENARIO_IDS[0]);
@@ -25,7 +30,7 @@ export function MegacodeSetupScreen({ route }: RouteProps<"MegacodeSetup">): Rea
   function startMegacode(): Promise<void> {
     const studentLabel = parseRequiredText(labelText, MAX_STUDENT_LABEL_LENGTH).value;
     return startSession({
-      megacode: { scenarioId, studentLabel },
+      megacode: { scenarioId, studentLabel, practice: null },
       hasPulse: opensWithPulse(scenarioId),
     });
   }
@@ -42,6 +47,25 @@ export function MegacodeSetupScreen({ route }: RouteProps<"MegacodeSetup">): Rea
         />
       }
     >
+      {!route.params && (
+        <>
+          <ListCard>
+            <MenuItem
+              icon="person-outline"
+              title={t("practice.title")}
+              subtitle={t("practice.hint")}
+              onPress={() => navigation.navigate("PracticeSetup")}
+            />
+            <MenuItem
+              icon="pulse"
+              title={t("drill.name")}
+              subtitle={t("drill.hint")}
+              onPress={() => navigation.navigate("RhythmDrill")}
+            />
+          </ListCard>
+          <SectionLabel>{t("megacode.testStudent")}</SectionLabel>
+        </>
+      )}
       <TextField
         label={t("megacode.studentField")}
         placeholder={t("megacode.studentPlaceholder")}
@@ -50,7 +74,7 @@ export function MegacodeSetupScreen({ route }: RouteProps<"MegacodeSetup">): Rea
         enterKeyHint="done"
         onChangeText={setLabelText}
       />
-      <SectionLabel>{t("megacode.scenario")}</SectionLabel>
+
       <Column gap="sm" role="radiogroup" aria-label={t("megacode.scenario")}>
         {SCENARIO_IDS.map((id) => (
           <ScenarioOption

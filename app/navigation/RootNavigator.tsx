@@ -17,6 +17,10 @@ import { MegacodeSetupScreen } from "../megacode/MegacodeSetupScreen";
 import { MonitorScreen } from "../megacode/MonitorScreen";
 import { FirstLaunchScreen } from "../onboarding/FirstLaunchScreen";
 import { QuickStartScreen } from "../onboarding/QuickStartScreen";
+import { CaseSheet } from "../practice/CaseSheet";
+import { DoseChoiceSheet } from "../practice/DoseChoiceSheet";
+import { PracticeSetupScreen } from "../practice/PracticeSetupScreen";
+import { RhythmDrillScreen } from "../practice/RhythmDrillScreen";
 import { AlgorithmScreen } from "../protocols/AlgorithmScreen";
 import { DeteriorationSheet } from "../protocols/DeteriorationSheet";
 import { ProtocolScreen } from "../protocols/ProtocolScreen";
@@ -112,6 +116,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="MegacodeSetup" component={MegacodeSetupScreen} />
             <Stack.Screen name="MegacodeScore" component={MegacodeScoreScreen} />
             <Stack.Screen name="Monitor" component={MonitorScreen} options={LIVE_SESSION_OPTIONS} />
+            <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
+            <Stack.Screen name="RhythmDrill" component={RhythmDrillScreen} />
             <Stack.Screen name="QuickStart" component={QuickStartScreen} />
             <Stack.Screen name="References" component={ReferencesScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
@@ -141,6 +147,8 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Deterioration" component={DeteriorationSheet} />
               <Stack.Screen name="Instructor" component={InstructorSheet} />
               <Stack.Screen name="EndTraining" component={EndTrainingSheet} />
+              <Stack.Screen name="DoseChoice" component={DoseChoiceSheet} />
+              <Stack.Screen name="Case" component={CaseSheet} />
             </Stack.Group>
           </>
         )}

@@ -24,6 +24,8 @@ export type StackRoutes = {
   DrugDetail: { drugId: DrugId; regimenId?: RegimenId };
   MegacodeSetup: { scenarioId: ScenarioId } | undefined;
   Monitor: undefined;
+  PracticeSetup: undefined;
+  RhythmDrill: undefined;
   MegacodeScore: { sessionId: string };
   QuickStart: undefined;
   References: { protocolId?: ProtocolId };
@@ -53,6 +55,8 @@ export type StackRoutes = {
   Deterioration: ProtocolPosition;
   Instructor: { showsRubric: boolean } | undefined;
   EndTraining: undefined;
+  DoseChoice: EntryParams;
+  Case: undefined;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -7,6 +7,8 @@ import { ListCard } from "../../components/ui/ListCard";
 import { SegmentedChoice } from "../../components/ui/SegmentedChoice";
 import { CIRCUMSTANCE_IDS, HISTORY_FINDING_IDS } from "../../src/clinical/findings";
 import { CAUSE_IDS } from "../../src/clinical/reversibleCauses";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectAreHintsHidden } from "../../src/store/selectors/sessionSelectors";
 import type { RouteProps } from "../navigation/routes";
 
 const LIST_IDS = ["causes", "circumstances", "history"] as const;
@@ -15,6 +17,7 @@ const LIST_IDS = ["causes", "circumstances", "history"] as const;
 export function CausesSheet({ route }: RouteProps<"Causes">): ReactElement {
   const { t } = useTranslation();
   const [listId, setListId] = useState(route.params.listId);
+  const areHintsHidden = useAppSelector(selectAreHintsHidden);
   const options = LIST_IDS.map((value) => ({
     value,
     label: t(`sheets.causes.lists.${value}.tab`),
@@ -25,7 +28,7 @@ export function CausesSheet({ route }: RouteProps<"Causes">): ReactElement {
       isFullHeight
       scrollResetKey={listId}
       title={t(`sheets.causes.lists.${listId}.title`)}
-      subtitle={t(`sheets.causes.lists.${listId}.subtitle`)}
+      subtitle={areHintsHidden ? undefined : t(`sheets.causes.lists.${listId}.subtitle`)}
       toolbar={
         <SegmentedChoice
           testID="cause-list"

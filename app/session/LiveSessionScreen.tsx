@@ -14,28 +14,35 @@ import { TimerCard } from "../../components/live/TimerCard";
 import { type LiveRowId, useLiveLayout } from "../../components/live/useLiveLayout";
 import { ExaminerPromptRow } from "../../components/megacode/ExaminerPromptRow";
 import { StageRow } from "../../components/megacode/StageRow";
+import { PracticeRows } from "../../components/practice/PracticeRows";
 import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
 import { PageBackground } from "../../components/ui/PageBackground";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
+import { selectPractice } from "../../src/store/selectors/sessionSelectors";
 import { SPACING } from "../../src/ui/tokens";
 
 /** Holds no session state: each control selects its own, so a tick does not render this screen. */
 export function LiveSessionScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const Rows = useLiveLayout().isScrolling ? ScrollingRows : FixedRows;
-  const isTraining = useAppSelector(selectIsTraining);
+
   return (
     <PageBackground>
       <View style={[styles.screen, { marginBottom: insets.bottom }]}>
-        {isTraining ? (
-          <Rows actionRow={<StageRow />} drugRow={<ExaminerPromptRow />} />
-        ) : (
-          <Rows actionRow={<ActionRow />} drugRow={<DrugRow />} />
-        )}
+        <SessionRows />
       </View>
     </PageBackground>
   );
+}
+
+function SessionRows(): ReactElement {
+  const Rows = useLiveLayout().isScrolling ? ScrollingRows : FixedRows;
+  const isTraining = useAppSelector(selectIsTraining);
+  const practice = useAppSelector(selectPractice);
+
+  if (practice) return <PracticeRows />;
+  if (isTraining) return <Rows actionRow={<StageRow />} drugRow={<ExaminerPromptRow />} />;
+  return <Rows actionRow={<ActionRow />} drugRow={<DrugRow />} />;
 }
 
 type PromptRows = Record<"actionRow" | "drugRow", ReactElement>;

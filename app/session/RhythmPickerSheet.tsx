@@ -12,7 +12,7 @@ import { findTreatmentNodeId } from "../../src/protocols/pulseCare";
 import { getRhythmFacts } from "../../src/session/rhythmFacts";
 import { getPatientAt } from "../../src/session/timeline";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
-import { selectTimeline } from "../../src/store/selectors/sessionSelectors";
+import { selectPractice, selectTimeline } from "../../src/store/selectors/sessionSelectors";
 import { logEvents, logRhythm } from "../../src/store/thunks/eventThunks";
 import type { RouteProps } from "../navigation/routes";
 
@@ -23,6 +23,7 @@ export function RhythmPickerSheet({ navigation, route }: RouteProps<"RhythmPicke
   const { submitChoice, editedEvent } = useSheetEntry(route.params);
   const showPosition = useShowPosition();
   const timeline = useAppSelector(selectTimeline);
+  const practice = useAppSelector(selectPractice);
   const { target } = route.params;
   const time = target?.kind === "past" ? target.time : editedEvent;
   const patient = getPatientAt(
@@ -39,6 +40,7 @@ export function RhythmPickerSheet({ navigation, route }: RouteProps<"RhythmPicke
     const facts = getRhythmFacts(patient, rhythm);
     if (editedEvent) void submitChoice(facts[0]);
     else if (time) closeSheet(() => dispatch(logEvents(facts, time)));
+    else if (practice) closeSheet(() => dispatch(logRhythm(rhythm)));
     else if (navigation.isFocused()) logCurrentRhythm(rhythm);
   }
 

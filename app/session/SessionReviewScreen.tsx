@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
+import { DebriefLayout } from "../../components/practice/DebriefLayout";
 import { ExportButtons } from "../../components/review/ExportButtons";
 import { ReviewList } from "../../components/review/ReviewList";
 import { useDeleteSession } from "../../components/review/useDeleteSession";
@@ -10,6 +11,8 @@ import { MessagePanel } from "../../components/ui/MessagePanel";
 import { TitleBar } from "../../components/ui/TitleBar";
 import { formatClockMinute, formatSessionDate } from "../../src/format/formatSessionTime";
 import { joinTextParts } from "../../src/format/joinTextParts";
+import { debriefRecord } from "../../src/practice/debrief";
+import { isMegacodeRecord } from "../../src/record/sessionRecord";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { loadRecord } from "../../src/store/thunks/historyThunks";
 import { useTheme } from "../../src/ui/appearance";
@@ -37,6 +40,13 @@ export function SessionReviewScreen({
     if (await deleteSession(sessionId)) navigation.goBack();
   }
 
+  const deleteButton = (
+    <IconButton icon="trash-outline" label={t("common.delete")} onPress={requestDeletion} />
+  );
+  const debrief = record && debriefRecord(record);
+  if (debrief && isMegacodeRecord(record))
+    return <DebriefLayout record={record} debrief={debrief} deleteButton={deleteButton} />;
+
   const header = (
     <TitleBar
       overline={
@@ -44,9 +54,7 @@ export function SessionReviewScreen({
         joinTextParts([formatSessionDate(record.session, t), formatClockMinute(record.session)])
       }
       title={t("review.title")}
-      trailing={
-        <IconButton icon="trash-outline" label={t("common.delete")} onPress={requestDeletion} />
-      }
+      trailing={deleteButton}
     />
   );
   if (record) {

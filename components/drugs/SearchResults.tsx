@@ -1,10 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { advancePosition, getStartPosition } from "../../src/protocols/protocolPosition";
 import { splitWords } from "../../src/search/matchWords";
 import { searchDrugs } from "../../src/search/searchDrugs";
 import { searchSteps } from "../../src/search/searchSteps";
+import { useReadStep } from "../protocols/useProtocolNavigation";
 import { Button } from "../ui/Button";
 import { ListCard } from "../ui/ListCard";
 import { MenuItem } from "../ui/MenuItem";
@@ -22,7 +21,7 @@ export function SearchResults({
   onClear: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const readStep = useReadStep();
   const hasWords = splitWords(query).length > 0;
   const regimenIds = hasWords ? searchDrugs(query) : [];
   const nodes = hasWords ? searchSteps(query).slice(0, MAX_STEP_COUNT) : [];
@@ -54,11 +53,7 @@ export function SearchResults({
             icon="git-network-outline"
             title={t(`steps.${id}.title`)}
             subtitle={t(`protocols.names.${protocolId}`)}
-            onPress={() =>
-              navigation.navigate("Protocol", {
-                position: advancePosition(getStartPosition(protocolId), id, null),
-              })
-            }
+            onPress={() => readStep(id)}
           />
         ))}
       </ListCard>

@@ -5,7 +5,7 @@ import { CAUSE_STATUSES, type CauseId } from "../../src/clinical/reversibleCause
 import type { PayloadOf } from "../../src/record/eventData";
 import { getPatientState } from "../../src/session/timeline";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
-import { selectTimeline } from "../../src/store/selectors/sessionSelectors";
+import { selectAreHintsHidden, selectTimeline } from "../../src/store/selectors/sessionSelectors";
 import { logEvent, voidEvents } from "../../src/store/thunks/eventThunks";
 import { SPACING } from "../../src/ui/tokens";
 import { BulletList } from "../ui/BulletList";
@@ -26,6 +26,7 @@ export function CauseRow({ causeId }: { causeId: CauseId }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const timeline = useAppSelector(selectTimeline);
+  const areHintsHidden = useAppSelector(selectAreHintsHidden);
   const currentStatus = getPatientState(timeline).causes[causeId];
   const { name, clue, treatment } = t(`causes.${causeId}`, { returnObjects: true });
 
@@ -39,9 +40,13 @@ export function CauseRow({ causeId }: { causeId: CauseId }): ReactElement {
 
   return (
     <Column style={styles.row}>
-      <Disclosure summary={<ItemLayout title={name} subtitle={clue} />}>
-        <BulletList items={treatment} variant="detail" />
-      </Disclosure>
+      {areHintsHidden ? (
+        <ItemLayout title={name} />
+      ) : (
+        <Disclosure summary={<ItemLayout title={name} subtitle={clue} />}>
+          <BulletList items={treatment} variant="detail" />
+        </Disclosure>
+      )}
       <ChoiceChips
         groupName={name}
         options={CAUSE_STATUSES.map((value) => ({

@@ -2,8 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { RhythmCode } from "../../src/clinical/rhythms";
 import type { StripId } from "../../src/ecg/strips";
+import { useAppSelector } from "../../src/store/hooks";
+import { selectAreHintsHidden } from "../../src/store/selectors/sessionSelectors";
 import { createStylesHook } from "../../src/ui/appearance";
-import { SPACING } from "../../src/ui/tokens";
+import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import { useLiveLayout } from "../live/useLiveLayout";
 import { EcgStrip } from "../protocols/EcgStrip";
 import { getRhythmTone } from "../session/eventStyles";
@@ -25,10 +27,16 @@ export function RhythmOption({ rhythm, stripId, label, onPress }: Props): ReactE
   const styles = useStyles();
   const surfaces = useSurfaceStyles();
   const { isCompact } = useLiveLayout();
+  const areHintsHidden = useAppSelector(selectAreHintsHidden);
 
   return (
     <Touchable
-      style={[surfaces.tile, styles.option, rhythm === "organized" && styles.pulseOption]}
+      style={[
+        surfaces.tile,
+        styles.option,
+        areHintsHidden && styles.nameOnly,
+        rhythm === "organized" && styles.pulseOption,
+      ]}
       onPress={() => onPress(rhythm)}
     >
       <AppText
@@ -38,7 +46,9 @@ export function RhythmOption({ rhythm, stripId, label, onPress }: Props): ReactE
       >
         {label ?? t(`rhythms.${rhythm}.name`)}
       </AppText>
-      <EcgStrip stripId={stripId} tone={getRhythmTone(rhythm)} height={isCompact ? 30 : 48} />
+      {!areHintsHidden && (
+        <EcgStrip stripId={stripId} tone={getRhythmTone(rhythm)} height={isCompact ? 30 : 48} />
+      )}
     </Touchable>
   );
 }
@@ -50,6 +60,7 @@ const useStyles = createStylesHook(({ theme }) => ({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  nameOnly: { alignItems: "center", justifyContent: "center", minHeight: TARGET_SIZES.gloved },
   pulseOption: {
     backgroundColor: theme.tones.success.tint,
     borderColor: `${theme.tones.success.graphic}44`,

@@ -63,7 +63,10 @@ function TrainingItem({
   result: TrainingResult;
 }): ReactElement {
   const { t } = useTranslation();
-  const { scenarioId, verdict, total, errorIds } = result;
+  const { scenarioId, verdict, total, errorIds, decisions } = result;
+  const label = decisions
+    ? t("history.tally", { metCount: decisions.rightCount, totalCount: decisions.decisionCount })
+    : [t(`megacode.${verdict}`), total].join(" ").trim();
   const errorNames = errorIds
     .map((errorId) => t(`megacode.errors.${errorId}`))
     .join(t("common.listSeparator"));
@@ -85,7 +88,7 @@ function TrainingItem({
       }
       accessory={
         <Badge
-          label={[t(`megacode.${verdict}`), total].join(" ").trim()}
+          label={label}
           tone={getVerdictTone(verdict, errorIds.length)}
           icon={errorIds.length > 0 ? "alert-circle" : undefined}
         />
@@ -100,7 +103,14 @@ export function OpenSessionItem({ session }: { session: Session }): ReactElement
   return (
     <ItemLayout
       {...KIND_STYLES[session.kind]}
-      title={session.studentLabel ?? t(`review.kinds.${session.kind}`)}
+      title={
+        session.studentLabel ??
+        t(
+          session.kind === "megacode" && session.practice
+            ? "megacode.practice"
+            : `review.kinds.${session.kind}`,
+        )
+      }
       subtitle={t("session.startedAt", { time: formatClockMinute(session) })}
       accessory={
         <Badge

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
-import { selectAirwayMode } from "../../src/store/selectors/sessionSelectors";
+import { selectAirwayMode, selectAreHintsHidden } from "../../src/store/selectors/sessionSelectors";
 import { setAirwayMode } from "../../src/store/thunks/eventThunks";
 import { useTheme } from "../../src/ui/appearance";
 import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
@@ -18,13 +18,14 @@ export function ActionTiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const areHintsHidden = useAppSelector(selectAreHintsHidden);
   const isAirwayPlaced = useAppSelector(selectAirwayMode) === "advanced";
   return (
     <Grid columnCount={4} largeTextColumnCount={2} style={styles.grid}>
       <ActionTile
         icon="medkit-outline"
         label={t("session.drug")}
-        onPress={() => navigation.navigate("DrugPicker", {})}
+        onPress={() => navigation.navigate(areHintsHidden ? "DoseChoice" : "DrugPicker", {})}
       />
       <ActionTile
         icon={isAirwayPlaced ? "checkmark-circle" : "lungs"}

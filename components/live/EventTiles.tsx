@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useAppSelector } from "../../src/store/hooks";
-import { selectPhase } from "../../src/store/selectors/sessionSelectors";
+import { selectAreHintsHidden, selectPhase } from "../../src/store/selectors/sessionSelectors";
 import { createStylesHook } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
 import { EpinephrineTile } from "./EpinephrineTile";
@@ -12,7 +12,10 @@ import { ShockTile } from "./ShockTile";
 /** The three large tiles. The widths let the longest arrest rhythm keep its full size. */
 export function EventTiles(): ReactElement {
   const styles = useStyles();
-  const hasPulse = useAppSelector(selectPhase) === "pulse";
+  // The Epinephrine tile would give a practicing student the drug, its dose and its time.
+  const showsPacing = useAppSelector(
+    (state) => selectPhase(state) === "pulse" || selectAreHintsHidden(state),
+  );
 
   return (
     <View style={styles.row}>
@@ -22,7 +25,7 @@ export function EventTiles(): ReactElement {
       <View style={styles.shock}>
         <ShockTile />
       </View>
-      <View style={styles.drug}>{hasPulse ? <PacingTile /> : <EpinephrineTile />}</View>
+      <View style={styles.drug}>{showsPacing ? <PacingTile /> : <EpinephrineTile />}</View>
     </View>
   );
 }

@@ -22,6 +22,15 @@ export function SessionTitle(): ReactElement | null {
   const session = useAppSelector((state) => state.activeRecord?.session);
   const originMs = useAppSelector(selectOriginMs);
   if (!session) return null;
+  if (session.kind === "megacode" && session.practice) {
+    return (
+      <TitleButton
+        title={t("megacode.practice")}
+        caption={t("practice.storyAndClues")}
+        onPress={() => navigation.navigate("Case")}
+      />
+    );
+  }
   if (session.kind === "megacode") return <ExaminedTitle studentLabel={session.studentLabel} />;
 
   return (

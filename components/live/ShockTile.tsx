@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { formatEnergy } from "../../src/format/describeEvent";
 import { NO_VALUE } from "../../src/format/formatDuration";
 import { useAppSelector } from "../../src/store/hooks";
-import { selectPatient } from "../../src/store/selectors/sessionSelectors";
+import { selectAreHintsHidden, selectPatient } from "../../src/store/selectors/sessionSelectors";
 import { EventTile } from "./EventTile";
 import { TileFigure } from "./TileFigure";
 
@@ -14,6 +14,8 @@ export function ShockTile(): ReactElement {
   const navigation = useNavigation();
   const { phase, defibrillations, cardioversions } = useAppSelector(selectPatient);
   const shocks = phase === "pulse" || phase === "unknown" ? cardioversions : defibrillations;
+  // As on a defibrillator, a practicing student has to turn SYNC on.
+  const isSynchronized = useAppSelector(selectAreHintsHidden) ? false : undefined;
   const lastShock = shocks.at(-1)?.payload;
 
   function describeLastShock(): string {
@@ -29,7 +31,7 @@ export function ShockTile(): ReactElement {
       icon="flash"
       tone="warning"
       label={t("session.shock")}
-      onPress={() => navigation.navigate("ShockPicker", {})}
+      onPress={() => navigation.navigate("ShockPicker", { isSynchronized })}
     >
       <TileFigure
         value={lastShock ? `×${shocks.length}` : NO_VALUE}

@@ -1,11 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
+import type { NodeId } from "../../src/clinical/nodeIds";
 import type { NodeOption } from "../../src/protocols/protocolNode";
-import { getStartPosition } from "../../src/protocols/protocolPosition";
+import { advancePosition, getStartPosition } from "../../src/protocols/protocolPosition";
 import { getNode, type ProtocolId } from "../../src/protocols/protocols";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
-import { useAppDispatch, useAppStore } from "../../src/store/hooks";
+import { useAppDispatch, useAppSelector, useAppStore } from "../../src/store/hooks";
 import { selectProtocolPosition } from "../../src/store/selectors/protocolSelectors";
-import { selectIsInUse, selectPhase } from "../../src/store/selectors/sessionSelectors";
+import {
+  selectHasOpenSession,
+  selectIsInUse,
+  selectPhase,
+} from "../../src/store/selectors/sessionSelectors";
 import { answerProtocolStep, saveProtocolPosition } from "../../src/store/thunks/protocolThunks";
 
 /**
@@ -51,5 +56,23 @@ export function useOpenProtocol(): (protocolId: ProtocolId) => void {
     const resumes =
       protocolId !== "assessment" && position && getNode(position.nodeId).protocolId === protocolId;
     navigation.navigate("Protocol", resumes ? {} : { position: getStartPosition(protocolId) });
+  };
+}
+
+/** Returns a function that opens one step for reading, as a link does. */
+export function useReadStep(): (nodeId: NodeId) => void {
+  const navigation = useNavigation();
+  const hasOpenSession = useAppSelector(selectHasOpenSession);
+
+  return (nodeId) => {
+    // In an arrest, only a step that was reached by a link is shown in place of the current one.
+    const linkedPosition = advancePosition(
+      getStartPosition(getNode(nodeId).protocolId),
+      nodeId,
+      null,
+    );
+    navigation.navigate("Protocol", {
+      position: hasOpenSession ? linkedPosition : { nodeId, path: [] },
+    });
   };
 }

@@ -35,6 +35,7 @@ export function buildRecord({
   details = {},
   scenarioId,
   studentLabel = null,
+  practice = null,
   script = "",
   duration = "10:00",
   isOpen,
@@ -47,7 +48,7 @@ export function buildRecord({
     ...createSessionRecord(
       { id, utcOffsetMinutes },
       { monotonicMs: 0, wallClockMs: startMs },
-      scenarioId && { scenarioId, studentLabel },
+      scenarioId && { scenarioId, studentLabel, practice },
     ),
     ...parseEntries(script, id),
     clockAnchor: { elapsedMs, monotonicMs: 0, wallClockMs: startMs + elapsedMs },

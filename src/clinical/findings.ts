@@ -82,6 +82,8 @@ export const PROCEDURE_IDS = [
   "anticoagulation",
   "angiography",
   "temperatureControl",
+  "pulseCheck",
+  "clueRequest",
 ] as const;
 export type ProcedureId = (typeof PROCEDURE_IDS)[number];
 

@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { describeDecision } from "../format/describePractice";
 import {
   describeFailedItems,
   describeFailureReasons,
@@ -8,11 +9,14 @@ import {
 import { joinTextParts } from "../format/joinTextParts";
 import { getStandingErrors, gradeMegacode } from "../megacode/scoring";
 import { MAX_DIMENSION_POINTS } from "../megacode/verdict";
-import { DIMENSION_IDS } from "../record/megacodeRecord";
+import { type Debrief, debriefRecord } from "../practice/debrief";
+import { DIMENSION_IDS, type ScenarioId } from "../record/megacodeRecord";
 import type { MegacodeRecord } from "../record/sessionRecord";
 
 export function getScoreLines(record: MegacodeRecord, t: TFunction): string[] {
-  const { score } = record.session;
+  const { score, scenarioId } = record.session;
+  const debrief = debriefRecord(record);
+  if (debrief) return getDebriefLines(scenarioId, debrief, t);
   const errorLines = getStandingErrors(gradeMegacode(record)).map((error) =>
     joinTextParts([
       t("megacode.critical", { error: t(`megacode.errors.${error.errorId}`) }),
@@ -38,5 +42,22 @@ export function getScoreLines(record: MegacodeRecord, t: TFunction): string[] {
     ),
     ...(failedItems.length > 0 ? [t("megacode.failedItems"), ...failedItems] : []),
     t("megacode.practiceOnly"),
+  ];
+}
+
+function getDebriefLines(
+  scenarioId: ScenarioId,
+  { stages, rightCount, decisionCount }: Debrief,
+  t: TFunction,
+): string[] {
+  return [
+    t("practice.summary", { rightCount, decisionCount }),
+    ...stages.flatMap(({ stageId, decisions }) => [
+      t(`scenarios.stages.${stageId}.title`),
+      ...decisions.map((decision) => {
+        const { title, detail } = describeDecision(scenarioId, stageId, decision, t);
+        return `- ${joinTextParts([t(`practice.statuses.${decision.error ? "critical" : decision.status}`), title, detail])}`;
+      }),
+    ]),
   ];
 }

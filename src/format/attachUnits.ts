@@ -1,5 +1,5 @@
 const SPACE_BEFORE_UNIT =
-  /(\d) (?=(?:mg|mcg|g|mEq|mL|L|units?|J|mA|mmHg|cm|s|min|h|doses|cycles?)\b)/g;
+  /(\d) (?=(?:mg|mcg|g|mEq|mL|L|units?|J|mA|mmHg|cm|kg|s|min|h|doses|cycles?)\b)/g;
 const RANGE_DASH = /(\d–)(?=\d)/g;
 const NO_BREAK_SPACE = "\u00A0";
 const WORD_JOINER = "\u2060";

@@ -21,6 +21,8 @@ export function describeBarStatus(status: BarStatus, t: TFunction): string {
       });
     case "pulse":
       return t("rhythms.organized.name");
+    case "practice":
+      return t("home.resumeTrainingHint");
     case "stopped":
       return t("events.efforts_stopped");
   }

@@ -64,7 +64,7 @@ export function describeTimedError(error: CriticalError, t: TFunction): string {
   ]);
 }
 
-function describeEvidence({ textKey, value, event }: Evidence, t: TFunction): string {
+export function describeEvidence({ textKey, value, event }: Evidence, t: TFunction): string {
   return t(`megacode.evidence.${textKey}`, {
     value,
     action: event && describeEvent(event, t),

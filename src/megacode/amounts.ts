@@ -3,7 +3,7 @@ import { CARDIOVERSION_JOULES, DEFIBRILLATION_RANGE_JOULES } from "../clinical/s
 import { convertAmount, type DoseOrder, getRecordedUnit } from "../drugs/doseAmounts";
 import { getNextDoseOrder, getRegimen } from "../drugs/regimens";
 import { getRangeOverWeights } from "../drugs/weightTable";
-import { isDose } from "../record/eventData";
+import { isDose, type PayloadOf } from "../record/eventData";
 import { getRegimenDoses } from "../session/patient/patientState";
 import type { TimelineEvent } from "../session/timeline";
 import { getEventSpan, type Run } from "./run";
@@ -13,20 +13,20 @@ type AmountVerdict = "right" | "wrong" | "gross";
 
 /** An amount that was not recorded cannot be faulted. A dose by weight may suit 50 to 100 kg. */
 export function judgeAmount(run: Run, event: TimelineEvent): AmountVerdict {
-  if (event.type === "shock") {
-    const { energyJoules, isSynchronized } = event.payload;
-    const range = isSynchronized
-      ? {
-          ...DEFIBRILLATION_RANGE_JOULES,
-          min: getCardioversionJoules(getEventSpan(run, event).rhythm),
-        }
-      : DEFIBRILLATION_RANGE_JOULES;
-    return judgeValue(energyJoules, range);
-  }
-  return judgeDose(event);
+  return event.type === "shock"
+    ? judgeEnergy(event.payload, getEventSpan(run, event).rhythm)
+    : judgeDose(event);
 }
 
-function judgeDose(event: TimelineEvent): AmountVerdict {
+export function judgeEnergy(
+  { energyJoules, isSynchronized }: PayloadOf<"shock">,
+  rhythm: RhythmCode,
+): AmountVerdict {
+  const min = isSynchronized ? getCardioversionJoules(rhythm) : DEFIBRILLATION_RANGE_JOULES.min;
+  return judgeValue(energyJoules, { ...DEFIBRILLATION_RANGE_JOULES, min });
+}
+
+export function judgeDose(event: TimelineEvent): AmountVerdict {
   const order = findDoseOrder(event);
   const amount = isDose(event) && event.payload.amount;
   if (!order || !amount) return "right";

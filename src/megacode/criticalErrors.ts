@@ -11,7 +11,7 @@ import {
   type RubricMarks,
 } from "../record/megacodeRecord";
 import { type ConflictId, findConflict } from "../session/conflicts";
-import { getPatientAt, type TimelineEvent } from "../session/timeline";
+import { getPatientAt, type Timeline, type TimelineEvent } from "../session/timeline";
 import { MINUTE_MS } from "../time/time";
 import { judgeAmount } from "./amounts";
 import { type ArrestPeriod, getArrestPeriods, getEventSpan, getTruePatient, type Run } from "./run";
@@ -34,7 +34,8 @@ export interface CriticalError {
 export function findCriticalErrors(run: Run, marks: RubricMarks = {}): CriticalError[] {
   const errors: CriticalError[] = [
     ...run.timeline.filter(isTreatment).flatMap((event) => findTreatmentErrors(run, event)),
-    ...findHandsOffPeriods(run)
+    ...getArrestPeriods(run)
+      .flatMap((period) => findHandsOffPeriods(run.timeline, period))
       .filter(({ startMs, endMs }) => endMs - startMs >= MAX_NO_CPR_MS)
       .map(({ startMs }) => ({ key: `noCpr:${startMs}`, errorId: "noCpr" as const, tMs: startMs })),
   ];
@@ -76,17 +77,18 @@ function findTreatmentErrors(run: Run, event: TimelineEvent): CriticalError[] {
   }));
 }
 
-/** Returns each stretch of the true arrest in which nobody was compressing. */
-function findHandsOffPeriods(run: Run): ArrestPeriod[] {
-  return getArrestPeriods(run).flatMap(({ startMs, endMs }) => {
-    const changes = run.timeline.filter(
-      ({ tMs, before, after }) => before.isCprOn !== after.isCprOn && tMs > startMs && tMs < endMs,
-    );
-    const timesMs = [startMs, ...changes.map(({ tMs }) => tMs)];
-    return timesMs.flatMap((fromMs, index) =>
-      getPatientAt(run.timeline, fromMs).isCprOn
-        ? []
-        : { startMs: fromMs, endMs: timesMs[index + 1] ?? endMs },
-    );
-  });
+/** Returns each stretch of an arrest in which nobody was compressing. */
+export function findHandsOffPeriods(
+  timeline: Timeline,
+  { startMs, endMs }: ArrestPeriod,
+): ArrestPeriod[] {
+  const changes = timeline.filter(
+    ({ tMs, before, after }) => before.isCprOn !== after.isCprOn && tMs > startMs && tMs < endMs,
+  );
+  const timesMs = [startMs, ...changes.map(({ tMs }) => tMs)];
+  return timesMs.flatMap((fromMs, index) =>
+    getPatientAt(timeline, fromMs).isCprOn
+      ? []
+      : { startMs: fromMs, endMs: timesMs[index + 1] ?? endMs },
+  );
 }

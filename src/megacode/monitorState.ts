@@ -4,18 +4,18 @@ import type { Signal } from "../ecg/sweep";
 import type { PatientState } from "../session/patient/patientState";
 import { getPatientState, type Timeline } from "../session/timeline";
 import { SECOND_MS } from "../time/time";
-import { type Stage, type StageId, STAGES } from "./stages";
+import { type StageId, STAGES, type StageVitals } from "./stages";
 
 const DEFAULT_PACING_RATE_BPM = 70;
 const EXAMINED_CAPTURE_THRESHOLD_MA = 70;
 /** What a pulse stage's pressure recovers to once its treatment works. */
-const RECOVERED_PRESSURE = { systolicMmHg: 102, diastolicMmHg: 62 };
+export const RECOVERED_PRESSURE = { systolicMmHg: 102, diastolicMmHg: 62 };
 const ETCO2_MMHG = { compressions: 19, noFlow: 4, circulation: 41 };
 const ETCO2_HALF_LIFE_MS = 14 * SECOND_MS;
 
 /** The simulated patient at one moment. */
-interface Condition extends Pick<Stage, "stripId" | "rateBpm" | "vitals"> {
-  gain: number;
+export interface Condition extends Pick<Signal, "stripId" | "rateBpm" | "gain"> {
+  vitals: StageVitals | null;
 }
 
 /** A `null` figure cannot be measured. */
@@ -39,7 +39,7 @@ export function getExaminedCondition(stageId: StageId, { pacing }: PatientState)
   return isCaptured ? applyCapture(condition, pacing.rateBpm) : condition;
 }
 
-function applyCapture({ vitals, gain }: Condition, rateBpm: number | null): Condition {
+export function applyCapture({ vitals, gain }: Condition, rateBpm: number | null): Condition {
   return {
     stripId: "pacedCapture",
     rateBpm: rateBpm ?? DEFAULT_PACING_RATE_BPM,

@@ -131,6 +131,6 @@ function isRhythmTreatment(event: TimelineEvent): boolean {
 }
 
 /** The guidelines rank it equal to pacing. */
-function isChronotropicInfusion({ type, payload }: EventData): boolean {
+export function isChronotropicInfusion({ type, payload }: EventData): boolean {
   return type === "infusion" && (payload.drugId === "dopamine" || payload.drugId === "epinephrine");
 }

@@ -1,5 +1,4 @@
 import { isArrestRhythm, isShockable, type RhythmCode } from "../clinical/rhythms";
-import { LOW_SYSTOLIC_MMHG } from "../clinical/vitalSigns";
 import { getEventRhythm } from "../record/eventData";
 import type { ScenarioId } from "../record/megacodeRecord";
 import { isDefibrillation } from "../session/patient/applyArrestRhythm";
@@ -13,7 +12,7 @@ import {
 } from "../session/timeline";
 import { SECOND_MS } from "../time/time";
 import { getStageId, SCENARIOS } from "./scenarios";
-import { type StageId, STAGES } from "./stages";
+import { isUnstableStage, type StageId, STAGES } from "./stages";
 
 /** A stage that is entered this soon after a shock can claim it. */
 const SHOCK_CLAIM_MS = 30 * SECOND_MS;
@@ -31,10 +30,12 @@ export interface Run {
   scenarioId: ScenarioId;
   timeline: Timeline;
   spans: [RunSpan, ...RunSpan[]];
+  /** True if the spans come from a simulation, and not from taps that can be late. */
+  hasExactSpans?: boolean;
   endMs: number;
 }
 
-function createStageSpan(stageId: StageId, startMs: number): Required<RunSpan> {
+export function createStageSpan(stageId: StageId, startMs: number): Required<RunSpan> {
   return { stageId, startMs, rhythm: STAGES[stageId].rhythm };
 }
 
@@ -73,9 +74,10 @@ function findStandInRhythm(
 }
 
 /** Returns the span that `event` is judged in. */
-export function getEventSpan({ spans }: Run, event: TimelineEvent): RunSpan {
+export function getEventSpan({ spans, hasExactSpans }: Run, event: TimelineEvent): RunSpan {
   const span = spans.findLast(({ startMs }) => startMs <= event.tMs) ?? spans[0];
-  if (!isDefibrillation(event, event.after) || isShockable(span.rhythm)) return span;
+  if (hasExactSpans || !isDefibrillation(event, event.after) || isShockable(span.rhythm))
+    return span;
 
   return (
     spans.find(
@@ -114,13 +116,12 @@ export function getArrestPeriods({ spans, timeline, endMs: runEndMs }: Run): Arr
 /** Returns the patient before `event` as the stage defines them, whatever the student called it. */
 export function getTruePatient(run: Run, event: TimelineEvent): PatientState {
   const { rhythm, startMs, stageId } = getEventSpan(run, event);
-  const vitals = stageId && STAGES[stageId].vitals;
 
   return {
     ...event.before,
     ...INITIAL_PHASE_STATE,
     rhythm: { code: rhythm, tMs: startMs },
-    stability: vitals && vitals.systolicMmHg < LOW_SYSTOLIC_MMHG ? "unstable" : null,
+    stability: stageId && isUnstableStage(stageId) ? "unstable" : null,
     findingIds: run.spans.flatMap((span) =>
       span.stageId && span.startMs <= startMs ? (STAGES[span.stageId].findingIds ?? []) : [],
     ),

@@ -1,5 +1,6 @@
 import type { FindingId } from "../clinical/findings";
 import type { RhythmCode } from "../clinical/rhythms";
+import { LOW_SYSTOLIC_MMHG } from "../clinical/vitalSigns";
 import type { StripId } from "../ecg/strips";
 import type { RubricItemId } from "../record/megacodeRecord";
 
@@ -11,7 +12,7 @@ export interface StageVitals {
 
 export interface Stage {
   rhythm: RhythmCode;
-  stripId: StripId;
+  stripId: RhythmCode & StripId;
   /** `null` keeps the waveform's own rate. */
   rateBpm: number | null;
   /** `null` with no pulse. */
@@ -35,7 +36,7 @@ function createPulseStage(
   return { rhythm, stripId: rhythm, rateBpm, vitals: { systolicMmHg, diastolicMmHg, spo2Percent } };
 }
 
-function createArrestStage(rhythm: RhythmCode, stripId: StripId): Stage {
+function createArrestStage(rhythm: RhythmCode, stripId: Stage["stripId"]): Stage {
   return { rhythm, stripId, rateBpm: null, vitals: null };
 }
 
@@ -87,3 +88,7 @@ const STAGE_TABLE = {
 
 export type StageId = keyof typeof STAGE_TABLE;
 export const STAGES: Record<StageId, Stage> = STAGE_TABLE;
+
+export function isUnstableStage(stageId: StageId): boolean {
+  return (STAGES[stageId].vitals?.systolicMmHg ?? Infinity) < LOW_SYSTOLIC_MMHG;
+}

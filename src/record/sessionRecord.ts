@@ -50,6 +50,8 @@ const megacodeSessionSchema = baseSessionSchema.extend({
   marks: rubricMarksSchema,
   /** The keys of the critical errors that the instructor has withdrawn. */
   withdrawnErrorKeys: z.array(z.string()).default([]),
+  /** Present if the student ran the case alone. Such a run is never scored. */
+  practice: z.object({ seed: z.int(), isCoached: z.boolean() }).nullable().default(null),
   /** `null` until it is saved. It never changes afterwards. */
   score: megacodeScoreSchema.nullable(),
 });
@@ -115,7 +117,7 @@ export function isMegacodeRecord(
   return record?.session.kind === "megacode";
 }
 
-export type MegacodeSetup = Pick<MegacodeSession, "scenarioId" | "studentLabel">;
+export type MegacodeSetup = Pick<MegacodeSession, "scenarioId" | "studentLabel" | "practice">;
 
 /** Returns the empty record of a session that starts at `reading`. */
 export function createSessionRecord(

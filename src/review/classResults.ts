@@ -20,7 +20,9 @@ interface ClassResults {
 }
 
 export function calculateClassResults(entries: HistoryEntry[]): ClassResults {
-  const results = entries.flatMap(({ training }) => training ?? []);
+  const results = entries
+    .flatMap(({ training }) => training ?? [])
+    .filter(({ verdict }) => verdict !== "practice");
   const countRuns = (isMatch: (result: TrainingResult) => boolean): number =>
     results.filter(isMatch).length;
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { getStandingErrors, gradeMegacode } from "../megacode/scoring";
 import { getVerdict } from "../megacode/verdict";
+import { debriefRecord } from "../practice/debrief";
 import {
   CRITICAL_ERROR_IDS,
   RUBRIC_ITEM_IDS,
@@ -11,7 +12,9 @@ import type { MegacodeRecord } from "../record/sessionRecord";
 
 export const trainingResultSchema = z.object({
   scenarioId: z.enum(SCENARIO_IDS),
-  verdict: z.enum(["pass", "notPassed", "notScored"]),
+  verdict: z.enum(["pass", "notPassed", "notScored", "practice"]),
+  /** Only a practice run has decisions. */
+  decisions: z.object({ rightCount: z.int(), decisionCount: z.int() }).optional(),
   total: z.int().nullable(),
   metItemIds: z.array(z.enum(RUBRIC_ITEM_IDS)),
   missedItemIds: z.array(z.enum(RUBRIC_ITEM_IDS)),
@@ -26,12 +29,19 @@ export function summarizeTraining(record: MegacodeRecord): TrainingResult {
   const getItemIds = (isPassed: boolean): RubricItemId[] =>
     (score?.items ?? []).filter((item) => item.passed === isPassed).map((item) => item.id);
 
+  const debrief = debriefRecord(record);
+  const unscoredVerdict = debrief ? "practice" : "notScored";
+  const errors = debrief?.errors ?? getStandingErrors(gradeMegacode(record));
+
   return {
     scenarioId,
-    verdict: score ? getVerdict(score) : "notScored",
+    verdict: score ? getVerdict(score) : unscoredVerdict,
+    decisions: debrief
+      ? { rightCount: debrief.rightCount, decisionCount: debrief.decisionCount }
+      : undefined,
     total: score && score.total,
     metItemIds: getItemIds(true),
     missedItemIds: getItemIds(false),
-    errorIds: [...new Set(getStandingErrors(gradeMegacode(record)).map(({ errorId }) => errorId))],
+    errorIds: [...new Set(errors.map(({ errorId }) => errorId))],
   };
 }

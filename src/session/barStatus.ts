@@ -5,7 +5,7 @@ import { findOwedShock, type OwedShock } from "./shocks";
 
 export type BarStatus =
   | ({ kind: "shock" } & OwedShock)
-  | { kind: "longPause" | "rhythmCheck" | "pulse" | "stopped" }
+  | { kind: "longPause" | "rhythmCheck" | "pulse" | "stopped" | "practice" }
   | { kind: "upcomingRhythmCheck"; remainingMs: number }
   | { kind: "upcomingDose"; remainingMs: number; regimenId: RemindedRegimenId };
 

@@ -10,6 +10,7 @@ import { startLanguageListener } from "./listeners/languageListener";
 import { startMetronomeListener } from "./listeners/metronomeListener";
 import { startNotificationListener } from "./listeners/notificationListener";
 import { startPersistenceListener } from "./listeners/persistenceListener";
+import { startPracticeListener } from "./listeners/practiceListener";
 import { startRateRunListener } from "./listeners/rateRunListener";
 import { startScreenReaderListener } from "./listeners/screenReaderListener";
 import { startSoundSetupListener } from "./listeners/soundSetupListener";
@@ -26,6 +27,7 @@ const LISTENER_STARTERS = [
   startLanguageListener,
   startClockListener,
   startRateRunListener,
+  startPracticeListener,
   startSoundSetupListener,
   startMetronomeListener,
   startToneListener,

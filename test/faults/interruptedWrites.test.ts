@@ -1,6 +1,8 @@
 import { buildRecord } from "../../dev/samples/buildRecord";
-import { notesEdited } from "../../src/store/slices/historySlice";
+import { gradeMegacode } from "../../src/megacode/scoring";
+import { notesEdited, scoreSaved } from "../../src/store/slices/historySlice";
 import { deleteSession, loadRecord } from "../../src/store/thunks/historyThunks";
+import { markItems } from "../../src/store/thunks/megacodeThunks";
 import { endSession, startSession } from "../../src/store/thunks/sessionThunks";
 import { createFakeDevice, hangCall, rejectCall } from "../support/fakeDevice";
 import { launchDriver, relaunchDriver } from "../support/runtimeDriver";
@@ -26,14 +28,12 @@ async function runWriteSequence(getFault = () => null) {
   await dispatchAction(startSession());
   await playScript("0:00 on, 0:00.2 vf, 0:00.4 shock, 0:00.6 epinephrine");
   await dispatchAction(
-    startSession({ megacode: { scenarioId: "refractoryVf", studentLabel: "A" } }),
+    startSession({ megacode: { scenarioId: "refractoryVf", studentLabel: "A", practice: null } }),
   );
   const megacodeId = getState().activeRecord.session.id;
-  await dispatchAction(
-    rubricItemMarked({ sessionId: megacodeId, itemId: "assignsRoles", isPassed: true }),
-  );
+  await dispatchAction(markItems(getState().activeRecord.session, ["assignsRoles"], true));
   await dispatchAction(endSession("rosc"));
-  await dispatchAction(saveScore(megacodeId));
+  await dispatchAction(scoreSaved(gradeMegacode(getState().history.records[megacodeId]).score));
   await dispatchAction(notesEdited({ sessionId: megacodeId, notes: "Debriefed" }));
   await dispatchAction(deleteSession("deleted"));
   await jest.advanceTimersByTimeAsync(20_000);

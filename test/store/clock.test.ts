@@ -1,6 +1,11 @@
+import { createStore } from "../../src/store/createStore";
 import { selectElapsedMs } from "../../src/store/selectors/sessionSelectors";
+import { timeSkipped } from "../../src/store/slices/activeRecordSlice";
 import { tickClock } from "../../src/store/thunks/clockThunks";
+import { skipAhead } from "../../src/store/thunks/practiceThunks";
+import { startSession } from "../../src/store/thunks/sessionThunks";
 import { HOUR_MS } from "../../src/time/time";
+import { createFakeDevice } from "../support/fakeDevice";
 import { relaunchDriver, startDriverSession } from "../support/runtimeDriver";
 
 it("never goes back when the wall clock is set back between launches", async () => {
@@ -28,3 +33,17 @@ it("replaces a stalled interval at the next tick from another source", async () 
   jest.advanceTimersByTime(1000);
   expect(selectElapsedMs(getState())).toBe(6000);
 });
+
+it.each([undefined, { scenarioId: "refractoryVf", studentLabel: null, practice: null }])(
+  "cannot skip time in a session with megacode %j",
+  async (megacode) => {
+    const store = createStore({ services: createFakeDevice().services });
+    store.dispatch(startSession({ megacode }));
+    store.dispatch(skipAhead());
+    store.dispatch(
+      timeSkipped({ ...store.getState().activeRecord.clockAnchor, elapsedMs: 60_000 }),
+    );
+
+    expect(store.dispatch(tickClock()).elapsedMs).toBe(0);
+  },
+);

@@ -20,7 +20,7 @@ const ARREST_STAGE_RHYTHMS = {
   asystole: ["asystole", "asystole"],
 };
 
-const CAUSE_COMMANDS = {
+export const CAUSE_COMMANDS = {
   sinusBradycardia: "cause coronaryThrombosis treated",
   completeBlock: "glucagonPoisoning 5 mg",
   unstableVt: "cause coronaryThrombosis treated",

@@ -54,6 +54,8 @@ export const events = {
     anticoagulation: "Anticoagulation started",
     angiography: "Angiography arranged",
     temperatureControl: "Temperature control started",
+    pulseCheck: "Pulse check",
+    clueRequest: "Asked for clues",
   },
   findingWithdrawn: "No longer applies: {{finding}}",
   cause: {

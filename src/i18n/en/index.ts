@@ -11,6 +11,7 @@ import { circumstances } from "./circumstances";
 import { common } from "./common";
 import { confirmations } from "./confirmations";
 import { cues } from "./cues";
+import { drill } from "./drill";
 import { drugs } from "./drugs";
 import { end } from "./end";
 import { events } from "./events";
@@ -24,6 +25,7 @@ import { megacode } from "./megacode";
 import { monitor } from "./monitor";
 import { onboarding } from "./onboarding";
 import { postRoscSteps } from "./postRoscSteps";
+import { practice } from "./practice";
 import { prompts } from "./prompts";
 import { protocols } from "./protocols";
 import { regimens } from "./regimens";
@@ -47,6 +49,7 @@ export const en = {
   common,
   confirmations,
   cues,
+  drill,
   drugs,
   end,
   events,
@@ -59,6 +62,7 @@ export const en = {
   megacode,
   monitor,
   onboarding,
+  practice,
   prompts,
   protocols,
   regimens,

@@ -126,4 +126,6 @@ export const megacode = {
   cause: "Cause: {{cause}}",
   cluesIfAsked: "Clues, if asked",
   treatment: "Treatment",
+  practice: "Practice",
+  testStudent: "Test a student",
 };

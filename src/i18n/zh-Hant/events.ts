@@ -53,6 +53,8 @@ export const events: Translation<typeof source> = {
     anticoagulation: "開始抗凝血治療",
     angiography: "已安排心導管檢查",
     temperatureControl: "開始目標體溫管理",
+    pulseCheck: "檢查脈搏",
+    clueRequest: "詢問線索",
   },
   findingWithdrawn: "已不適用：{{finding}}",
   cause: {

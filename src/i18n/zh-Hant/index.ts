@@ -9,6 +9,7 @@ import { circumstances } from "./circumstances";
 import { common } from "./common";
 import { confirmations } from "./confirmations";
 import { cues } from "./cues";
+import { drill } from "./drill";
 import { drugs } from "./drugs";
 import { end } from "./end";
 import { events } from "./events";
@@ -22,6 +23,7 @@ import { megacode } from "./megacode";
 import { monitor } from "./monitor";
 import { onboarding } from "./onboarding";
 import { postRoscSteps } from "./postRoscSteps";
+import { practice } from "./practice";
 import { prompts } from "./prompts";
 import { protocols } from "./protocols";
 import { regimens } from "./regimens";
@@ -45,6 +47,7 @@ export const zhHant = {
   common,
   confirmations,
   cues,
+  drill,
   drugs,
   end,
   events,
@@ -57,6 +60,7 @@ export const zhHant = {
   megacode,
   monitor,
   onboarding,
+  practice,
   prompts,
   protocols,
   regimens,

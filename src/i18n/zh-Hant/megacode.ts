@@ -126,4 +126,6 @@ export const megacode: Translation<typeof source> = {
   cause: "病因：{{cause}}",
   cluesIfAsked: "學員詢問時的線索",
   treatment: "治療",
+  practice: "練習",
+  testStudent: "測驗學員",
 };

@@ -7,7 +7,7 @@ import { type CauseTreatmentId, SCENARIOS } from "../scenarios";
 import { type Evidence, requireEvents } from "./evidence";
 
 /** Returns the first event that treats the scenario's reversible cause. */
-function findCauseTreatment(
+export function findCauseTreatment(
   scenarioId: ScenarioId,
   timeline: Timeline,
 ): TimelineEvent | undefined {

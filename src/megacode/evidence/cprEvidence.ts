@@ -27,7 +27,7 @@ export function checkCompressionRate({ timeline }: Run): Evidence | null {
   return { isPassed, textKey: "rate", value: formatRange(ratesBpm, String) };
 }
 
-function checkCprStart(run: Run): Evidence | null {
+export function checkCprStart(run: Run): Evidence | null {
   const [arrest] = getArrestPeriods(run);
   const event = run.timeline.find(({ type }) => type === "cpr_start");
   return arrest && event
@@ -35,7 +35,7 @@ function checkCprStart(run: Run): Evidence | null {
     : null;
 }
 
-function checkPauseLengths({ timeline, endMs }: Run): Evidence | null {
+export function checkPauseLengths({ timeline, endMs }: Run): Evidence | null {
   const pauses = getPauses(timeline, endMs);
   if (pauses.length === 0) return null;
 

@@ -13,7 +13,7 @@ import {
   requireEvents,
 } from "./evidence";
 
-function getShocks(events: Timeline): (TimelineEvent & DataOf<"shock">)[] {
+export function getShocks(events: Timeline): (TimelineEvent & DataOf<"shock">)[] {
   return events.filter((event) => event.type === "shock");
 }
 

@@ -9,6 +9,7 @@ import {
   selectAreCuesEnabled,
   selectElapsedMs,
   selectIdleAtMs,
+  selectPractice,
   selectSnapshot,
 } from "../selectors/sessionSelectors";
 import { deviceStateChanged } from "../slices/deviceSlice";
@@ -74,7 +75,12 @@ export function startNotificationListener(runtime: Runtime): void {
 }
 
 function selectAlerts(state: RootState): SessionAlert[] {
-  if (!state.device.hasNotificationPermission || !selectAreCuesEnabled(state)) return [];
+  if (
+    !state.device.hasNotificationPermission ||
+    !selectAreCuesEnabled(state) ||
+    selectPractice(state)
+  )
+    return [];
   const alerts = getSessionAlerts(selectSnapshot(state), selectIdleAtMs(state));
   // In the foreground the app shows a due alert itself, so its notification is removed.
   return alerts.filter(

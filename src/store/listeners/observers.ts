@@ -4,7 +4,7 @@ import { getDueCues, type SessionCue } from "../../session/sessionCues";
 import type { SessionSnapshot } from "../../session/sessionSnapshot";
 import type { RootState } from "../createStore";
 import type { Runtime } from "../runtime";
-import { selectIsInUse, selectSnapshot } from "../selectors/sessionSelectors";
+import { selectAreHintsHidden, selectIsInUse, selectSnapshot } from "../selectors/sessionSelectors";
 
 /**
  * Runs `effect` whenever the selected value changes under shallow comparison.
@@ -44,5 +44,5 @@ export function observeCues(runtime: Runtime, effect: (cues: SessionCue[]) => un
 }
 
 function selectCueSnapshot(state: RootState): SessionSnapshot | null {
-  return selectIsInUse(state) ? selectSnapshot(state) : null;
+  return selectIsInUse(state) && !selectAreHintsHidden(state) ? selectSnapshot(state) : null;
 }

@@ -10,7 +10,7 @@ import { createSelector } from "./createSelector";
 import { selectActiveRecord, selectElapsedMs, selectTimeline } from "./sessionSelectors";
 
 /** Changes once a second and with each entry, and is never earlier than the last one. */
-function selectRunTimeMs(state: RootState): number {
+export function selectRunTimeMs(state: RootState): number {
   return Math.max(
     floorToSecond(selectElapsedMs(state)),
     state.activeRecord?.clockAnchor.elapsedMs ?? 0,

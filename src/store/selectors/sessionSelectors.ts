@@ -9,9 +9,15 @@ import {
   isLive,
   type SessionEvent,
 } from "../../record/sessionEvent";
-import { getIdleAtMs, getLastEntryMs, type SessionRecord } from "../../record/sessionRecord";
+import {
+  getIdleAtMs,
+  getLastEntryMs,
+  isMegacodeRecord,
+  type MegacodeSession,
+  type SessionRecord,
+} from "../../record/sessionRecord";
 import { getActionPrompt } from "../../session/actionPrompt";
-import { getBarStatus } from "../../session/barStatus";
+import { type BarStatus, getBarStatus } from "../../session/barStatus";
 import type { DrugReminder } from "../../session/drugReminders";
 import { getEventRows } from "../../session/eventRows";
 import {
@@ -104,6 +110,15 @@ export function selectIsInUse(state: RootState): boolean {
   return selectHasOpenSession(state) && !selectIsIdle(state);
 }
 
+export function selectPractice({ activeRecord }: RootState): MegacodeSession["practice"] {
+  return isMegacodeRecord(activeRecord) ? activeRecord.session.practice : null;
+}
+
+/** A student who practices without the coach gets no prompt, hint or reminder, on screen or aloud. */
+export function selectAreHintsHidden(state: RootState): boolean {
+  return selectPractice(state)?.isCoached === false;
+}
+
 export function selectAreCuesEnabled(state: RootState): boolean {
   return selectIsInUse(state) && selectPhase(state) !== "stopped";
 }
@@ -118,7 +133,7 @@ export function selectReminder(state: RootState, regimenId: RegimenId): DrugRemi
 
 /** Returns a new array on each call, so compare it with `shallowEqual`. */
 export function selectDueRegimenIds(state: RootState): RemindedRegimenId[] {
-  return selectIsInUse(state)
+  return selectIsInUse(state) && !selectAreHintsHidden(state)
     ? getDueReminders(selectSnapshot(state)).map((reminder) => reminder.regimenId)
     : [];
 }
@@ -143,7 +158,11 @@ export function selectDoseCountdown(
 /** The session bar offers Undo for this long after an entry. */
 const UNDO_OFFER_MS = 10 * SECOND_MS;
 
-export const selectBarStatus = createSelector([selectSnapshot], getBarStatus);
+export const selectBarStatus = createSelector(
+  [selectSnapshot, selectAreHintsHidden],
+  (snapshot, areHintsHidden): BarStatus =>
+    areHintsHidden ? { kind: "practice" } : getBarStatus(snapshot),
+);
 
 /** Returns the last event entered, while it is recent and has not been undone. */
 export function selectRecentEvent(state: RootState): CorrectedEvent | undefined {

@@ -1,11 +1,12 @@
 import { createAction, createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import { findEntryRefusal } from "../../record/entryRules";
 import { type Entry, isCorrection } from "../../record/sessionEvent";
-import type {
-  ArrestDetails,
-  MegacodeSession,
-  Session,
-  SessionRecord,
+import {
+  type ArrestDetails,
+  isMegacodeRecord,
+  type MegacodeSession,
+  type Session,
+  type SessionRecord,
 } from "../../record/sessionRecord";
 import type { ClockAnchor } from "../../time/sessionClock";
 import { settingsChanged } from "./settingsSlice";
@@ -35,6 +36,11 @@ export const activeRecordSlice = createSlice({
     clockAnchored(record, action: PayloadAction<ClockAnchor>) {
       if (record) record.clockAnchor = action.payload;
     },
+    /** Only a practice run's clock can be moved on. */
+    timeSkipped(record, action: PayloadAction<ClockAnchor>) {
+      if (isMegacodeRecord(record) && record.session.practice) record.clockAnchor = action.payload;
+    },
+
     idleSessionResumed(record, { payload: clockAnchor }: PayloadAction<ClockAnchor>) {
       if (record) Object.assign(record, { clockAnchor, resumedAtMs: clockAnchor.elapsedMs });
     },
@@ -61,6 +67,7 @@ export const {
   sessionOpened,
   entryAppended,
   clockAnchored,
+  timeSkipped,
   idleSessionResumed,
   protocolPositionSaved,
   metronomeOverridden,

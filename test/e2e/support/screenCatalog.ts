@@ -54,6 +54,7 @@ const DELAYED_CPR = createEndedSession({
     "0:05 vf, 1:35 on, 2:20 off, 2:24 shock, 2:27 on, 4:27 off, 4:30 vf, 4:33 shock, 4:35 on, 5:00 epinephrine, 6:52 off, 7:00 rosc, 50:00 vitals 110 70 96 97",
   duration: "60:00",
 });
+const PRACTICE_RUN = createPractice("completeBlock", "0:00 pulse, 0:20 pacing 70 30", "0:25");
 const SAMPLES = { query: "samples" };
 const UNREADABLE = { ...SAMPLES, storage: { "session:damaged": "{" } };
 
@@ -65,6 +66,16 @@ function createEndedSession(options) {
 
 function createSession(script, duration) {
   return { session: { script, duration } };
+}
+
+function createPractice(scenarioId, script, duration, isCoached = false) {
+  return { session: { scenarioId, script, duration, practice: { seed: 1, isCoached } } };
+}
+
+/** Taps the last of the four choices, which comes just before Next. */
+async function answerDrill({ page }) {
+  await page.clock.fastForward(1000);
+  await page.getByRole("button").nth(-2).click();
 }
 
 function pressKeys(keys) {
@@ -447,6 +458,27 @@ export const SCREEN_CATALOG = {
     finishToastEntrance,
   ],
   "megacode-setup": [{}, "home.megacode"],
+  "practice-setup": [{}, "home.megacode", "practice.title"],
+  "practice-story": [createPractice("hypovolemicPea", "", "0:03")],
+  "practice-pulse": [PRACTICE_RUN],
+  "practice-cpr": [createPractice("refractoryVf", "0:04 on, 0:20 procedure clueRequest", "0:30")],
+  "practice-coached": [createPractice("refractoryVf", "0:04 on, 0:25 off, 0:28 vf", "0:30", true)],
+  "practice-over": [createPractice("refractoryVf", "", "3:10")],
+  "practice-doses": [PRACTICE_RUN, "session.drug"],
+  "practice-rhythms": [PRACTICE_RUN, "session.rhythm"],
+  "practice-causes": [PRACTICE_RUN, "session.causes"],
+  "practice-case": [PRACTICE_RUN, "practice.askForClues", "megacode.practice"],
+  "practice-debrief": [
+    createPractice(
+      "unstableVt",
+      "0:00 pulse, 0:24 monomorphicVt, 0:40 shock, 1:20 on, 1:30 off, 1:33 vf, 1:36 shock, 1:38 on",
+      "2:00",
+    ),
+    "session.end",
+    "practice.endAndDebrief",
+  ],
+  drill: [{}, "home.megacode", "drill.name"],
+  "drill-answered": [{}, "home.megacode", "drill.name", answerDrill],
   "megacode-unscored": [UNSCORED, openLastSession],
   "megacode-score": [UNSCORED, openLastSession, "megacode.scoreNow"],
   "megacode-passed": [SAMPLES, openTab("history"), tapText("Student 4")],

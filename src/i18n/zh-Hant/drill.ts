@@ -1,0 +1,56 @@
+import type { drill as source } from "../en/drill";
+import type { Translation } from "../translation";
+
+export const drill: Translation<typeof source> = {
+  name: "心律判讀練習",
+  hint: "判讀十段動態心電圖",
+  prompt: "這是什麼心律？",
+  finished: "練習完成",
+  secondLook: "再看一次",
+  right: "答對了：{{rhythm}}",
+  itWas: "正確答案是{{rhythm}}",
+  yourAnswer: "您的答案",
+  openTreatment: "查看處置",
+  rightFirstTime: "第一次就答對",
+  toRemember: "需要複習",
+  again: "再練十題",
+  rhythms: {
+    sinus: {
+      name: "竇性心律",
+      feature: "每個窄 QRS 前都有正常的 P 波與 PR 間距，速率 60–100/min。",
+    },
+    longQt: { name: "QT 延長", feature: "T 波結束於兩次心跳的中點之後。" },
+    sinusTachycardia: { name: "竇性心搏過速", feature: "快而規則，每個 QRS 前都有正常的 P 波。" },
+    svt: { name: "PSVT", feature: "非常快、QRS 窄且完全規則，看不到 P 波。" },
+    atrialFibrillation: { name: "心房顫動", feature: "間距完全不規則，基線顫動且沒有 P 波。" },
+    atrialFlutter: { name: "心房撲動", feature: "基線呈連續不斷的鋸齒狀。" },
+    multifocalAtrial: {
+      name: "多源性心房頻脈",
+      feature: "不規則，但每個 QRS 前都有 P 波，且有三種以上形狀。",
+    },
+    afWithBundleBranchBlock: {
+      name: "心房顫動合併束支阻滯",
+      feature: "QRS 寬且不規則，但每個形狀都相同。",
+    },
+    preexcitedAf: { name: "預激合併心房顫動", feature: "非常快且不規則，QRS 寬度不斷改變。" },
+    monomorphicVt: { name: "有脈搏的 VT", feature: "快而規則、形狀一致的寬 QRS，且有脈搏。" },
+    polymorphicVt: { name: "多型性 VT", feature: "快速的寬 QRS 形狀不斷改變，其間沒有基線。" },
+    torsades: { name: "尖端扭轉型心室頻脈", feature: "QRS 忽大忽小，並繞著基線扭轉。" },
+    vf: { name: "VF", feature: "波形雜亂、沒有 QRS，而且一定沒有脈搏。" },
+    pvt: { name: "無脈性 VT", feature: "快而規則的寬 QRS，但沒有脈搏。" },
+    pea: { name: "PEA", feature: "有規則的 QRS 且不是 VT，卻沒有脈搏。" },
+    asystole: { name: "Asystole", feature: "幾乎是一直線，沒有 QRS。" },
+    sinusBradycardia: {
+      name: "竇性心搏過緩",
+      feature: "速率慢，每個 QRS 前都有一個正常的 P 波與 PR 間距。",
+    },
+    junctionalEscape: { name: "交界性逸搏心律", feature: "慢而規則的窄 QRS，前面沒有 P 波。" },
+    firstDegreeBlock: { name: "一度阻滯", feature: "每個 P 波都能傳導，但 PR 超過 0.20 秒。" },
+    mobitzOne: { name: "Mobitz I", feature: "PR 逐拍延長，直到漏掉一個 QRS。" },
+    mobitzTwo: { name: "Mobitz II", feature: "PR 固定不變，QRS 毫無預警地漏掉。" },
+    twoToOneBlock: { name: "2:1 阻滯", feature: "每兩個 P 波就有一個後面沒有 QRS。" },
+    completeBlock: { name: "三度阻滯", feature: "P 波與 QRS 各跳各的，互不相關。" },
+    pacedCapture: { name: "節律器有奪取", feature: "每個電刺激後都有寬 QRS 與寬大的 T 波。" },
+    pacedNoCapture: { name: "節律器未奪取", feature: "電刺激規則出現，後面卻沒有 QRS。" },
+  },
+};
