@@ -44,6 +44,14 @@ const DEVICE_MODULES = [
 
 const FRAMEWORK_MODULES = ["react", "react-*", "@react*/*", "@reduxjs/*", "expo", "expo-*"];
 
+/** `toSorted`, `groupBy` and the iterator helpers, which TypeScript, Node and Chromium all accept. */
+const MISSING_IN_HERMES = [
+  "MemberExpression[property.name='toSorted']",
+  "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
+  "MemberExpression[object.name='Iterator']",
+  "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name!='next']",
+];
+
 /** Each `target` must not import from its `from` directories. */
 const DEPENDENCY_ZONES = [
   { target: ["index.ts", "app", "components", "src"], from: ["dev", "test", "scripts"] },
@@ -89,6 +97,18 @@ module.exports = defineConfig([
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones: DEPENDENCY_ZONES }],
       "no-nested-ternary": "error",
+    },
+  },
+  {
+    files: RELEASE_FILES,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ...MISSING_IN_HERMES.map((selector) => ({
+          selector,
+          message: "Hermes lacks this built-in.",
+        })),
+      ],
     },
   },
   {

@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { ToastHost } from "../components/layout/ToastHost";
 import { EntryPressGuard } from "../components/session/EntryPressGuard";
 import { AppearanceProvider } from "../components/ui/AppearanceProvider";
 import { ConfirmationProvider } from "../components/ui/ConfirmationProvider";
@@ -27,7 +26,6 @@ export function AppRoot(): ReactElement {
               </ConfirmationProvider>
             </ErrorBoundary>
             <EntryPressGuard />
-            <ToastHost />
             <StatusBar style="auto" />
           </PressGuardProvider>
         </AppearanceProvider>

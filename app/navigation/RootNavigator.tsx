@@ -49,6 +49,7 @@ import { ShockPickerSheet } from "../session/ShockPickerSheet";
 import { StabilitySheet } from "../session/StabilitySheet";
 import { VitalsSheet } from "../session/VitalsSheet";
 import { DisclaimerScreen } from "../settings/DisclaimerScreen";
+import { PrivacyScreen } from "../settings/PrivacyScreen";
 import { ReferencesScreen } from "../settings/ReferencesScreen";
 import type { StackRoutes } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -57,8 +58,8 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: "containedTransparentModal",
-  animation: "fade",
-  animationDuration: TRANSITION_MS,
+  // iOS ignores touches for the whole of a native fade, so a sheet animates itself.
+  animation: "none",
   contentStyle: { backgroundColor: "transparent" },
 };
 
@@ -110,7 +111,11 @@ export function RootNavigator(): ReactElement {
               options={LIVE_SESSION_OPTIONS}
             />
             <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
-            <Stack.Screen name="Protocol" component={ProtocolScreen} />
+            <Stack.Screen
+              name="Protocol"
+              component={ProtocolScreen}
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen name="Algorithm" component={AlgorithmScreen} />
             <Stack.Screen name="DrugDetail" component={DrugDetailScreen} />
             <Stack.Screen name="MegacodeSetup" component={MegacodeSetupScreen} />
@@ -121,6 +126,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="QuickStart" component={QuickStartScreen} />
             <Stack.Screen name="References" component={ReferencesScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Group screenOptions={SHEET_OPTIONS}>
               <Stack.Screen name="RhythmPicker" component={RhythmPickerSheet} />
               <Stack.Screen name="ShockPicker" component={ShockPickerSheet} />

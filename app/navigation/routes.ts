@@ -30,6 +30,7 @@ export type StackRoutes = {
   QuickStart: undefined;
   References: { protocolId?: ProtocolId };
   Disclaimer: undefined;
+  Privacy: undefined;
   RhythmPicker: EntryParams;
   Stability: undefined;
   ShockPicker: EntryParams & { isSynchronized?: boolean };

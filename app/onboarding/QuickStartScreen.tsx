@@ -7,15 +7,16 @@ import {
   QUICK_START_PAGE_IDS,
   QuickStartIllustration,
 } from "../../components/onboarding/QuickStartIllustration";
+import { useSoundCheck } from "../../components/settings/useSoundCheck";
+import { VoiceWarning } from "../../components/settings/VoiceWarning";
 import { AppText } from "../../components/ui/AppText";
-import { Button } from "../../components/ui/Button";
+import { Button, type ButtonProps } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { EntranceView } from "../../components/ui/EntranceView";
 import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
 import { ProgressBar } from "../../components/ui/ProgressBar";
 import { Column, Row } from "../../components/ui/Stack";
 import { useAnnouncement } from "../../components/ui/useAnnouncement";
-import type { SoundId } from "../../src/audio/tones";
 import { runBestEffort } from "../../src/services/runBestEffort";
 import { useServices } from "../../src/services/ServicesContext";
 import { useAppDispatch } from "../../src/store/hooks";
@@ -33,6 +34,8 @@ export function QuickStartScreen(): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const services = useServices();
+  const playSoundCheck = useSoundCheck();
   const { isCompact } = useLiveLayout();
   const [pageIndex, setPageIndex] = useState(0);
   const pageId = QUICK_START_PAGE_IDS[pageIndex] ?? "start";
@@ -120,10 +123,21 @@ export function QuickStartScreen(): ReactElement {
             </AppText>
 
             {pageId === "metronome" && (
-              <SoundCheck soundId="clickSample" label={t("onboarding.quickStart.soundCheck")} />
+              <>
+                <SoundButton
+                  label={t("onboarding.quickStart.soundCheck")}
+                  onPress={playSoundCheck}
+                />
+                <VoiceWarning />
+              </>
             )}
             {pageId === "airway" && (
-              <SoundCheck soundId="breathSample" label={t("onboarding.quickStart.breathCheck")} />
+              <SoundButton
+                label={t("onboarding.quickStart.breathCheck")}
+                onPress={() =>
+                  runBestEffort(services, () => services.audio.playTone("breathSample"))
+                }
+              />
             )}
           </Column>
         </EntranceView>
@@ -132,8 +146,7 @@ export function QuickStartScreen(): ReactElement {
   );
 }
 
-function SoundCheck({ soundId, label }: { soundId: SoundId; label: string }): ReactElement {
-  const services = useServices();
+function SoundButton({ label, onPress }: Pick<ButtonProps, "label" | "onPress">): ReactElement {
   const styles = useStyles();
   return (
     <Button
@@ -142,7 +155,7 @@ function SoundCheck({ soundId, label }: { soundId: SoundId; label: string }): Re
       variant="tinted"
       size="small"
       style={styles.soundCheck}
-      onPress={() => runBestEffort(services, () => services.audio.playTone(soundId))}
+      onPress={onPress}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Toast } from "../../components/layout/Toast";
 import { ActionRow } from "../../components/live/ActionRow";
 import { ActionTiles } from "../../components/live/ActionTiles";
 import { CprButton } from "../../components/live/CprButton";
@@ -20,7 +21,7 @@ import { PageBackground } from "../../components/ui/PageBackground";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
 import { selectPractice } from "../../src/store/selectors/sessionSelectors";
-import { SPACING } from "../../src/ui/tokens";
+import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 
 /** Holds no session state: each control selects its own, so a tick does not render this screen. */
 export function LiveSessionScreen(): ReactElement {
@@ -30,6 +31,7 @@ export function LiveSessionScreen(): ReactElement {
     <PageBackground>
       <View style={[styles.screen, { marginBottom: insets.bottom }]}>
         <SessionRows />
+        <Toast style={styles.toast} />
       </View>
     </PageBackground>
   );
@@ -102,6 +104,14 @@ function ScrollingRows({ actionRow, drugRow }: PromptRows): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, paddingHorizontal: SPACING.md },
+  // It lies over the timer's figures, since no row may move.
+  toast: {
+    left: SPACING.md,
+    pointerEvents: "none",
+    position: "absolute",
+    right: SPACING.md,
+    top: TARGET_SIZES.standard + SPACING.sm,
+  },
   pinned: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   scrollingContent: { gap: SPACING.sm },
 });

@@ -4,14 +4,17 @@ import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
 import { LanguageChoice } from "../../components/settings/LanguageChoice";
 import { RateStepper } from "../../components/settings/RateStepper";
-import { AppText } from "../../components/ui/AppText";
+import { useSoundCheck } from "../../components/settings/useSoundCheck";
+import { VoiceWarning } from "../../components/settings/VoiceWarning";
 import { Banner } from "../../components/ui/Banner";
 import type { IconName } from "../../components/ui/Icon";
+import { ItemLayout } from "../../components/ui/ItemLayout";
 import { LargeTitle } from "../../components/ui/LargeTitle";
 import { ListCard } from "../../components/ui/ListCard";
 import { MenuItem } from "../../components/ui/MenuItem";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { SwitchItem } from "../../components/ui/SwitchItem";
+import { Touchable } from "../../components/ui/Touchable";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { settingsChanged } from "../../src/store/slices/settingsSlice";
 import { enableNotifications } from "../../src/store/thunks/permissionThunks";
@@ -20,7 +23,10 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { hasNotificationPermission, hasVoice } = useAppSelector((state) => state.device);
+  const playSoundCheck = useSoundCheck();
+  const hasNotificationPermission = useAppSelector(
+    (state) => state.device.hasNotificationPermission,
+  );
 
   return (
     <ScreenLayout header={<LargeTitle>{t("common.tabs.settings")}</LargeTitle>}>
@@ -44,6 +50,9 @@ export function SettingsScreen(): ReactElement {
           title={t("settings.reminderSound")}
         />
         <SettingSwitch name="keepAwake" icon="sunny-outline" title={t("settings.keepAwake")} />
+        <Touchable onPress={playSoundCheck}>
+          <ItemLayout icon="volume-high-outline" title={t("onboarding.quickStart.soundCheck")} />
+        </Touchable>
       </ListCard>
       {!hasNotificationPermission && (
         <Banner
@@ -54,14 +63,8 @@ export function SettingsScreen(): ReactElement {
           onPress={() => dispatch(enableNotifications())}
         />
       )}
-      {!hasVoice && (
-        <Banner
-          tone="warning"
-          icon="volume-mute-outline"
-          title={t("settings.noVoice.title")}
-          message={t("settings.noVoice.message")}
-        />
-      )}
+      <VoiceWarning />
+
       <SectionLabel>{t("settings.about")}</SectionLabel>
       <ListCard>
         <MenuItem
@@ -79,10 +82,12 @@ export function SettingsScreen(): ReactElement {
           title={t("onboarding.disclaimer.name")}
           onPress={() => navigation.navigate("Disclaimer")}
         />
+        <MenuItem
+          icon="lock-closed-outline"
+          title={t("settings.privacy.title")}
+          onPress={() => navigation.navigate("Privacy")}
+        />
       </ListCard>
-      <AppText variant="caption" tone="neutral" align="center">
-        {t("settings.privacy")}
-      </AppText>
     </ScreenLayout>
   );
 }

@@ -9,6 +9,8 @@ import { SessionBar } from "../session/SessionBar";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { PageBackground } from "../ui/PageBackground";
 import { Column } from "../ui/Stack";
+import { StorageNotice } from "./StorageNotice";
+import { Toast } from "./Toast";
 
 const SCROLL_THROTTLE_MS = 100;
 
@@ -50,6 +52,8 @@ export function ScreenLayout({
       >
         {header}
         {!isHiddenTab && <SessionBar />}
+        <StorageNotice />
+        <Toast />
       </Column>
       {hasOwnScrolling ? (
         children

@@ -68,7 +68,7 @@ function TitleButton({ title, caption, onPress }: ButtonProps): ReactElement {
   const isIdle = useAppSelector(selectIsIdle);
   const faultText = useAppSelector(({ device }) => {
     if (device.isAudioStopped) return t("session.audioStopped");
-    return device.hasUnsavedChanges ? t("session.notSaved") : null;
+    return device.unsavedKeys.length > 0 ? t("session.notSaved") : null;
   });
   useAnnouncement(faultText);
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MAX_SESSION_NOTES_LENGTH } from "../../src/input/limits";
-import { getLengthError } from "../../src/input/parseInput";
+import { getLengthError, removeHiddenCharacters } from "../../src/input/parseInput";
 import type { Session } from "../../src/record/sessionRecord";
 import { useAppDispatch } from "../../src/store/hooks";
 import { notesEdited } from "../../src/store/slices/historySlice";
@@ -25,7 +25,8 @@ export function SessionNotes({ session, onValidityChange }: Props): ReactElement
     const isValid = !getLengthError(changedText, MAX_SESSION_NOTES_LENGTH);
     setText(changedText);
     onValidityChange(isValid);
-    if (isValid) dispatch(notesEdited({ sessionId: session.id, notes: changedText }));
+    if (isValid)
+      dispatch(notesEdited({ sessionId: session.id, notes: removeHiddenCharacters(changedText) }));
   }
 
   return (

@@ -13,14 +13,13 @@ interface Props extends ViewProps {
   offsetY?: number;
 }
 
-/** Fades and slides in when it mounts. Reanimated skips the motion under Reduce Motion. */
+/** Slides a short way in when it mounts. It is opaque from the start, so a stalled animation hides nothing. */
 export function EntranceView({ offsetY = 8, style, ...props }: Props): ReactElement {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) }));
   }, [progress]);
   const entrance = useAnimatedStyle(() => ({
-    opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * offsetY }],
   }));
   return <Animated.View style={[style, entrance]} {...props} />;

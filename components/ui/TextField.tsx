@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
+import { MAX_DRAFT_LENGTH } from "../../src/input/limits";
 import type { InputError } from "../../src/input/parseInput";
 import { createStylesHook, useAppearance } from "../../src/ui/appearance";
 import { RADII, SPACING, TARGET_SIZES, TEXT_VARIANTS } from "../../src/ui/tokens";
@@ -7,6 +8,9 @@ import { AppText } from "./AppText";
 import { FieldError } from "./FieldError";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Stack";
+
+/** A cut can fall short by one code unit, to keep a character whole. */
+const SURROGATE_PAIR_LENGTH = 2;
 
 interface Props extends TextInputProps {
   label: string;
@@ -17,10 +21,25 @@ interface Props extends TextInputProps {
   action?: ReactNode;
 }
 
-export function TextField({ label, icon, error, action, ...props }: Props): ReactElement {
+export function TextField({
+  label,
+  icon,
+  error: valueError,
+  action,
+  onChangeText,
+  ...props
+}: Props): ReactElement {
   const { theme, isLargeText } = useAppearance();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const [isPasteRefused, setIsPasteRefused] = useState(false);
+  const error: Props["error"] = isPasteRefused ? { code: "pasteTooLong" } : valueError;
+
+  // The native field cuts a paste at `maxLength`. A cut paste is refused whole, and the text stays.
+  function handleChange(text: string): void {
+    setIsPasteRefused(text.length > MAX_DRAFT_LENGTH);
+    if (text.length <= MAX_DRAFT_LENGTH) onChangeText?.(text);
+  }
 
   return (
     <Column gap="sm">
@@ -35,6 +54,8 @@ export function TextField({ label, icon, error, action, ...props }: Props): Reac
           <TextInput
             aria-label={label}
             allowFontScaling={false}
+            maxLength={MAX_DRAFT_LENGTH + SURROGATE_PAIR_LENGTH}
+            onChangeText={handleChange}
             placeholderTextColor={theme.secondaryText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}

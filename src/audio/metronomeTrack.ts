@@ -32,10 +32,17 @@ export interface MetronomeTrack {
   hasBreaths: boolean;
 }
 
+/** Just before the first beat, so that a track which starts here sounds at once. */
+export const FIRST_BEAT_POSITION_MS = TRACK_LEAD_IN_MS - 2;
+
+/** Keeps the app running while the phone is locked, so that a pending cue can sound. */
+export const SILENT_TRACK: MetronomeTrack = { clickRateBpm: null, hasBreaths: false };
+
 /** Returns every track that a session can need at `rateBpm`. */
 export function getTrackVariants(rateBpm: number): MetronomeTrack[] {
   return [
     { clickRateBpm: rateBpm, hasBreaths: false },
+    SILENT_TRACK,
     { clickRateBpm: rateBpm, hasBreaths: true },
     { clickRateBpm: null, hasBreaths: true },
   ];

@@ -22,15 +22,18 @@ export function describeCue(cue: SessionCue, t: TFunction): string {
   }
 }
 
-export function describeAlert(
-  { reminder }: SessionAlert,
-  t: TFunction,
-): { title: string; body: string } {
-  if (!reminder) return { title: t("session.checkRhythm"), body: t("cues.cycleEnded") };
-  return {
-    title: t("session.drugDue", { drug: getDrugName(reminder.regimenId) }),
-    body: describeDueDose(reminder, t),
-  };
+export function describeAlert(alert: SessionAlert, t: TFunction): { title: string; body: string } {
+  switch (alert.kind) {
+    case "rhythmCheck":
+      return { title: t("session.checkRhythm"), body: t("cues.cycleEnded") };
+    case "handsOff":
+      return { title: t("prompts.resumeCpr.title"), body: t("review.chart.longPause") };
+    case "reminder":
+      return {
+        title: t("session.drugDue", { drug: getDrugName(alert.reminder.regimenId) }),
+        body: describeDueDose(alert.reminder, t),
+      };
+  }
 }
 
 export function describeOwedShock(

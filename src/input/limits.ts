@@ -5,6 +5,8 @@
 export const MAX_EVENT_COUNT = 2000;
 export const MAX_NOTE_LENGTH = 250;
 export const MAX_SESSION_NOTES_LENGTH = 10_000;
+/** No field holds more than this even as a draft, since laying it out would stall the app. */
+export const MAX_DRAFT_LENGTH = 12_000;
 export const MAX_STUDENT_LABEL_LENGTH = 60;
 export const MAX_DRUG_TEXT_LENGTH = 60;
 

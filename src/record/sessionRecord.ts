@@ -175,3 +175,12 @@ export function getLastEntryMs({ events, corrections }: Entries): number {
 export function getIdleAtMs(record: SessionRecord): number {
   return Math.max(getLastEntryMs(record), record.resumedAtMs) + IDLE_TIMEOUT_MS;
 }
+
+export function closeRecord(
+  record: SessionRecord,
+  recordedMs: number,
+  result: Pick<Session, "outcome" | "arrestEndMs">,
+): SessionRecord {
+  const endedAt = getEndedAt(record.session, recordedMs);
+  return { ...record, session: { ...record.session, ...result, endedAt }, protocol: null };
+}

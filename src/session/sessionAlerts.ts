@@ -1,40 +1,44 @@
+import { MAX_PAUSE_MS } from "./compressionFraction";
 import { CYCLE_MS } from "./cprCycle";
 import { type DrugReminder, isPendingReminder } from "./drugReminders";
 import { getRhythmCheckCallMs, type SessionSnapshot } from "./sessionSnapshot";
 
-const SCHEDULED_RHYTHM_CHECK_COUNT = 3;
+/** The subject of one notification. Equal ids in one session mean equal notifications. */
+export type SessionAlert = { id: string; dueAtMs: number } & (
+  { kind: "rhythmCheck" | "handsOff" } | { kind: "reminder"; reminder: DrugReminder }
+);
 
-/** The subject of one notification: a drug reminder, or a rhythm check if `reminder` is `null`. */
-export interface SessionAlert {
-  id: string;
-  dueAtMs: number;
-  reminder: DrugReminder | null;
-}
-
-/**
- * Returns the alerts that are due or can still fire before `idleAtMs`.
- * An id includes everything that defines its alert, so equal ids mean equal notifications.
- */
+/** Returns every alert that falls due before `idleAtMs` if nothing more is logged, soonest first. */
 export function getSessionAlerts(snapshot: SessionSnapshot, idleAtMs: number): SessionAlert[] {
-  const reminderAlerts = snapshot.reminders.filter(isPendingReminder).map((reminder) => ({
-    id: `${reminder.regimenId}:${reminder.doseCount}:${reminder.dueAtMs}:${reminder.lastDose?.payload.doseText}`,
-    dueAtMs: reminder.dueAtMs,
-    reminder,
-  }));
-  const rhythmCheckAlerts = getRhythmCheckTimesMs(snapshot).map((dueAtMs) => ({
-    id: `rhythmCheck:${dueAtMs}`,
-    dueAtMs,
-    reminder: null,
-  }));
-  return [...reminderAlerts, ...rhythmCheckAlerts].filter((alert) => alert.dueAtMs < idleAtMs);
+  const { pause } = snapshot.patient;
+  const alerts: SessionAlert[] = [
+    ...snapshot.reminders.filter(isPendingReminder).map((reminder) => ({
+      id: `${reminder.regimenId}:${reminder.doseCount}:${reminder.dueAtMs}:${reminder.lastDose?.payload.doseText}`,
+      dueAtMs: reminder.dueAtMs,
+      kind: "reminder" as const,
+      reminder,
+    })),
+    ...getRhythmCheckTimesMs(snapshot, idleAtMs).map((dueAtMs) =>
+      createAlert("rhythmCheck", dueAtMs),
+    ),
+    ...(pause ? [createAlert("handsOff", pause.startMs + MAX_PAUSE_MS)] : []),
+  ];
+  return alerts
+    .filter(({ dueAtMs }) => dueAtMs < idleAtMs)
+    .sort((first, second) => first.dueAtMs - second.dueAtMs);
 }
 
-function getRhythmCheckTimesMs({ cycle, elapsedMs, patient }: SessionSnapshot): number[] {
+function createAlert(kind: "rhythmCheck" | "handsOff", dueAtMs: number): SessionAlert {
+  return { id: `${kind}:${dueAtMs}`, dueAtMs, kind };
+}
+
+function getRhythmCheckTimesMs(
+  { cycle, elapsedMs, patient }: SessionSnapshot,
+  idleAtMs: number,
+): number[] {
   if (!cycle.isRunning) return [];
-  const cycleEndsMs = Array.from(
-    { length: SCHEDULED_RHYTHM_CHECK_COUNT },
-    (_, index) => elapsedMs + cycle.remainingMs + index * CYCLE_MS,
+
+  return Array.from({ length: Math.ceil((idleAtMs - elapsedMs) / CYCLE_MS) }, (_, index) =>
+    getRhythmCheckCallMs(patient, elapsedMs + cycle.remainingMs + index * CYCLE_MS),
   );
-  if (cycle.rhythmCheckAtMs !== null) cycleEndsMs.unshift(cycle.rhythmCheckAtMs);
-  return cycleEndsMs.map((cycleEndMs) => getRhythmCheckCallMs(patient, cycleEndMs));
 }

@@ -22,15 +22,25 @@ interface StoredSessions {
   entries: HistoryEntry[];
   /** The session to resume comes first. There are several only if the write of an End was lost. */
   openRecords: SessionRecord[];
+  /** The records that are damaged, or that storage failed to return. */
   unreadableIds: string[];
+  /** True if storage failed to return a record, which another attempt might read. */
+  hasFailedRead: boolean;
 }
+
+/** Resolves with `null` if none are stored or they are damaged, and rejects if storage fails. */
 
 export function readSettings(services: Services): Promise<Settings | null> {
   return readValue(services, SETTINGS_KEY, parseSettings);
 }
 
+/** Resolves with `null` if the record is damaged, or if storage fails twice. */
 export function readRecord(services: Services, sessionId: string): Promise<SessionRecord | null> {
-  return readValue(services, getRecordKey(sessionId), parseRecord);
+  const readOnce = (): Promise<SessionRecord | null> =>
+    readValue(services, getRecordKey(sessionId), parseRecord);
+  return readOnce()
+    .catch(readOnce)
+    .catch((error) => logAndDiscard(services, error));
 }
 
 /**
@@ -40,11 +50,18 @@ export function readRecord(services: Services, sessionId: string): Promise<Sessi
 export async function readSessions(services: Services): Promise<StoredSessions> {
   const [keys, index, activeSessionId] = await Promise.all([
     pTimeout(services.keyValueStore.getAllKeys(), READ_TIMEOUT_MS),
-    readValue(services, SESSION_INDEX_KEY, parseIndex),
+    readValue(services, SESSION_INDEX_KEY, parseIndex).catch((error) =>
+      logAndDiscard(services, error),
+    ),
     readValue(services, ACTIVE_SESSION_KEY, String),
   ]);
   const indexedEntries = new Map(index?.map((entry) => [entry.id, entry]));
-  const sessions: StoredSessions = { entries: [], openRecords: [], unreadableIds: [] };
+  const sessions: StoredSessions = {
+    entries: [],
+    openRecords: [],
+    unreadableIds: [],
+    hasFailedRead: false,
+  };
   const unindexedIds: string[] = [];
   for (const sessionId of extractSessionIds(keys)) {
     const entry = indexedEntries.get(sessionId);
@@ -53,7 +70,12 @@ export async function readSessions(services: Services): Promise<StoredSessions> 
   }
 
   async function addRecord(sessionId: string): Promise<void> {
-    const record = await readRecord(services, sessionId);
+    const record = await readValue(services, getRecordKey(sessionId), parseRecord).catch(
+      (error) => {
+        sessions.hasFailedRead = true;
+        return logAndDiscard(services, error);
+      },
+    );
     if (!record) sessions.unreadableIds.push(sessionId);
     else if (record.session.endedAt === null) sessions.openRecords.push(record);
     else sessions.entries.push(createHistoryEntry(record));
@@ -79,17 +101,21 @@ function compareRecency(
   return Date.parse(second.session.startedAt) - Date.parse(first.session.startedAt);
 }
 
-/** Returns `null` if `key` is absent, or if its value cannot be read or parsed. */
+/** Resolves with `null` if `key` is absent or its value cannot be parsed, and rejects if storage fails. */
 async function readValue<Value>(
   services: Services,
   key: string,
   parseValue: (text: string) => Value,
 ): Promise<Value | null> {
+  const text = await pTimeout(services.keyValueStore.getItem(key), READ_TIMEOUT_MS);
   try {
-    const text = await pTimeout(services.keyValueStore.getItem(key), READ_TIMEOUT_MS);
     return text === null ? null : parseValue(text);
   } catch (error) {
-    services.logFailure(new Error(`Failed to read key ${key}`, { cause: error }));
-    return null;
+    return logAndDiscard(services, new Error(`Failed to parse key ${key}`, { cause: error }));
   }
+}
+
+function logAndDiscard(services: Services, error: unknown): null {
+  services.logFailure(error);
+  return null;
 }

@@ -13,7 +13,7 @@ interface PendingWrite {
 }
 
 export interface WriteCallbacks {
-  onWriteFailed(error: unknown): void;
+  onWriteFailed(error: unknown, key: string): void;
   onAllWritten(): void;
 }
 
@@ -27,6 +27,7 @@ export function createWriteQueue(
 ): (key: string, write: PendingWrite) => void {
   const runSerially = pLimit(1);
   const pendingWrites = new Map<string, PendingWrite>();
+  const latestWrites = new Map<string, PendingWrite>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function attemptWrite(key: string, write: PendingWrite): Promise<void> {
@@ -34,10 +35,15 @@ export function createWriteQueue(
       const value = write.serializeValue();
       const writing =
         value === null ? keyValueStore.removeItem(key) : keyValueStore.setItem(key, value);
-      await pTimeout(writing, WRITE_TIMEOUT_MS);
+      await pTimeout(writing, WRITE_TIMEOUT_MS, () => {
+        // It can still land, over a newer value, which then has to be written again.
+        const rewriteKey = (): void => enqueueWrite(key, latestWrites.get(key) ?? write);
+        writing.then(rewriteKey, rewriteKey);
+        throw new Error(`Writing key ${key} took over ${WRITE_TIMEOUT_MS} ms`);
+      });
       if (pendingWrites.get(key) === write) pendingWrites.delete(key);
     } catch (error) {
-      callbacks.onWriteFailed(error);
+      callbacks.onWriteFailed(error, key);
     }
   }
 
@@ -61,8 +67,12 @@ export function createWriteQueue(
     if (runSerially.pendingCount === 0) void runSerially(flushWrites);
   }
 
-  return function enqueueWrite(key, write) {
-    pendingWrites.set(key, write);
+  function enqueueWrite(key: string, write: PendingWrite): void {
+    // The copy tells this request from the same write if that is still in progress.
+    pendingWrites.set(key, { ...write });
+    latestWrites.set(key, write);
     requestFlush();
-  };
+  }
+
+  return enqueueWrite;
 }

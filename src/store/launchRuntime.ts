@@ -15,11 +15,11 @@ import { startRateRunListener } from "./listeners/rateRunListener";
 import { startScreenReaderListener } from "./listeners/screenReaderListener";
 import { startSoundSetupListener } from "./listeners/soundSetupListener";
 import { startSpeechListener } from "./listeners/speechListener";
+import { startToastListener } from "./listeners/toastListener";
 import { startToneListener } from "./listeners/toneListener";
 import type { Runtime } from "./runtime";
 import { deviceStateChanged } from "./slices/deviceSlice";
-import { toastRequested } from "./slices/toastSlice";
-import { restoreSessions, restoreSettings } from "./thunks/launchThunks";
+import { restoreStoredState } from "./thunks/launchThunks";
 
 /** The record is stored before any cue, and the language changes before any text is produced. */
 const LISTENER_STARTERS = [
@@ -36,27 +36,27 @@ const LISTENER_STARTERS = [
   startScreenReaderListener,
   startNotificationListener,
   startKeepAwakeListener,
+  startToastListener,
 ];
 
 /** Restores the stored state and starts every side effect. None of it depends on React. */
 export async function launchRuntime(services: Services): Promise<Runtime> {
   const storageWriter = createStorageWriter(services.keyValueStore, {
-    onWriteFailed(error) {
+    onWriteFailed(error, key) {
       services.logFailure(error);
-      if (!store.getState().device.hasUnsavedChanges) store.dispatch(toastRequested("saveFailed"));
-      store.dispatch(deviceStateChanged({ hasUnsavedChanges: true }));
+      const { unsavedKeys } = store.getState().device;
+      if (!unsavedKeys.includes(key))
+        store.dispatch(deviceStateChanged({ unsavedKeys: [...unsavedKeys, key] }));
     },
     onAllWritten() {
-      store.dispatch(deviceStateChanged({ hasUnsavedChanges: false }));
+      if (store.getState().device.unsavedKeys.length > 0)
+        store.dispatch(deviceStateChanged({ unsavedKeys: [] }));
     },
   });
   const store = createStore({ services });
 
   runBestEffort(services, () => services.fileCache.deleteAllFiles());
-  await Promise.all([
-    store.dispatch(restoreSettings()).catch(services.logFailure),
-    store.dispatch(restoreSessions()),
-  ]);
+  await store.dispatch(restoreStoredState());
 
   const i18n = createI18n(store.getState().settings.language);
   const runtime = { services, storageWriter, store, i18n };

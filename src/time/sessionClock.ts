@@ -17,16 +17,16 @@ export function hasWallClockChanged(anchor: ClockAnchor, reading: ClockReading):
 }
 
 /**
- * In the foreground only the monotonic clock counts, so wall-clock changes have no effect.
+ * While the device is awake only the monotonic clock counts, so wall-clock changes have no effect.
  * That clock stops while the device sleeps, so any other interval takes the larger delta.
  */
 export function calculateElapsedMs(
   anchor: ClockAnchor,
   reading: ClockReading,
-  isForegroundInterval: boolean,
+  isAwakeThroughout: boolean,
 ): number {
   const monotonicDeltaMs = reading.monotonicMs - anchor.monotonicMs;
-  if (isForegroundInterval) return anchor.elapsedMs + monotonicDeltaMs;
+  if (isAwakeThroughout) return anchor.elapsedMs + monotonicDeltaMs;
   const wallClockDeltaMs = reading.wallClockMs - anchor.wallClockMs;
   return anchor.elapsedMs + Math.max(monotonicDeltaMs, wallClockDeltaMs, 0);
 }

@@ -67,7 +67,17 @@ it("has the time-sensitive entitlement and no push entitlement", () => {
   });
 });
 
-it("keeps Android's activity across a text-size change", () => {
-  const [activity] = android.manifest.manifest.application[0].activity;
-  expect(activity.$["android:configChanges"].split("|")).toContain("fontScale");
+it("declares a scene on iOS", () => {
+  expect(
+    ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication,
+  ).toHaveLength(1);
 });
+
+it.each(["fontScale", "density", "fontWeightAdjustment"])(
+  "keeps Android's activity across a change of %s",
+  (expected) => {
+    const [activity] = android.manifest.manifest.application[0].activity;
+    expect(activity.$["android:configChanges"].split("|")).toContain(expected);
+  },
+);

@@ -4,8 +4,14 @@ import { launchRuntime } from "../../src/store/launchRuntime";
 import { selectEvents } from "../../src/store/selectors/sessionSelectors";
 import { notesEdited } from "../../src/store/slices/historySlice";
 import { deleteSession, loadRecord } from "../../src/store/thunks/historyThunks";
-import { endSession } from "../../src/store/thunks/sessionThunks";
-import { createFakeDevice, hangCall, rejectCall } from "../support/fakeDevice";
+import { acceptDisclaimer } from "../../src/store/thunks/permissionThunks";
+import { endSession, startSession } from "../../src/store/thunks/sessionThunks";
+import {
+  createFakeDevice,
+  hangCall,
+  LAUNCH_WALL_CLOCK_MS,
+  rejectCall,
+} from "../support/fakeDevice";
 import { launchDriver, relaunchDriver, startDriverSession } from "../support/runtimeDriver";
 
 function createDeviceWith(values) {
@@ -94,8 +100,83 @@ it.each([
   const { services } = createFakeDevice();
   Object.assign(services.keyValueStore, { getItem: fault, getAllKeys: fault });
   const launch = launchRuntime(services);
-  await jest.advanceTimersByTimeAsync(4000);
-  expect((await launch).store.getState().toast).toBe("loadFailed");
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect((await launch).store.getState().device.hasUnreadStorage).toBe(true);
+});
+
+describe("a launch with a running code", () => {
+  let device;
+  let workingStore;
+
+  async function launchStore() {
+    const launch = launchRuntime(device.services);
+    await jest.advanceTimersByTimeAsync(1000);
+    return (await launch).store;
+  }
+
+  beforeEach(() => {
+    const startedAt = new Date(LAUNCH_WALL_CLOCK_MS - 600_000).toISOString();
+    device = createFakeDevice({
+      settings: { metronomeRate: 118 },
+      records: [buildRecord({ id: "code", isOpen: true, startedAt })],
+    });
+    workingStore = { ...device.services.keyValueStore };
+  });
+
+  it.each(["settings", "sessions", "activeSessionId", "session:code"])(
+    "restores everything if one read of %s fails",
+    async (failingKey) => {
+      const getFailingItem = jest.fn(workingStore.getItem).mockImplementationOnce(rejectCall);
+      device.services.keyValueStore.getItem = (key) =>
+        (key === failingKey ? getFailingItem : workingStore.getItem)(key);
+
+      expect((await launchStore()).getState()).toMatchObject({
+        settings: { metronomeRate: 118 },
+        activeRecord: { session: { id: "code" } },
+        history: { unreadableIds: [] },
+      });
+    },
+  );
+
+  describe("and reads that fail until the user has accepted and started again", () => {
+    let store;
+    beforeEach(async () => {
+      device.services.keyValueStore.getItem = rejectCall;
+      store = await launchStore();
+      store.dispatch(acceptDisclaimer());
+      store.dispatch(startSession());
+      await jest.advanceTimersByTimeAsync(1000);
+      device.services.keyValueStore.getItem = workingStore.getItem;
+      await jest.advanceTimersByTimeAsync(10_000);
+    });
+
+    it("keeps the stored settings", () => {
+      expect(JSON.parse(device.storage.get("settings")).metronomeRate).toBe(118);
+    });
+
+    it("keeps the new session open, and stores the earlier one as ended", () => {
+      expect(
+        device.getStoredRecords().map(({ session }) => [session.id, session.endedAt === null]),
+      ).toEqual([
+        ["code", false],
+        ["id-1", true],
+      ]);
+    });
+  });
+});
+
+it("keeps the ended record when a timed-out write lands after End", async () => {
+  const { device, dispatchAction, playScript } = await startDriverSession();
+  device.services.keyValueStore.setItem.mockImplementationOnce(
+    (key, value) =>
+      new Promise((resolve) => setTimeout(() => resolve(device.storage.set(key, value)), 20_000)),
+  );
+  await playScript("0:01 on, 0:10 epinephrine");
+  await dispatchAction(endSession("rosc"));
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(device.getStoredRecords()[0].session.outcome).toBe("rosc");
 });
 
 describe("a full disk", () => {

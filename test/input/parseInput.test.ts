@@ -32,3 +32,14 @@ it("says how much text is over the limit", () => {
     excessLength: 2,
   });
 });
+
+it.each(["\u200B", "\u200D ", "\u202E"])("refuses the invisible text %j as empty", (text) => {
+  expect(parseRequiredText(text, 10).error).toEqual({ code: "empty" });
+});
+
+it.each([
+  ["Saline\u202E 10 ml", "Saline 10 ml"],
+  ["👩‍⚕️ Lin", "👩‍⚕️ Lin"],
+])("keeps only what is visible of %j", (text, expected) => {
+  expect(parseRequiredText(text, 20).value).toBe(expected);
+});

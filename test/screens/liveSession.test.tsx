@@ -90,7 +90,7 @@ it("stays muted across a relaunch", async () => {
 
   await relaunchApp(device);
 
-  expect(device.speaker.track).toBeNull();
+  expect(device.speaker.track).toMatchObject({ clickRateBpm: null });
 });
 
 it("logs a rhythm check at one tap per fact", async () => {

@@ -47,3 +47,27 @@ it.each([undefined, { scenarioId: "refractoryVf", studentLabel: null, practice: 
     expect(store.dispatch(tickClock()).elapsedMs).toBe(0);
   },
 );
+
+describe("in the background, with the metronome playing", () => {
+  let driver;
+  beforeEach(async () => {
+    driver = await startDriverSession("0:00 on");
+    driver.device.setForeground(false);
+    await jest.advanceTimersByTimeAsync(100_000);
+  });
+
+  it("ignores a wall clock that moves an hour on", async () => {
+    driver.device.shiftWallClock(HOUR_MS);
+    await jest.advanceTimersByTimeAsync(70_000);
+    driver.device.setForeground(true);
+
+    expect(selectElapsedMs(driver.getState())).toBe(170_000);
+  });
+
+  it("counts a sleep that follows the last report", () => {
+    driver.device.speaker.interruptPlayback();
+    driver.device.sleepFor(600_000);
+
+    expect(selectElapsedMs(driver.getState())).toBe(700_000);
+  });
+});

@@ -7,12 +7,16 @@ import { createFakeDevice, rejectCall } from "../support/fakeDevice";
 import { launchDriver, relaunchDriver, startDriverSession } from "../support/runtimeDriver";
 
 const CLICKS = { clickRateBpm: 110, hasBreaths: false };
+const SILENCE = { clickRateBpm: null, hasBreaths: false };
 const BREATHS = { clickRateBpm: null, hasBreaths: true };
 
 it.each([
-  ["is silent before CPR", "", null],
+  ["runs silently before CPR", "", SILENCE],
+  ["runs silently while a dose with a pulse is pending", "0:01 pulse, 0:02 atropine", SILENCE],
+  ["stops with a pulse and nothing pending", "0:01 pulse", null],
+  ["stops after the last cue has sounded", "0:01 pulse, 0:02 atropine, 3:13 note x", null],
   ["clicks while CPR is on", "0:01 on", CLICKS],
-  ["is silent in a pause", "0:01 on, 0:05 off", null],
+  ["runs silently in a pause", "0:01 on, 0:05 off", SILENCE],
   ["adds breaths with an advanced airway", "0:01 on, 0:02 airway", { ...CLICKS, hasBreaths: true }],
   ["keeps the breaths in a pause", "0:01 on, 0:02 airway, 0:05 off", BREATHS],
   ["keeps the breaths after ROSC", "0:01 on, 0:02 airway, 0:05 rosc", BREATHS],

@@ -25,6 +25,7 @@ export const common = {
     outOfRange: "Enter a value from {{min}} to {{max}} {{unit}}.",
     tooLong: "The limit is {{maxLength}} characters. Remove {{excessLength}} to save this.",
     pressureOrder: "The diastolic must be lower than the systolic.",
+    pasteTooLong: "That paste is far too long, so it was left out.",
   },
   discard: {
     title: "Discard what you typed?",
@@ -32,14 +33,6 @@ export const common = {
     confirm: "Discard",
   },
   toasts: {
-    saveFailed: {
-      title: "Could not save",
-      message: "Retrying. Is the phone full?",
-    },
-    loadFailed: {
-      title: "Could not open saved sessions",
-      message: "Nothing was deleted. You can start a session now, and reopen the app later.",
-    },
     exportFailed: {
       title: "Export failed",
       message: "Check that the phone has free space, then try again.",
@@ -72,4 +65,9 @@ export const common = {
   hours: "{{value}} h",
   other: "Other",
   done: "Done",
+  notSaved: { title: "Not saved", message: "Retrying. Free some space, and keep the app open." },
+  notRead: {
+    title: "Could not open saved data",
+    message: "Retrying. Nothing was deleted, and you can start a session.",
+  },
 };

@@ -36,4 +36,5 @@ export const cues = {
     epinephrineAnaphylaxis: "IM, if anaphylaxis persists",
     naloxoneOverdose: "If not breathing normally",
   },
+  soundCheck: "This is the voice that you will hear.",
 };

@@ -28,17 +28,10 @@ export const common: Translation<typeof source> = {
     outOfRange: "請輸入 {{min}} 至 {{max}} {{unit}} 的數值。",
     tooLong: "上限為 {{maxLength}} 個字，刪除 {{excessLength}} 個字後才能儲存。",
     pressureOrder: "舒張壓必須低於收縮壓。",
+    pasteTooLong: "貼上的內容太長，因此沒有加入。",
   },
   discard: { title: "要捨棄輸入的內容嗎？", message: "這些內容尚未儲存。", confirm: "捨棄" },
   toasts: {
-    saveFailed: {
-      title: "無法儲存",
-      message: "持續重試中，請確認儲存空間。",
-    },
-    loadFailed: {
-      title: "無法開啟已儲存的紀錄",
-      message: "紀錄並未刪除。現在仍可開始急救，稍後再重新開啟 App。",
-    },
     exportFailed: { title: "匯出失敗", message: "請確認手機仍有儲存空間後再試一次。" },
     linkFailed: { title: "無法開啟連結", message: "請改用瀏覽器搜尋此 DOI。" },
     entryLimit: {
@@ -59,4 +52,6 @@ export const common: Translation<typeof source> = {
   hours: "{{value}} 小時",
   other: "其他",
   done: "完成",
+  notSaved: { title: "尚未儲存", message: "正在重試。請清出空間，並保持 App 開啟。" },
+  notRead: { title: "無法開啟已儲存的資料", message: "正在重試。資料沒有被刪除，仍可開始急救。" },
 };

@@ -34,4 +34,5 @@ export const cues: Translation<typeof source> = {
     epinephrineAnaphylaxis: "若全身性過敏持續，IM",
     naloxoneOverdose: "若呼吸仍不正常",
   },
+  soundCheck: "急救時會聽到這個語音。",
 };

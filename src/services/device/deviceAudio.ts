@@ -1,93 +1,129 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
-import pLimit from "p-limit";
-import { getTrackVariants, type MetronomeTrack, synthesizeTrack } from "../../audio/metronomeTrack";
-import { synthesizeTone, TONE_IDS, type SoundId } from "../../audio/tones";
+import {
+  FIRST_BEAT_POSITION_MS,
+  getTrackVariants,
+  type MetronomeTrack,
+  SILENT_TRACK,
+  synthesizeTrack,
+} from "../../audio/metronomeTrack";
+import { type SoundId, synthesizeTone, TONE_IDS } from "../../audio/tones";
 import { encodeWav } from "../../audio/wavFile";
 import type { AudioOutput, FileCache, TrackProgress } from "../services";
-import { createLoopPlayer, type LoopPlayer } from "./loopPlayer";
-import { createPromiseCache } from "./promiseCache";
+import { loadLoopPlayer, type LoopPlayer } from "./loopPlayer";
+import { createResourceCache } from "./resourceCache";
 
 const DUCKED_VOLUME = 0.35;
+const AUDIO_MODE = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  allowsRecording: false,
+  interruptionMode: "mixWithOthers",
+} as const;
 
-/** Native players are created on first use, so an audio failure cannot prevent the launch. */
+/**
+ * Each track has its own player, because replacing a player's source can freeze iOS. The silent
+ * track holds the lock-screen session, so it plays under every other track too.
+ */
 export function createDeviceAudio(fileCache: FileCache): AudioOutput {
-  const runSerially = pLimit(1);
-  const loopPlayers = createPromiseCache<LoopPlayer>();
-  const tonePlayers = createPromiseCache<AudioPlayer>();
-  const trackUris = createPromiseCache<string>();
+  const audioModes = createResourceCache<void>();
+  const loopPlayers = createResourceCache<LoopPlayer>();
+  const tonePlayers = createResourceCache<AudioPlayer>();
   const progressListeners: ((progress: TrackProgress) => void)[] = [];
-  let playingTrack: MetronomeTrack | null = null;
+  let currentTrack: MetronomeTrack | null = null;
+  let volume = 1;
 
-  function reportProgress(positionMs: number): void {
-    const track = playingTrack;
-    if (track) progressListeners.forEach((listener) => listener({ track, positionMs }));
+  async function writeSound(fileName: string, synthesize: () => Int16Array): Promise<string> {
+    await audioModes.getOrCreate("playback", () => setAudioModeAsync(AUDIO_MODE));
+    return fileCache.writeFile(fileName, encodeWav(synthesize()));
   }
 
-  function getLoopPlayer(): Promise<LoopPlayer> {
-    return loopPlayers.getOrCreate("metronome", async () => {
-      await setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        allowsRecording: false,
-        interruptionMode: "mixWithOthers",
-      });
-      return createLoopPlayer(reportProgress);
-    });
+  function isWanted(fileName: string): boolean {
+    return (
+      currentTrack !== null && [currentTrack, SILENT_TRACK].map(getTrackFileName).includes(fileName)
+    );
+  }
+
+  function reportProgress(fileName: string, positionMs: number): void {
+    const track = currentTrack;
+    if (track && getTrackFileName(track) === fileName)
+      progressListeners.forEach((listener) => listener({ track, positionMs }));
+  }
+
+  /** The system can purge cached files, so the next use also writes the track again. */
+  function discardLoopPlayer(fileName: string): void {
+    loopPlayers.readyValues.get(fileName)?.releasePlayer();
+    loopPlayers.deleteEntry(fileName);
+  }
+
+  function getLoopPlayer(track: MetronomeTrack): Promise<LoopPlayer> {
+    const fileName = getTrackFileName(track);
+    return loopPlayers.getOrCreate(fileName, async () =>
+      loadLoopPlayer(await writeSound(fileName, () => synthesizeTrack(track)), {
+        onProgress: (positionMs) => reportProgress(fileName, positionMs),
+        onError: () => discardLoopPlayer(fileName),
+      }),
+    );
   }
 
   function getTonePlayer(soundId: SoundId): Promise<AudioPlayer> {
     return tonePlayers.getOrCreate(soundId, async () => {
-      const uri = await fileCache.writeFile(`${soundId}.wav`, encodeWav(synthesizeTone(soundId)));
+      const uri = await writeSound(`${soundId}.wav`, () => synthesizeTone(soundId));
       return createAudioPlayer({ uri }, { keepAudioSessionActive: true });
     });
   }
 
-  function getTrackUri(track: MetronomeTrack): Promise<string> {
+  /** A prepared player starts with no `await`, so its sound comes before the tap is rendered. */
+  async function startTrack(track: MetronomeTrack, positionMs: number): Promise<void> {
     const fileName = getTrackFileName(track);
-    return trackUris.getOrCreate(fileName, () =>
-      fileCache.writeFile(fileName, encodeWav(synthesizeTrack(track))),
+    const player = loopPlayers.readyValues.get(fileName) ?? (await getLoopPlayer(track));
+    if (!isWanted(fileName)) return;
+
+    player.setVolume(volume);
+    await player.startPlayback(positionMs);
+  }
+
+  async function stopUnwantedTracks(): Promise<void> {
+    const unwantedPlayers = [...loopPlayers.readyValues].filter(
+      ([fileName]) => !isWanted(fileName),
     );
+    await Promise.all(unwantedPlayers.map(([, player]) => player.stopPlayback()));
   }
 
   return {
     async prepareSounds(rateBpm) {
-      await getLoopPlayer();
-      for (const track of getTrackVariants(rateBpm)) {
-        await getTrackUri(track);
-        await yieldToEventLoop();
+      const tracks = getTrackVariants(rateBpm);
+      for (const fileName of loopPlayers.readyValues.keys()) {
+        if (!tracks.map(getTrackFileName).includes(fileName) && !isWanted(fileName))
+          discardLoopPlayer(fileName);
       }
+      for (const track of tracks) await getLoopPlayer(track);
       for (const soundId of TONE_IDS) {
         await getTonePlayer(soundId);
         await yieldToEventLoop();
       }
     },
 
-    playTrack: (track, startPositionMs) =>
-      runSerially(async () => {
-        playingTrack = null;
-        const loopPlayer = await getLoopPlayer();
-        try {
-          await loopPlayer.playFile(await getTrackUri(track), startPositionMs);
-        } catch (error) {
-          // The system can purge cached files, so the next attempt writes the track again.
-          trackUris.deleteEntry(getTrackFileName(track));
-          throw error;
-        }
-        playingTrack = track;
-      }),
+    async playTrack(track, startPositionMs) {
+      currentTrack = track;
+      await Promise.all([
+        track !== SILENT_TRACK && startTrack(track, startPositionMs),
+        stopUnwantedTracks(),
+        startTrack(SILENT_TRACK, FIRST_BEAT_POSITION_MS),
+      ]);
+    },
 
-    stopTrack: () =>
-      runSerially(async () => {
-        playingTrack = null;
-        (await getLoopPlayer()).pausePlayback();
-      }),
+    stopTrack() {
+      currentTrack = null;
+      return stopUnwantedTracks();
+    },
 
     async setDucked(isDucked) {
-      (await getLoopPlayer()).setVolume(isDucked ? DUCKED_VOLUME : 1);
+      volume = isDucked ? DUCKED_VOLUME : 1;
+      loopPlayers.readyValues.forEach((player) => player.setVolume(volume));
     },
 
     async setLockScreenTitle(title) {
-      (await getLoopPlayer()).setLockScreenTitle(title);
+      (await getLoopPlayer(SILENT_TRACK)).setLockScreenTitle(title);
     },
 
     async playTone(soundId) {

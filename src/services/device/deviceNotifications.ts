@@ -2,7 +2,8 @@ import * as Notifications from "expo-notifications";
 import { SECOND_MS } from "../../time/time";
 import type { NotificationScheduler } from "../services";
 
-const SOUNDING_CHANNEL_ID = "reminders";
+/** A channel's sound is fixed once it exists, so a change to it needs a new id. */
+const SOUNDING_CHANNEL_ID = "reminders-alarm";
 const SILENT_CHANNEL_ID = "reminders-silent";
 const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 
@@ -17,12 +18,20 @@ export const deviceNotifications: NotificationScheduler = {
     await Notifications.setNotificationChannelAsync(SOUNDING_CHANNEL_ID, {
       ...CHANNEL_OPTIONS,
       name: names.sounding,
+      // Vibrate mode silences any other usage.
+      audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
     });
     await Notifications.setNotificationChannelAsync(SILENT_CHANNEL_ID, {
       ...CHANNEL_OPTIONS,
       name: names.silent,
       sound: null,
     });
+
+    for (const { id } of await Notifications.getNotificationChannelsAsync()) {
+      const isReplaced =
+        id.startsWith("reminders") && id !== SOUNDING_CHANNEL_ID && id !== SILENT_CHANNEL_ID;
+      if (isReplaced) await Notifications.deleteNotificationChannelAsync(id);
+    }
   },
 
   hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,

@@ -1,26 +1,42 @@
 import { type AudioPlayer, createAudioPlayer } from "expo-audio";
-import pTimeout from "p-timeout";
+import { FIRST_BEAT_POSITION_MS } from "../../audio/metronomeTrack";
 import { SECOND_MS } from "../../time/time";
 
 const STATUS_INTERVAL_MS = 250;
-const OPERATION_TIMEOUT_MS = 1500;
 
 export interface LoopPlayer {
-  /** Calls must not overlap. Does nothing if `uri` is already playing. */
-  playFile(uri: string, startPositionMs: number): Promise<void>;
-  pausePlayback(): void;
+  /** Does nothing if it is playing. From the first beat, it starts before the call returns. */
+  startPlayback(positionMs: number): Promise<void>;
+  /** Pauses, and returns to the first beat. */
+  stopPlayback(): Promise<void>;
   setVolume(volume: number): void;
   setLockScreenTitle(title: string | null): void;
+  releasePlayer(): void;
 }
 
-/** Loops one file in the native player, so no beat depends on the JavaScript thread. */
-export function createLoopPlayer(onProgress: (positionMs: number) => void): LoopPlayer {
-  const player = createAudioPlayer(null, {
-    updateInterval: STATUS_INTERVAL_MS,
-    keepAudioSessionActive: true,
-  });
-  let loadedUri: string | null = null;
-  let playback: "stopped" | "starting" | "playing" = "stopped";
+interface LoopCallbacks {
+  onProgress(positionMs: number): void;
+  /** The player cannot be used again. */
+  onError(): void;
+}
+
+/** Resolves when `uri` has loaded. It loops in the native player, so no beat depends on JavaScript. */
+export async function loadLoopPlayer(uri: string, callbacks: LoopCallbacks): Promise<LoopPlayer> {
+  const player = createAudioPlayer(
+    { uri },
+    { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true },
+  );
+  let playback: "parked" | "stopped" | "starting" | "playing" = "stopped";
+  /** Counts starts and stops, so that a seek can tell whether a later request has replaced it. */
+  let requestCount = 0;
+
+  async function seekExactly(positionMs: number): Promise<boolean> {
+    const requestNumber = ++requestCount;
+    playback = "stopped";
+    // The default seek tolerance on iOS is infinite.
+    await player.seekTo(positionMs / SECOND_MS, 0, 0);
+    return requestNumber === requestCount;
+  }
 
   function resumePlayback(): void {
     playback = "starting";
@@ -31,63 +47,64 @@ export function createLoopPlayer(onProgress: (positionMs: number) => void): Loop
     }
   }
 
+  async function stopPlayback(): Promise<void> {
+    if (playback === "parked") return;
+    player.pause();
+    if (await seekExactly(FIRST_BEAT_POSITION_MS)) playback = "parked";
+  }
+
+  await waitUntilLoaded(player, uri);
+  player.loop = true;
+  await stopPlayback();
+
   // Calls, headphones and lock-screen controls start and stop the player without asking the app.
   player.addListener("playbackStatusUpdate", (status) => {
     if (status.error) {
-      loadedUri = null;
-    } else if (playback === "stopped") {
+      callbacks.onError();
+    } else if (playback === "parked" || playback === "stopped") {
       if (status.playing) player.pause();
     } else if (status.playing) {
       playback = "playing";
-      onProgress(status.currentTime * SECOND_MS);
+      callbacks.onProgress(status.currentTime * SECOND_MS);
     } else if (playback === "playing" && !status.isBuffering) {
       resumePlayback();
     }
   });
 
   return {
-    async playFile(uri, startPositionMs) {
-      if (uri === loadedUri && !player.paused) return;
-      playback = "stopped";
-      if (uri !== loadedUri) {
-        loadedUri = null;
-        player.pause();
-        await replaceSource(player, uri);
-        loadedUri = uri;
-      }
-      player.loop = true;
-      // The default seek tolerance on iOS is infinite.
-      await pTimeout(player.seekTo(startPositionMs / SECOND_MS, 0, 0), OPERATION_TIMEOUT_MS);
-      resumePlayback();
+    stopPlayback,
+
+    async startPlayback(positionMs) {
+      if (!player.paused && (playback === "starting" || playback === "playing")) return;
+      const isInPosition = playback === "parked" && positionMs === FIRST_BEAT_POSITION_MS;
+      if (isInPosition || (await seekExactly(positionMs))) resumePlayback();
     },
-    pausePlayback() {
-      playback = "stopped";
-      player.pause();
-    },
+
     setVolume(volume) {
       player.volume = volume;
     },
+
     setLockScreenTitle(title) {
       if (title === null) player.setActiveForLockScreen(false);
       else player.setActiveForLockScreen(true, { title }, { isLiveStream: true });
     },
+
+    releasePlayer() {
+      playback = "stopped";
+      player.pause();
+      player.remove();
+    },
   };
 }
 
-/** Resolves when `uri` has loaded. */
-async function replaceSource(player: AudioPlayer, uri: string): Promise<void> {
-  let subscription: { remove(): void } | undefined;
-  const loading = new Promise<void>((resolve, reject) => {
-    subscription = player.addListener("playbackStatusUpdate", (status) => {
-      if (status.error) reject(new Error(`Failed to load uri ${uri}: ${status.error}`));
-      // A queued status can describe the previous source, so the player itself is asked.
-      else if (player.isLoaded) resolve();
+function waitUntilLoaded(player: AudioPlayer, uri: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    if (player.isLoaded) return resolve();
+
+    const subscription = player.addListener("playbackStatusUpdate", ({ error, isLoaded }) => {
+      if (error) reject(new Error(`Failed to load uri ${uri}: ${error}`));
+      else if (isLoaded) resolve();
+      if (error || isLoaded) subscription.remove();
     });
-    player.replace({ uri });
   });
-  try {
-    await pTimeout(loading, OPERATION_TIMEOUT_MS);
-  } finally {
-    subscription?.remove();
-  }
 }

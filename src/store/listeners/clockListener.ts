@@ -1,7 +1,7 @@
 import { TICK_INTERVAL_MS } from "../../time/time";
 import type { Runtime } from "../runtime";
 import { selectElapsedMs, selectHasOpenSession } from "../selectors/sessionSelectors";
-import { changeForegroundState, tickClock } from "../thunks/clockThunks";
+import { changeForegroundState, tickClock, tickFromTrack } from "../thunks/clockThunks";
 import { observeChanges, observeValue } from "./observers";
 
 const OVERDUE_INTERVAL_MS = 1000;
@@ -43,5 +43,5 @@ export function startClockListener(runtime: Runtime): void {
   services.lifecycle.addListener((isForeground) =>
     store.dispatch(changeForegroundState(isForeground)),
   );
-  services.audio.addProgressListener(() => store.dispatch(tickClock()));
+  services.audio.addProgressListener(() => store.dispatch(tickFromTrack()));
 }

@@ -1,14 +1,15 @@
-import { TRACK_LEAD_IN_MS } from "../../audio/metronomeTrack";
+import { FIRST_BEAT_POSITION_MS, TRACK_LEAD_IN_MS } from "../../audio/metronomeTrack";
 import { getTimeSinceBreathMs } from "../../session/ventilation";
 import type { Runtime } from "../runtime";
-import { selectBreathOriginMs, selectTrack } from "../selectors/audioSelectors";
+import {
+  PROGRESS_TIMEOUT_MS,
+  selectBreathOriginMs,
+  selectTrack,
+} from "../selectors/audioSelectors";
 import { selectElapsedMs } from "../selectors/sessionSelectors";
 import { deviceStateChanged } from "../slices/deviceSlice";
 import { alignDisplayWithTrack } from "../thunks/audioThunks";
 import { observeChanges, observeValue } from "./observers";
-
-/** A track that reports no progress for this long is started again. */
-const PROGRESS_TIMEOUT_MS = 2000;
 
 /** Keeps the looped track in line with the session, and resumes it after an interruption. */
 export function startMetronomeListener(runtime: Runtime): void {
@@ -38,7 +39,7 @@ export function startMetronomeListener(runtime: Runtime): void {
     const breathOriginMs = selectBreathOriginMs(state);
     const startPositionMs =
       breathOriginMs === null
-        ? 0
+        ? FIRST_BEAT_POSITION_MS
         : TRACK_LEAD_IN_MS + getTimeSinceBreathMs(breathOriginMs, elapsedMs);
     progressDeadlineMs = elapsedMs + PROGRESS_TIMEOUT_MS;
     return services.audio.playTrack(track, startPositionMs);

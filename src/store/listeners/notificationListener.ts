@@ -1,60 +1,56 @@
-import pLimit from "p-limit";
-import pTimeout from "p-timeout";
 import { describeAlert } from "../../format/describeCue";
-import type { LocalNotification } from "../../services/services";
-import { getSessionAlerts, type SessionAlert } from "../../session/sessionAlerts";
+import {
+  createNotificationReconciler,
+  type ExpectedNotifications,
+} from "../../services/notificationReconciler";
+import type { SessionAlert } from "../../session/sessionAlerts";
+import { SECOND_MS } from "../../time/time";
 import type { RootState } from "../createStore";
 import type { Runtime } from "../runtime";
+import { selectIsTrackPlaying } from "../selectors/audioSelectors";
 import {
   selectAreCuesEnabled,
   selectElapsedMs,
-  selectIdleAtMs,
   selectPractice,
-  selectSnapshot,
+  selectSessionAlerts,
 } from "../selectors/sessionSelectors";
 import { deviceStateChanged } from "../slices/deviceSlice";
 import { observeValue } from "./observers";
 
-const OPERATION_TIMEOUT_MS = 5000;
+/** An app that is running this shortly before a cue will sound that cue itself. */
+const TAKEOVER_LEAD_MS = 2 * SECOND_MS;
 
 /** Keeps the system's notifications equal to the session's alerts. */
 export function startNotificationListener(runtime: Runtime): void {
   const { store, services, i18n } = runtime;
-  const { notifications } = services;
-  const runSerially = pLimit(1);
+  const reconcile = createNotificationReconciler(services, getExpectedNotifications);
 
-  function getExpectedNotifications(): LocalNotification[] {
+  function getExpectedNotifications(): ExpectedNotifications {
     const state = store.getState();
-    return selectAlerts(state).map((alert) => ({
-      ...describeAlert(alert, i18n.t),
-      id: alert.id,
-      delayMs: alert.dueAtMs - selectElapsedMs(state),
-      hasSound: alert.reminder === null || state.settings.reminderSoundOn,
-    }));
-  }
+    const { language, reminderSoundOn } = state.settings;
 
-  /** A due alert in the background is neither canceled nor scheduled, so it is delivered once. */
-  async function reconcileNotifications(): Promise<void> {
-    const presentIds = await pTimeout(notifications.getNotificationIds(), OPERATION_TIMEOUT_MS);
-    const expected = getExpectedNotifications();
-    const staleIds = presentIds.filter(
-      (id) => !expected.some((notification) => notification.id === id),
-    );
-    const upcoming = expected.filter((notification) => notification.delayMs > 0);
-    await pTimeout(
-      Promise.all([
-        ...staleIds.map((id) => notifications.cancelNotification(id)),
-        ...upcoming.map((notification) => notifications.scheduleNotification(notification)),
-      ]),
-      OPERATION_TIMEOUT_MS,
-    );
+    const expected: ExpectedNotifications = new Map();
+    for (const alert of selectNotifiedAlerts(state)) {
+      const createId = (hasSound: boolean): string =>
+        [state.activeRecord?.session.id, alert.id, language, hasSound].join(":");
+      const delayMs = alert.dueAtMs - selectElapsedMs(state);
+      if (delayMs <= 0) {
+        expected.set(createId(true), null).set(createId(false), null);
+      } else {
+        const hasSound =
+          !isCuedByApp(state, alert) && (alert.kind !== "reminder" || reminderSoundOn);
+        const id = createId(hasSound);
+        expected.set(id, () => ({ ...describeAlert(alert, i18n.t), id, delayMs, hasSound }));
+      }
+    }
+    return expected;
   }
 
   observeValue(
     runtime,
     (state) => state.settings.language,
     () =>
-      notifications.configureChannels({
+      services.notifications.configureChannels({
         sounding: i18n.t("cues.soundingChannel"),
         silent: i18n.t("cues.silentChannel"),
       }),
@@ -64,32 +60,40 @@ export function startNotificationListener(runtime: Runtime): void {
     runtime,
     (state) => state.device.isForeground,
     async () => {
-      const hasNotificationPermission = await notifications.hasPermission();
-      store.dispatch(deviceStateChanged({ hasNotificationPermission }));
+      store.dispatch(
+        deviceStateChanged({
+          hasNotificationPermission: await services.notifications.hasPermission(),
+        }),
+      );
     },
   );
 
-  observeValue(runtime, selectReconcileInputs, async () => {
-    if (runSerially.pendingCount === 0) await runSerially(reconcileNotifications);
-  });
-}
-
-function selectAlerts(state: RootState): SessionAlert[] {
-  if (
-    !state.device.hasNotificationPermission ||
-    !selectAreCuesEnabled(state) ||
-    selectPractice(state)
-  )
-    return [];
-  const alerts = getSessionAlerts(selectSnapshot(state), selectIdleAtMs(state));
-  // In the foreground the app shows a due alert itself, so its notification is removed.
-  return alerts.filter(
-    (alert) => !state.device.isForeground || alert.dueAtMs > selectElapsedMs(state),
+  observeValue(
+    runtime,
+    (state) => [
+      state.settings,
+      state.device.isForeground,
+      ...selectNotifiedAlerts(state).flatMap((alert) => [alert, isCuedByApp(state, alert)]),
+    ],
+    // In front, the tap is drawn first. In the background Android runs no timers.
+    () => (store.getState().device.isForeground ? setTimeout(reconcile, 0) : reconcile()),
   );
 }
 
-function selectReconcileInputs(state: RootState): unknown[] {
-  const { language, reminderSoundOn } = state.settings;
-  const alertIds = selectAlerts(state).map((alert) => alert.id);
-  return [language, reminderSoundOn, state.device.isForeground, ...alertIds];
+/** Nothing is posted on top of a cue that the app sounds, except a silent notice of a due dose. */
+function selectNotifiedAlerts(state: RootState): SessionAlert[] {
+  const { hasNotificationPermission, isForeground } = state.device;
+  if (!hasNotificationPermission || !selectAreCuesEnabled(state) || selectPractice(state))
+    return [];
+
+  return selectSessionAlerts(state).filter(
+    (alert) => !isCuedByApp(state, alert) || (alert.kind === "reminder" && !isForeground),
+  );
+}
+
+function isCuedByApp(state: RootState, { dueAtMs }: SessionAlert): boolean {
+  return (
+    dueAtMs - selectElapsedMs(state) <= TAKEOVER_LEAD_MS &&
+    (state.device.isForeground || selectIsTrackPlaying(state))
+  );
 }

@@ -8,15 +8,27 @@ import { observeChanges, observeValue } from "./observers";
 export function startPersistenceListener(runtime: Runtime): void {
   const { store, storageWriter } = runtime;
 
-  observeChanges(runtime, (state) => state.settings, storageWriter.saveSettings);
+  // Until the stored settings have been read, a write would replace them with the defaults.
+  observeChanges(
+    runtime,
+    ({ settings, device }) => device.areSettingsRestored && settings,
+    (settings) => settings && storageWriter.saveSettings(settings),
+  );
   // At launch these are the resumed session, and any whose End had not been stored.
   Object.values(selectLoadedRecords(store.getState())).forEach(storageWriter.saveRecord);
-  observeChanges(runtime, selectLoadedRecords, (records, previousRecords) => {
-    for (const [sessionId, record] of Object.entries(records)) {
-      const isJustRead = !previousRecords[sessionId] && record.session.endedAt !== null;
-      if (record !== previousRecords[sessionId] && !isJustRead) storageWriter.saveRecord(record);
-    }
-  });
+  observeChanges(
+    runtime,
+    (state) => ({ records: selectLoadedRecords(state), entries: state.history.entries }),
+    ({ records, entries }, previous) => {
+      for (const [sessionId, record] of Object.entries(records)) {
+        const isJustRead =
+          !previous.records[sessionId] &&
+          record.session.endedAt !== null &&
+          entries === previous.entries;
+        if (record !== previous.records[sessionId] && !isJustRead) storageWriter.saveRecord(record);
+      }
+    },
+  );
   observeChanges(
     runtime,
     (state) => state.history.deletedIds,

@@ -1,5 +1,6 @@
 import { runBestEffort } from "../../services/runBestEffort";
 import type { Runtime } from "../runtime";
+import { selectIsTrackPlaying } from "../selectors/audioSelectors";
 import { selectAreCuesEnabled } from "../selectors/sessionSelectors";
 import { observeValue } from "./observers";
 
@@ -29,15 +30,22 @@ export function startSoundSetupListener(runtime: Runtime): void {
     (state) => ({
       areCuesEnabled: selectAreCuesEnabled(state),
       isForeground: state.device.isForeground,
+      // A track that starts to play is the time to try again after a failure.
+      isTrackPlaying: selectIsTrackPlaying(state),
     }),
     async ({ areCuesEnabled, isForeground }) => {
       if (areCuesEnabled === isOnLockScreen) return;
       // Android can start the playback service only from the foreground.
       if (areCuesEnabled && !isForeground) return;
       isOnLockScreen = areCuesEnabled;
-      await services.audio.setLockScreenTitle(
-        areCuesEnabled ? i18n.t("cues.lockScreenTitle") : null,
-      );
+      try {
+        await services.audio.setLockScreenTitle(
+          areCuesEnabled ? i18n.t("cues.lockScreenTitle") : null,
+        );
+      } catch (error) {
+        isOnLockScreen = false;
+        throw error;
+      }
     },
   );
 }

@@ -8,6 +8,7 @@ import {
   selectElapsedMs,
   selectSnapshot,
 } from "../selectors/sessionSelectors";
+import { speakText } from "../thunks/audioThunks";
 import { observeChanges, observeCues } from "./observers";
 
 /** An utterance counts as finished after this long, because its callback can be lost. */
@@ -50,11 +51,8 @@ export function startSpeechListener(runtime: Runtime): void {
     if (!cue) return;
 
     runBestEffort(services, async () => {
-      try {
-        await services.speech.speakText(describeCue(cue, i18n.t), state.settings.language);
-      } finally {
-        if (activeUtterance === utterance) speakNextCue();
-      }
+      await store.dispatch(speakText(describeCue(cue, i18n.t)));
+      if (activeUtterance === utterance) speakNextCue();
     });
   }
 

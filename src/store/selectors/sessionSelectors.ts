@@ -26,6 +26,7 @@ import {
   type PatientState,
   type SessionPhase,
 } from "../../session/patient/patientState";
+import { getSessionAlerts } from "../../session/sessionAlerts";
 import {
   deriveSession,
   getDueReminders,
@@ -73,8 +74,17 @@ export const selectSnapshot = createSelector(
 export const selectActionPrompt = createSelector([selectSnapshot], getActionPrompt);
 export const selectIsLongPause = createSelector([selectSnapshot], isInLongPause);
 
-export const selectIdleAtMs = createSelector([selectActiveRecord], (record) =>
+const selectIdleAtMs = createSelector([selectActiveRecord], (record) =>
   record ? getIdleAtMs(record) : Infinity,
+);
+
+/** Changes with each entry, and never with the time. */
+export const selectSessionAlerts = createSelector(
+  [selectDerivedSession, selectIdleAtMs],
+  (session, idleAtMs) =>
+    idleAtMs === Infinity
+      ? []
+      : getSessionAlerts(getSessionSnapshot(session, session.lastEventMs), idleAtMs),
 );
 
 export function selectPatient(state: RootState): PatientState {

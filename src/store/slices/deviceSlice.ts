@@ -5,7 +5,11 @@ const initialState = {
   hasNotificationPermission: false,
   hasVoice: true,
   isAudioStopped: false,
-  hasUnsavedChanges: false,
+  areSettingsRestored: false,
+  /** True while a failed read of the launch is being retried. */
+  hasUnreadStorage: false,
+  /** The storage keys whose writes have failed and are being retried. */
+  unsavedKeys: [] as string[],
 };
 
 /** What the device currently allows. Not persisted. */

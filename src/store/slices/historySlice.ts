@@ -21,8 +21,15 @@ export const historySlice = createSlice({
   initialState,
   reducers: {
     historyLoaded(state, action: PayloadAction<Pick<HistoryState, "entries" | "unreadableIds">>) {
-      state.entries = sortNewestFirst(action.payload.entries);
-      state.unreadableIds = action.payload.unreadableIds;
+      const knownIds = new Set([...state.entries.map(({ id }) => id), ...state.deletedIds]);
+      const newEntries = action.payload.entries.filter(({ id }) => !knownIds.has(id));
+      if (newEntries.length > 0) state.entries = sortNewestFirst([...state.entries, ...newEntries]);
+      state.unreadableIds = action.payload.unreadableIds.filter((id) => !knownIds.has(id));
+    },
+
+    /** A stored session that was still open when a later one had begun. */
+    replacedSessionEnded(state, { payload: record }: PayloadAction<SessionRecord>) {
+      storeRecordWithEntry(state, record);
     },
     recordLoaded(state, action: PayloadAction<SessionRecord>) {
       state.records[action.payload.session.id] ??= action.payload;
@@ -56,6 +63,7 @@ export const historySlice = createSlice({
 
 export const {
   historyLoaded,
+  replacedSessionEnded,
   recordLoaded,
   notesEdited,
   scoreSaved,
@@ -64,7 +72,7 @@ export const {
 } = historySlice.actions;
 
 function storeRecordWithEntry(state: HistoryState, record: SessionRecord): void {
-  const otherEntries = state.entries.filter((entry) => entry.id !== record.session.id);
+  const otherEntries = current(state).entries.filter((entry) => entry.id !== record.session.id);
   state.entries = sortNewestFirst([createHistoryEntry(record), ...otherEntries]);
   state.records[record.session.id] = record;
 }

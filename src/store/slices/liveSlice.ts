@@ -15,6 +15,8 @@ interface LiveState {
   /** The time of one click, as last heard from the player. */
   beatOriginMs: number;
 
+  /** When the player last reported that a track was playing. */
+  trackReportMs: number | null;
   /** Each request to speak the elapsed time has a new id. */
   timeReadoutRequestId: number;
 }
@@ -24,6 +26,7 @@ const initialState: LiveState = {
   rateTapTimesMs: [],
   audibleBreath: null,
   beatOriginMs: 0,
+  trackReportMs: null,
   timeReadoutRequestId: 0,
 };
 
@@ -44,6 +47,10 @@ export const liveSlice = createSlice({
     audibleBeatMeasured(state, action: PayloadAction<number>) {
       state.beatOriginMs = action.payload;
     },
+    trackReported(state, action: PayloadAction<number | null>) {
+      state.trackReportMs = action.payload;
+    },
+
     timeReadoutRequested(state) {
       state.timeReadoutRequestId += 1;
     },
@@ -62,5 +69,6 @@ export const {
   rateRunChanged,
   audibleBreathMeasured,
   audibleBeatMeasured,
+  trackReported,
   timeReadoutRequested,
 } = liveSlice.actions;

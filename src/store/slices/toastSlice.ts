@@ -1,22 +1,15 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-type ToastId =
-  | "saveFailed"
-  | "loadFailed"
-  | "exportFailed"
-  | "linkFailed"
-  | "entryLimit"
-  | "sessionIdle"
-  | "notesTooLong";
+type ToastId = "exportFailed" | "linkFailed" | "entryLimit" | "sessionIdle" | "notesTooLong";
 
-/** The toast that is waiting to be shown. */
+/** The short-lived failure message on screen. */
 export const toastSlice = createSlice({
   name: "toast",
   initialState: null as ToastId | null,
   reducers: {
     toastRequested: (_toastId, action: PayloadAction<ToastId>) => action.payload,
-    toastShown: () => null,
+    toastExpired: () => null,
   },
 });
 
-export const { toastRequested, toastShown } = toastSlice.actions;
+export const { toastRequested, toastExpired } = toastSlice.actions;

@@ -5,6 +5,7 @@ import { getDriftMs, MINUTE_MS } from "../../time/time";
 import type { AppThunk } from "../createStore";
 import { selectBreathOriginMs } from "../selectors/audioSelectors";
 import { selectAdvancedAirwayMs, selectElapsedMs } from "../selectors/sessionSelectors";
+import { deviceStateChanged } from "../slices/deviceSlice";
 import { audibleBeatMeasured, audibleBreathMeasured } from "../slices/liveSlice";
 
 const MAX_BEAT_DRIFT_MS = 80;
@@ -26,6 +27,18 @@ export function alignDisplayWithTrack({ track, positionMs }: TrackProgress): App
     if (airwayMs !== null && breathOriginMs !== null) {
       const driftMs = getDriftMs(breathOriginMs, originMs, BREATH_INTERVAL_MS);
       if (driftMs > MAX_BREATH_DRIFT_MS) dispatch(audibleBreathMeasured({ airwayMs, originMs }));
+    }
+  };
+}
+
+/** Android lists voices that are not installed, so only speaking shows whether one works. */
+export function speakText(text: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    try {
+      await services.speech.speakText(text, getState().settings.language);
+    } catch (error) {
+      services.logFailure(error);
+      dispatch(deviceStateChanged({ hasVoice: false }));
     }
   };
 }

@@ -1,8 +1,14 @@
-import { calculateElapsedMs, type ClockAnchor, hasWallClockChanged } from "../../time/sessionClock";
-import type { AppThunk } from "../createStore";
+import {
+  calculateElapsedMs,
+  type ClockAnchor,
+  type ClockReading,
+  hasWallClockChanged,
+} from "../../time/sessionClock";
+import type { AppThunk, RootState } from "../createStore";
+import { PROGRESS_TIMEOUT_MS } from "../selectors/audioSelectors";
 import { clockAnchored } from "../slices/activeRecordSlice";
 import { deviceStateChanged } from "../slices/deviceSlice";
-import { clockTicked } from "../slices/liveSlice";
+import { clockTicked, trackReported } from "../slices/liveSlice";
 
 /**
  * Sets `elapsedMs` from the device clocks. Idempotent, so any number of sources can drive it.
@@ -13,7 +19,11 @@ export function tickClock(): AppThunk<ClockAnchor | null> {
     const { activeRecord, device, live } = getState();
     if (!activeRecord) return null;
     const reading = services.clock.getReading();
-    const measuredMs = calculateElapsedMs(activeRecord.clockAnchor, reading, device.isForeground);
+    const measuredMs = calculateElapsedMs(
+      activeRecord.clockAnchor,
+      reading,
+      isDeviceAwake(getState(), reading),
+    );
     const elapsedMs = Math.max(measuredMs, live.elapsedMs);
     const clockAnchor = { ...reading, elapsedMs };
     dispatch(clockTicked(elapsedMs));
@@ -28,8 +38,32 @@ export function tickClock(): AppThunk<ClockAnchor | null> {
 /** Anchors the clock at the transition, so no interval mixes foreground and background time. */
 export function changeForegroundState(isForeground: boolean): AppThunk {
   return (dispatch) => {
+    // No report closes this interval, so the device may have slept since the last one.
+    dispatch(trackReported(null));
     const clockAnchor = dispatch(tickClock());
     if (clockAnchor) dispatch(clockAnchored(clockAnchor));
     dispatch(deviceStateChanged({ isForeground }));
   };
+}
+
+/** Each report of a playing track settles the time up to it, so a later tick cannot count it again. */
+export function tickFromTrack(): AppThunk {
+  return (dispatch, getState) => {
+    const clockAnchor = dispatch(tickClock());
+    const storedAnchor = getState().activeRecord?.clockAnchor;
+    if (!clockAnchor || !storedAnchor) return;
+
+    if (hasWallClockChanged(storedAnchor, clockAnchor)) dispatch(clockAnchored(clockAnchor));
+    dispatch(trackReported(clockAnchor.elapsedMs));
+  };
+}
+
+/** The device cannot sleep while the app is in front, or while a track plays. */
+function isDeviceAwake({ activeRecord, device, live }: RootState, reading: ClockReading): boolean {
+  if (device.isForeground) return true;
+  if (!activeRecord || live.trackReportMs === null) return false;
+
+  const sinceReportMs =
+    calculateElapsedMs(activeRecord.clockAnchor, reading, true) - live.trackReportMs;
+  return sinceReportMs <= PROGRESS_TIMEOUT_MS;
 }

@@ -1,10 +1,8 @@
 import {
+  closeRecord,
   createSessionRecord,
-  getEndedAt,
   type MegacodeSetup,
   type Outcome,
-  type Session,
-  type SessionRecord,
 } from "../../record/sessionRecord";
 import { resolveArrestEndMs } from "../../session/arrestEnd";
 import type { AppThunk } from "../createStore";
@@ -33,10 +31,6 @@ export function startSession({ megacode, hasPulse }: SessionOptions = {}): AppTh
   };
 }
 
-type SessionResult = Pick<Session, "outcome" | "arrestEndMs">;
-
-export const NO_OUTCOME: SessionResult = { outcome: null, arrestEndMs: null };
-
 /**
  * Ends the session now, or an idle one at its last entry. If the outcome closes an arrest that has
  * no entry for it, that is timed at `requestedEndMs`, or else at the time that the record suggests.
@@ -55,21 +49,8 @@ export function endSession(outcome: Outcome | null, requestedEndMs?: number): Ap
       recordedMs,
       requestedEndMs,
     );
-    dispatch(closeRecord(activeRecord, recordedMs, { outcome, arrestEndMs }));
+    dispatch(sessionEnded(closeRecord(activeRecord, recordedMs, { outcome, arrestEndMs })));
   };
-}
-
-export function closeRecord(
-  record: SessionRecord,
-  recordedMs: number,
-  result: SessionResult,
-): ReturnType<typeof sessionEnded> {
-  const endedAt = getEndedAt(record.session, recordedMs);
-  return sessionEnded({
-    ...record,
-    session: { ...record.session, ...result, endedAt },
-    protocol: null,
-  });
 }
 
 export function resumeIdleSession(): AppThunk {
