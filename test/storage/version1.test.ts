@@ -1,52 +1,32 @@
-import { parse } from "csv-parse/sync";
-import { createEventCsv } from "../../src/export/createEventCsv";
 import { applyCorrections } from "../../src/record/sessionEvent";
 import { buildTimeline, getPatientState } from "../../src/session/timeline";
-import { parseRecord } from "../../src/storage/recordFormat";
 import { selectReminder } from "../../src/store/selectors/sessionSelectors";
 import { setCprOn } from "../../src/store/thunks/eventThunks";
 import storageVersion1 from "../fixtures/storageVersion1.json";
-import { createFakeDevice } from "../support/fakeDevice";
 import { parseTable } from "../support/parseTable";
-import { launchDriver } from "../support/runtimeDriver";
-import { tEnglish } from "../support/translators";
+import { exportRows, launchWithStorage, openRecord } from "./fixtureReaders";
 
 // The fixture is frozen: a release that cannot open it needs a migration, not a new fixture.
 const RECORD_KEYS = Object.keys(storageVersion1).filter((key) => key.startsWith("session:"));
 const MEGACODE_KEYS = RECORD_KEYS.filter((key) => storageVersion1[key].session.kind === "megacode");
 const EVERY_EVENT = storageVersion1["session:every-event"];
 
-function openRecord(storedRecord) {
-  return parseRecord(JSON.stringify(storedRecord));
-}
-
-function exportRows(storedRecord) {
-  return parse(createEventCsv(openRecord(storedRecord), tEnglish), { columns: true });
-}
-
-function launchWithFixture(changedValues = {}) {
-  const device = createFakeDevice({ settings: null });
-  for (const [key, value] of Object.entries({ ...storageVersion1, ...changedValues })) {
-    device.storage.set(key, typeof value === "string" ? value : JSON.stringify(value));
-  }
-  return launchDriver(device);
-}
-
 describe("a launch on format 1", () => {
   it("opens the settings", async () => {
-    const { getState } = await launchWithFixture();
+    const { getState } = await launchWithStorage(storageVersion1);
 
     expect(getState().settings).toMatchObject(storageVersion1.settings);
   });
 
   it("lists all eight ended sessions", async () => {
-    const { getState } = await launchWithFixture();
+    const { getState } = await launchWithStorage(storageVersion1);
 
     expect(getState().history.entries).toHaveLength(8);
   });
 
   it("derives the History rows again", async () => {
-    const { getState } = await launchWithFixture({
+    const { getState } = await launchWithStorage({
+      ...storageVersion1,
       sessions: storageVersion1.sessions.map((row) => ({ ...row, ccfPercent: 1 })),
     });
 
@@ -54,7 +34,7 @@ describe("a launch on format 1", () => {
   });
 
   it("resumes the open session with its reminder", async () => {
-    const { getState } = await launchWithFixture();
+    const { getState } = await launchWithStorage(storageVersion1);
 
     expect(selectReminder(getState(), "epinephrineArrest")).toMatchObject({
       state: "due",
@@ -63,7 +43,7 @@ describe("a launch on format 1", () => {
   });
 
   it("stores new entries after the old ones", async () => {
-    const { device, dispatchAction } = await launchWithFixture();
+    const { device, dispatchAction } = await launchWithStorage(storageVersion1);
 
     await dispatchAction(setCprOn(false));
 
