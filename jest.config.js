@@ -8,6 +8,10 @@ const UNTRANSPILED_PACKAGES = [
   "@reduxjs/toolkit",
   "immer",
   "react-redux",
+  "react-error-boundary",
+  "p-(limit|retry|timeout)",
+  "is-network-error",
+  "yocto-queue",
 ];
 
 const transformIgnorePatterns = [

@@ -8,17 +8,16 @@ import { AppearanceProvider } from "../components/ui/AppearanceProvider";
 import { ConfirmationProvider } from "../components/ui/ConfirmationProvider";
 import { PressGuardProvider } from "../components/ui/PressGuardProvider";
 import { useServices } from "../src/services/ServicesContext";
-import { useAppSelector } from "../src/store/hooks";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { RecoveryScreen } from "./RecoveryScreen";
 
 export function AppRoot(): ReactElement {
   const { logFailure } = useServices();
-  const language = useAppSelector((state) => state.settings.language);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppearanceProvider language={language}>
+        <AppearanceProvider>
           <PressGuardProvider>
             <ErrorBoundary FallbackComponent={RecoveryScreen} onError={logFailure}>
               <ConfirmationProvider>

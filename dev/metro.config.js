@@ -1,7 +1,7 @@
 const path = require("node:path");
-const { getDefaultConfig } = require("expo/metro-config");
+const { createMetroConfig } = require("../plugins/createMetroConfig");
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // The app's source and node_modules are in the repository root, one level above this Expo root.
 config.watchFolders = [path.dirname(__dirname)];
 

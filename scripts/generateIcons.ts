@@ -33,16 +33,19 @@ const ICONS = [
 ];
 
 function createSvg(markScale: number, cornerRadius: number | null): string {
-  const { backgroundColor, color, tracePath, strokeWidth, dot } = LOGO;
+  const { backgroundColor, color, strokes } = LOGO;
+  const paths = strokes.map(
+    ({ path, width, opacity }) =>
+      `<path d="${path}" stroke-width="${width}" stroke-opacity="${opacity}"/>`,
+  );
   const background =
     cornerRadius === null
       ? ""
       : `<rect width="100" height="100" rx="${cornerRadius}" fill="${backgroundColor}"/>`;
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${background}
-    <g transform="translate(50 50) scale(${markScale}) translate(-50 -50)">
-      <path d="${tracePath}" fill="none" stroke="${color}" stroke-width="${strokeWidth}"
-        stroke-linecap="round" stroke-linejoin="round"/>
-      <circle cx="${dot.cx}" cy="${dot.cy}" r="${dot.r}" fill="${color}"/>
+    <g transform="translate(50 50) scale(${markScale}) translate(-50 -50)"
+      fill="none" stroke="${color}" stroke-linecap="round" stroke-linejoin="round">
+      ${paths.join("")}
     </g></svg>`;
 }
 

@@ -97,64 +97,68 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={containerTheme} initialState={initialState}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {onboardingStep === "disclaimer" && (
-          <Stack.Screen name="FirstLaunch" component={FirstLaunchScreen} />
+          <Stack.Screen name="FirstLaunch" getComponent={() => FirstLaunchScreen} />
         )}
         {onboardingStep === "quickStart" && (
-          <Stack.Screen name="FirstQuickStart" component={QuickStartScreen} />
+          <Stack.Screen name="FirstQuickStart" getComponent={() => QuickStartScreen} />
         )}
         {onboardingStep === "complete" && (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
             <Stack.Screen
               name="LiveSession"
-              component={LiveSessionScreen}
+              getComponent={() => LiveSessionScreen}
               options={LIVE_SESSION_OPTIONS}
             />
-            <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
+            <Stack.Screen name="SessionReview" getComponent={() => SessionReviewScreen} />
             <Stack.Screen
               name="Protocol"
-              component={ProtocolScreen}
+              getComponent={() => ProtocolScreen}
               options={{ gestureEnabled: false }}
             />
-            <Stack.Screen name="Algorithm" component={AlgorithmScreen} />
-            <Stack.Screen name="DrugDetail" component={DrugDetailScreen} />
-            <Stack.Screen name="MegacodeSetup" component={MegacodeSetupScreen} />
-            <Stack.Screen name="MegacodeScore" component={MegacodeScoreScreen} />
-            <Stack.Screen name="Monitor" component={MonitorScreen} options={LIVE_SESSION_OPTIONS} />
-            <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
-            <Stack.Screen name="RhythmDrill" component={RhythmDrillScreen} />
-            <Stack.Screen name="QuickStart" component={QuickStartScreen} />
-            <Stack.Screen name="References" component={ReferencesScreen} />
-            <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
-            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Algorithm" getComponent={() => AlgorithmScreen} />
+            <Stack.Screen name="DrugDetail" getComponent={() => DrugDetailScreen} />
+            <Stack.Screen name="MegacodeSetup" getComponent={() => MegacodeSetupScreen} />
+            <Stack.Screen name="MegacodeScore" getComponent={() => MegacodeScoreScreen} />
+            <Stack.Screen
+              name="Monitor"
+              getComponent={() => MonitorScreen}
+              options={LIVE_SESSION_OPTIONS}
+            />
+            <Stack.Screen name="PracticeSetup" getComponent={() => PracticeSetupScreen} />
+            <Stack.Screen name="RhythmDrill" getComponent={() => RhythmDrillScreen} />
+            <Stack.Screen name="QuickStart" getComponent={() => QuickStartScreen} />
+            <Stack.Screen name="References" getComponent={() => ReferencesScreen} />
+            <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
+            <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
             <Stack.Group screenOptions={SHEET_OPTIONS}>
-              <Stack.Screen name="RhythmPicker" component={RhythmPickerSheet} />
-              <Stack.Screen name="ShockPicker" component={ShockPickerSheet} />
-              <Stack.Screen name="DrugPicker" component={DrugPickerSheet} />
-              <Stack.Screen name="CustomDose" component={CustomDoseSheet} />
-              <Stack.Screen name="Causes" component={CausesSheet} />
-              <Stack.Screen name="Note" component={NoteSheet} />
-              <Stack.Screen name="Stability" component={StabilitySheet} />
-              <Stack.Screen name="Energy" component={EnergySheet} />
-              <Stack.Screen name="Amount" component={AmountSheet} />
-              <Stack.Screen name="Airway" component={AirwaySheet} />
-              <Stack.Screen name="Circumstance" component={CircumstanceSheet} />
-              <Stack.Screen name="Vitals" component={VitalsSheet} />
-              <Stack.Screen name="Etco2" component={Etco2Sheet} />
-              <Stack.Screen name="Pacing" component={PacingSheet} />
-              <Stack.Screen name="Fluid" component={FluidSheet} />
-              <Stack.Screen name="BloodResult" component={BloodResultSheet} />
-              <Stack.Screen name="Correction" component={CorrectionSheet} />
-              <Stack.Screen name="MissedEntry" component={MissedEntrySheet} />
-              <Stack.Screen name="LateStart" component={LateStartSheet} />
-              <Stack.Screen name="ArrestDetails" component={ArrestDetailsSheet} />
-              <Stack.Screen name="Progress" component={ProgressSheet} />
-              <Stack.Screen name="EndSession" component={EndSessionSheet} />
-              <Stack.Screen name="Deterioration" component={DeteriorationSheet} />
-              <Stack.Screen name="Instructor" component={InstructorSheet} />
-              <Stack.Screen name="EndTraining" component={EndTrainingSheet} />
-              <Stack.Screen name="DoseChoice" component={DoseChoiceSheet} />
-              <Stack.Screen name="Case" component={CaseSheet} />
+              <Stack.Screen name="RhythmPicker" getComponent={() => RhythmPickerSheet} />
+              <Stack.Screen name="ShockPicker" getComponent={() => ShockPickerSheet} />
+              <Stack.Screen name="DrugPicker" getComponent={() => DrugPickerSheet} />
+              <Stack.Screen name="CustomDose" getComponent={() => CustomDoseSheet} />
+              <Stack.Screen name="Causes" getComponent={() => CausesSheet} />
+              <Stack.Screen name="Note" getComponent={() => NoteSheet} />
+              <Stack.Screen name="Stability" getComponent={() => StabilitySheet} />
+              <Stack.Screen name="Energy" getComponent={() => EnergySheet} />
+              <Stack.Screen name="Amount" getComponent={() => AmountSheet} />
+              <Stack.Screen name="Airway" getComponent={() => AirwaySheet} />
+              <Stack.Screen name="Circumstance" getComponent={() => CircumstanceSheet} />
+              <Stack.Screen name="Vitals" getComponent={() => VitalsSheet} />
+              <Stack.Screen name="Etco2" getComponent={() => Etco2Sheet} />
+              <Stack.Screen name="Pacing" getComponent={() => PacingSheet} />
+              <Stack.Screen name="Fluid" getComponent={() => FluidSheet} />
+              <Stack.Screen name="BloodResult" getComponent={() => BloodResultSheet} />
+              <Stack.Screen name="Correction" getComponent={() => CorrectionSheet} />
+              <Stack.Screen name="MissedEntry" getComponent={() => MissedEntrySheet} />
+              <Stack.Screen name="LateStart" getComponent={() => LateStartSheet} />
+              <Stack.Screen name="ArrestDetails" getComponent={() => ArrestDetailsSheet} />
+              <Stack.Screen name="Progress" getComponent={() => ProgressSheet} />
+              <Stack.Screen name="EndSession" getComponent={() => EndSessionSheet} />
+              <Stack.Screen name="Deterioration" getComponent={() => DeteriorationSheet} />
+              <Stack.Screen name="Instructor" getComponent={() => InstructorSheet} />
+              <Stack.Screen name="EndTraining" getComponent={() => EndTrainingSheet} />
+              <Stack.Screen name="DoseChoice" getComponent={() => DoseChoiceSheet} />
+              <Stack.Screen name="Case" getComponent={() => CaseSheet} />
             </Stack.Group>
           </>
         )}

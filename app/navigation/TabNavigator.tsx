@@ -6,6 +6,7 @@ import { Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../../components/ui/Icon";
 import { useAppearance } from "../../src/ui/appearance";
+import { getFontFamily } from "../../src/ui/fontFamily";
 import { DrugsScreen } from "../tabs/DrugsScreen";
 import { HistoryScreen } from "../tabs/HistoryScreen";
 import { HomeScreen } from "../tabs/HomeScreen";
@@ -16,18 +17,23 @@ import type { TabRoutes } from "./routes";
 const TAB_BAR_HEIGHT = 58;
 
 const TABS = [
-  { name: "Home", component: HomeScreen, labelKey: "home", icon: "home" },
-  { name: "Protocols", component: ProtocolsScreen, labelKey: "protocols", icon: "git-network" },
-  { name: "Drugs", component: DrugsScreen, labelKey: "drugs", icon: "medkit" },
-  { name: "History", component: HistoryScreen, labelKey: "history", icon: "time" },
-  { name: "Settings", component: SettingsScreen, labelKey: "settings", icon: "settings" },
+  { name: "Home", getComponent: () => HomeScreen, labelKey: "home", icon: "home" },
+  {
+    name: "Protocols",
+    getComponent: () => ProtocolsScreen,
+    labelKey: "protocols",
+    icon: "git-network",
+  },
+  { name: "Drugs", getComponent: () => DrugsScreen, labelKey: "drugs", icon: "medkit" },
+  { name: "History", getComponent: () => HistoryScreen, labelKey: "history", icon: "time" },
+  { name: "Settings", getComponent: () => SettingsScreen, labelKey: "settings", icon: "settings" },
 ] as const;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
-  const { theme, fontFamilies } = useAppearance();
+  const { theme, windowScale } = useAppearance();
   const insets = useSafeAreaInsets();
   const renderBlur = (): ReactElement => (
     <BlurView tint="systemChromeMaterial" intensity={100} style={StyleSheet.absoluteFill} />
@@ -43,19 +49,22 @@ export function TabNavigator(): ReactElement {
         tabBarBackground: Platform.OS === "ios" ? renderBlur : undefined,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: {
-          fontFamily: fontFamilies.semibold,
-          fontSize: 12,
+          fontFamily: getFontFamily("semibold", t("common.tabs.home")),
+          fontSize: 12 * windowScale,
           fontWeight: "normal",
-          lineHeight: 16,
+          lineHeight: 16 * windowScale,
         },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, position: "absolute" },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT * Math.max(windowScale, 1) + insets.bottom,
+          position: "absolute",
+        },
       }}
     >
-      {TABS.map(({ name, component, labelKey, icon }) => (
+      {TABS.map(({ name, getComponent, labelKey, icon }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{
             title: t(`common.tabs.${labelKey}`),
             tabBarAccessibilityLabel: t(`common.tabs.${labelKey}`),

@@ -10,6 +10,7 @@ import { EventTiles } from "../../components/live/EventTiles";
 import { IdleGate } from "../../components/live/IdleGate";
 import { LastEventBar } from "../../components/live/LastEventBar";
 import { MeasurementRow } from "../../components/live/MeasurementRow";
+import { ProgressPanel } from "../../components/live/ProgressPanel";
 import { SessionHeader } from "../../components/live/SessionHeader";
 import { TimerCard } from "../../components/live/TimerCard";
 import { type LiveRowId, useLiveLayout } from "../../components/live/useLiveLayout";
@@ -27,11 +28,15 @@ import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 export function LiveSessionScreen(): ReactElement {
   const insets = useSafeAreaInsets();
 
+  const { hasSidePanel } = useLiveLayout();
   return (
-    <PageBackground>
-      <View style={[styles.screen, { marginBottom: insets.bottom }]}>
-        <SessionRows />
-        <Toast style={styles.toast} />
+    <PageBackground columnCount={hasSidePanel ? 2 : 1}>
+      <View style={[styles.columns, { marginBottom: insets.bottom }]}>
+        <View style={styles.controls}>
+          <SessionRows />
+          <Toast style={styles.toast} />
+        </View>
+        {hasSidePanel && <ProgressPanel />}
       </View>
     </PageBackground>
   );
@@ -103,7 +108,8 @@ function ScrollingRows({ actionRow, drugRow }: PromptRows): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, paddingHorizontal: SPACING.md },
+  columns: { flex: 1, flexDirection: "row" },
+  controls: { flex: 1, paddingHorizontal: SPACING.md },
   // It lies over the timer's figures, since no row may move.
   toast: {
     left: SPACING.md,

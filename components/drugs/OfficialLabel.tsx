@@ -23,10 +23,9 @@ export function OfficialLabel({ labelSearchName }: { labelSearchName: string }):
     if (lookup.status === "loading") return;
     setLookup({ status: "loading" });
     try {
-      const summary = await pTimeout(
-        labelSource.getLabelSummary(labelSearchName),
-        LABEL_TIMEOUT_MS,
-      );
+      const summary = await pTimeout(labelSource.getLabelSummary(labelSearchName), {
+        milliseconds: LABEL_TIMEOUT_MS,
+      });
       setLookup({ status: "loaded", summary });
     } catch {
       setLookup({ status: "unavailable" });

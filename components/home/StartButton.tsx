@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useTheme } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { RADII, SPACING } from "../../src/ui/tokens";
+import { AppLogo } from "../ui/AppLogo";
 import { AppText } from "../ui/AppText";
-import { Icon, type IconName } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 
 const MAX_DIAMETER = 200;
@@ -12,16 +12,16 @@ const DIAMETER_TO_WINDOW_HEIGHT = 0.2;
 
 interface Props {
   tone: Tone;
-  icon: IconName;
+
   title: string;
   hint: string;
   onPress: () => unknown;
 }
 
 /** The large ringed button on Home. */
-export function StartButton({ tone, icon, title, hint, onPress }: Props): ReactElement {
+export function StartButton({ tone, title, hint, onPress }: Props): ReactElement {
   const theme = useTheme();
-  const { solid, onSolid } = theme.tones[tone];
+  const { solid } = theme.tones[tone];
   const diameter = Math.min(useWindowDimensions().height * DIAMETER_TO_WINDOW_HEIGHT, MAX_DIAMETER);
   return (
     <Touchable aria-label={title} style={styles.button} onPress={onPress}>
@@ -36,7 +36,7 @@ export function StartButton({ tone, icon, title, hint, onPress }: Props): ReactE
         ]}
       >
         <View style={[styles.disc, { backgroundColor: solid, height: diameter, width: diameter }]}>
-          <Icon name={icon} color={onSolid} size={diameter * 0.46} />
+          <AppLogo size={diameter * 0.92} backgroundColor="transparent" />
         </View>
       </View>
       <AppText variant="title" align="center">

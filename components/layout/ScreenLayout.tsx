@@ -1,18 +1,17 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useContext, useState } from "react";
-import { ScrollView, StyleSheet, type ViewStyle } from "react-native";
+import { type ReactElement, type ReactNode, useContext } from "react";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
 import { SessionBar } from "../session/SessionBar";
+import { ContentScrollView } from "../ui/ContentScrollView";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { PageBackground } from "../ui/PageBackground";
 import { Column } from "../ui/Stack";
 import { StorageNotice } from "./StorageNotice";
 import { Toast } from "./Toast";
-
-const SCROLL_THROTTLE_MS = 100;
 
 interface Props {
   header?: ReactNode;
@@ -41,15 +40,10 @@ export function ScreenLayout({
   // Visited tabs stay mounted, and their session bars would otherwise all render each second.
   const isHiddenTab = useContext(BottomTabBarHeightContext) !== undefined && !isFocused;
   const contentPadding = useContentPadding(Boolean(footer));
-  const [scrolledKey, setScrolledKey] = useState<Props["scrollResetKey"] | null>(null);
-  const isScrolled = scrolledKey === scrollResetKey;
 
   return (
     <PageBackground hasCircles={hasCircles}>
-      <Column
-        gap="md"
-        style={[styles.header, { borderColor: isScrolled ? theme.border : "transparent" }]}
-      >
+      <Column gap="md" style={styles.header}>
         {header}
         {!isHiddenTab && <SessionBar />}
         <StorageNotice />
@@ -58,18 +52,9 @@ export function ScreenLayout({
       {hasOwnScrolling ? (
         children
       ) : (
-        <ScrollView
-          key={scrollResetKey}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          scrollEventThrottle={SCROLL_THROTTLE_MS}
-          onScroll={({ nativeEvent }) =>
-            setScrolledKey(nativeEvent.contentOffset.y > 0 ? scrollResetKey : null)
-          }
-          contentContainerStyle={[styles.content, contentPadding]}
-        >
+        <ContentScrollView key={scrollResetKey} contentStyle={[styles.content, contentPadding]}>
           {children}
-        </ScrollView>
+        </ContentScrollView>
       )}
       {footer && (
         <Column
@@ -103,8 +88,7 @@ export function useContentPadding(hasFooter: boolean): ViewStyle {
 
 const styles = StyleSheet.create({
   header: {
-    borderBottomWidth: 1,
-    paddingBottom: SPACING.sm - 1,
+    paddingBottom: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
 import { selectProtocolPosition } from "../../src/store/selectors/protocolSelectors";
+import { useAppearance } from "../../src/ui/appearance";
 import { Button } from "../ui/Button";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { IconButton } from "../ui/IconButton";
@@ -16,6 +17,8 @@ export function SessionHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTraining = useAppSelector(selectIsTraining);
+  // The narrowest phones reach the protocols through the action row and the tab.
+  const hasProtocolButton = useAppearance().windowScale >= 1 && !isTraining;
   const hasProtocolPosition = useAppSelector((state) => selectProtocolPosition(state) !== null);
 
   function openProtocols(): void {
@@ -28,7 +31,7 @@ export function SessionHeader(): ReactElement {
       <Row style={styles.header}>
         <IconButton icon="chevron-down" label={t("session.minimize")} onPress={navigation.goBack} />
         <SessionTitle />
-        {!isTraining && (
+        {hasProtocolButton && (
           <IconButton
             icon="git-network-outline"
             label={t("common.tabs.protocols")}

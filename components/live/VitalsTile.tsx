@@ -7,8 +7,9 @@ import { useAppSelector } from "../../src/store/hooks";
 import { selectPatient } from "../../src/store/selectors/sessionSelectors";
 import { MINUTE_MS } from "../../src/time/time";
 import { createStylesHook } from "../../src/ui/appearance";
+import { getFontFamily } from "../../src/ui/fontFamily";
 import type { Tone } from "../../src/ui/themes";
-import { FONT_FAMILIES, SPACING } from "../../src/ui/tokens";
+import { SPACING } from "../../src/ui/tokens";
 import { useAgeMs } from "../session/useAgeMs";
 import { AppText } from "../ui/AppText";
 import { useSurfaceStyles } from "../ui/Card";
@@ -104,6 +105,6 @@ const useStyles = createStylesHook(({ isLargeText, fontScale }) => ({
     gap: isLargeText ? SPACING.md : 6,
     justifyContent: "space-between",
   },
-  figure: { fontFamily: FONT_FAMILIES.en.heavy, letterSpacing: 0 },
+  figure: { fontFamily: getFontFamily("heavy"), letterSpacing: 0 },
   age: { maxWidth: 42 * fontScale },
 }));

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppearance } from "../../src/ui/appearance";
 import { MAX_CONTENT_WIDTH, SPACING } from "../../src/ui/tokens";
 
+const MIN_SIDE_PANEL_WIDTH = 960;
 const MIN_TABLET_HEIGHT = 1000;
 const MIN_REGULAR_HEIGHT = 740;
 const MIN_COMPACT_HEIGHT = 564;
@@ -31,13 +32,15 @@ interface LiveLayout {
   isScrolling: boolean;
   /** From 0 on the shortest screen that fits to 1 on a regular one. */
   heightRatio: number;
-  /** Enlarges the figures and labels on a tablet, which is read from further away. */
+  /** Over 1 on an upright tablet, which is read from further away. Under 1 on the narrowest phones. */
   contentScale: number;
+  /** A tablet in landscape has room for the summary and the timeline. */
+  hasSidePanel: boolean;
 }
 
 /** Depends only on the window and the text size, so no session state can move a control. */
 export function useLiveLayout(): LiveLayout {
-  const { isLargeText } = useAppearance();
+  const { isLargeText, windowScale } = useAppearance();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const usableHeight = height - insets.top - insets.bottom;
@@ -59,7 +62,11 @@ export function useLiveLayout(): LiveLayout {
     getRowHeight,
     rowGap,
     heightRatio: Math.min(Math.max(heightRatio, 0), 1),
-    contentScale: usableHeight >= MIN_TABLET_HEIGHT && width >= MAX_CONTENT_WIDTH ? 1.5 : 1,
+    contentScale:
+      usableHeight >= MIN_TABLET_HEIGHT && width >= MAX_CONTENT_WIDTH
+        ? 1.5
+        : Math.min(windowScale, 1),
+    hasSidePanel: width >= MIN_SIDE_PANEL_WIDTH && width > height,
     isCompact,
     isScrolling: isLargeText || usableHeight < MIN_COMPACT_HEIGHT,
   };

@@ -59,7 +59,6 @@ export function QuickStartIllustration({
       return (
         <StartButton
           tone="danger"
-          icon="fitness"
           title={t("home.start")}
           hint={t("home.startHint")}
           onPress={onAdvance}

@@ -54,8 +54,8 @@ export function ShockCard({ position, order }: Props): ReactElement {
     );
   }
 
-  const energy = owedShock?.energyJoules ?? order.energy;
-  const isFixed = typeof energy === "number";
+  const energyJoules = owedShock?.energyJoules ?? order.energyJoules;
+  const isFixed = typeof energyJoules === "number";
   const kindName = t(isSynchronized ? "events.cardioversion" : "protocols.unsynchronizedShock");
 
   // A retry follows a logged shock by definition, so only a first attempt is shown as logged.
@@ -67,7 +67,7 @@ export function ShockCard({ position, order }: Props): ReactElement {
     <TreatmentCard
       tone="warning"
       name={owedShock ? t("session.shockNumber", { shockNumber: owedShock.shockNumber }) : kindName}
-      amount={isFixed ? formatEnergy(energy) : t(`protocols.energies.${energy}`)}
+      amount={isFixed ? formatEnergy(energyJoules) : t(`protocols.energies.${energyJoules}`)}
       buttons={
         <>
           <StepLogButton
@@ -76,7 +76,9 @@ export function ShockCard({ position, order }: Props): ReactElement {
             icon={isLogged ? "checkmark" : undefined}
             tone="warning"
             variant={isLogged ? "outlined" : "solid"}
-            onLog={isFixed ? () => logEntry(createShockData(energy, isSynchronized)) : openPicker}
+            onLog={
+              isFixed ? () => logEntry(createShockData(energyJoules, isSynchronized)) : openPicker
+            }
           />
           {isFixed && (
             <StepLogButton
@@ -96,7 +98,7 @@ export function ShockCard({ position, order }: Props): ReactElement {
         </AppText>
       )}
       <AppText variant="footnote" tone="neutral">
-        {t(`protocols.energyHints.${isFixed ? "fixed" : energy}`)}
+        {t(`protocols.energyHints.${isFixed ? "fixed" : energyJoules}`)}
       </AppText>
     </TreatmentCard>
   );

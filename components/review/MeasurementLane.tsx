@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { G, Polyline , Circle } from "react-native-svg";
+import Svg, { G, Polyline, Circle } from "react-native-svg";
 import { clusterEvents } from "../../src/review/chartLayout";
 import type { Measurement } from "../../src/session/patient/patientState";
 import { useTheme } from "../../src/ui/appearance";

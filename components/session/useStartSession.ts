@@ -12,7 +12,7 @@ export function useStartSession(): (options?: SessionOptions) => Promise<void> {
 
   return async (options) => {
     if (!(await requestSession(options))) return;
-    navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+    if (navigation.canGoBack()) navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
     navigation.navigate("LiveSession");
   };
 }

@@ -2,8 +2,9 @@ import { Children, type ReactElement } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
 import { attachUnits } from "../../src/format/attachUnits";
 import { useAppearance } from "../../src/ui/appearance";
+import { type FontWeight, getFontFamily } from "../../src/ui/fontFamily";
 import type { Tone } from "../../src/ui/themes";
-import { type FontWeight, TEXT_VARIANTS, type TextVariant } from "../../src/ui/tokens";
+import { TEXT_VARIANTS, type TextVariant } from "../../src/ui/tokens";
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -29,16 +30,21 @@ export function AppText({
   children,
   ...props
 }: Props): ReactElement {
-  const { theme, fontFamilies, fontScale } = useAppearance();
+  const { theme, fontScale } = useAppearance();
+  const text = [children]
+    .flat()
+    .filter((child) => typeof child !== "object")
+    .join("");
   const metrics = TEXT_VARIANTS[variant];
   const scale = Math.min(fontScale, metrics.maxScale);
   const textStyle: TextStyle = {
     color: color ?? (tone ? theme.tones[tone].text : theme.text),
     flexShrink: 1,
-    fontFamily: fontFamilies[weight ?? metrics.weight],
+    fontFamily: getFontFamily(weight ?? metrics.weight, text),
     fontSize: metrics.fontSize * scale,
     fontVariant: isTabular ? ["tabular-nums"] : undefined,
-    letterSpacing: metrics.letterSpacing,
+    // Negative tracking makes digits touch, and closes the space before a unit.
+    letterSpacing: /\d/.test(text) ? Math.max(metrics.letterSpacing, 0) : metrics.letterSpacing,
     lineHeight: metrics.lineHeight * scale,
     textAlign: align,
     textTransform: variant === "overline" ? "uppercase" : undefined,

@@ -1,34 +1,33 @@
 import { type ReactElement, type ReactNode, useMemo, useSyncExternalStore } from "react";
-import { useColorScheme } from "react-native";
+import { useColorScheme, useWindowDimensions } from "react-native";
 import { useServices } from "../../src/services/ServicesContext";
-import type { Language } from "../../src/settings/settings";
 import { AppearanceContext } from "../../src/ui/appearance";
 import { DARK_THEME, LIGHT_THEME } from "../../src/ui/themes";
-import { FONT_FAMILIES } from "../../src/ui/tokens";
 
 const LARGE_TEXT_SCALE = 1.2;
+const MIN_TABLET_SIZE = 700;
+/** The screens are laid out for this width, and shrink in proportion below it. */
+const BASE_WIDTH = 360;
 
-interface Props {
-  language: Language;
-  children: ReactNode;
-}
-
-/** Follows the system's color scheme and text size. */
-export function AppearanceProvider({ language, children }: Props): ReactElement {
+/** Follows the system's color scheme and text size, and the window's size. */
+export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
   const { accessibility } = useServices();
-  const fontScale = useSyncExternalStore(
+  const systemFontScale = useSyncExternalStore(
     accessibility.addFontScaleListener,
     accessibility.getFontScale,
   );
+  const { width, height } = useWindowDimensions();
+  const windowScale =
+    Math.min(width, height) >= MIN_TABLET_SIZE ? 1.2 : Math.min(width / BASE_WIDTH, 1);
   const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
   const appearance = useMemo(
     () => ({
       theme,
-      fontFamilies: FONT_FAMILIES[language],
-      fontScale,
-      isLargeText: fontScale > LARGE_TEXT_SCALE,
+      windowScale,
+      fontScale: systemFontScale * windowScale,
+      isLargeText: systemFontScale > LARGE_TEXT_SCALE,
     }),
-    [theme, language, fontScale],
+    [theme, windowScale, systemFontScale],
   );
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }

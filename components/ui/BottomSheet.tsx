@@ -1,17 +1,12 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStylesHook } from "../../src/ui/appearance";
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../../src/ui/tokens";
 import { AppText } from "./AppText";
+import { ContentScrollView } from "./ContentScrollView";
 import { EntranceView } from "./EntranceView";
 import { FontScaleLimit } from "./FontScaleLimit";
 import { IconButton } from "./IconButton";
@@ -72,9 +67,7 @@ export function BottomSheet({
       style={[styles.overlay, isFocused && styles.scrim, { paddingTop: insets.top }]}
     >
       <Touchable
-        role="none"
-        aria-hidden
-        tabIndex={-1}
+        aria-label={t("common.close")}
         onPress={closeSheet}
         style={StyleSheet.absoluteFill}
       />
@@ -105,14 +98,9 @@ export function BottomSheet({
         {hasOwnScrolling ? (
           children
         ) : (
-          <ScrollView
-            key={scrollResetKey}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            contentContainerStyle={styles.content}
-          >
+          <ContentScrollView key={scrollResetKey} contentStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ContentScrollView>
         )}
         {footer && (
           <View style={[styles.section, styles.footer]}>
@@ -146,7 +134,7 @@ const useStyles = createStylesHook(({ theme }) => ({
   },
   panel: {
     alignSelf: "center",
-    backgroundColor: theme.page,
+    backgroundColor: theme.sheet,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     boxShadow: `0 0 0 1px ${theme.border}`,

@@ -10,7 +10,10 @@ interface Props {
 /** Bounds the text size of `children`, for bars and graphics whose size is fixed. */
 export function FontScaleLimit({ minScale = 0, maxScale, children }: Props): ReactElement {
   const appearance = useAppearance();
-  const fontScale = Math.min(Math.max(appearance.fontScale, minScale), maxScale);
+  const fontScale = Math.max(
+    Math.min(appearance.fontScale, maxScale * Math.min(appearance.windowScale, 1)),
+    minScale,
+  );
   const limitedAppearance = useMemo(
     () => ({
       ...appearance,

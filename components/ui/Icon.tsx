@@ -1,13 +1,18 @@
+import createIconSet from "@expo/vector-icons/createIconSet";
 import Ionicons from "@expo/vector-icons/Ionicons";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactElement } from "react";
+import { useAppearance } from "../../src/ui/appearance";
+import { MEDICAL_GLYPHS } from "../../src/ui/tokens";
 
-/** The two glyphs that Ionicons lacks. */
-type MedicalIconName = "needle" | "lungs";
+const MedicalIcons = createIconSet(
+  MEDICAL_GLYPHS,
+  "MedicalIcons",
+  require("../../assets/fonts/materialdesignicons-webfont.ttf"),
+);
 
-export type IconName = keyof typeof Ionicons.glyphMap | MedicalIconName;
+export type IconName = keyof typeof Ionicons.glyphMap | keyof typeof MEDICAL_GLYPHS;
 
-export const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
+export const ICON_FONTS = { ...Ionicons.font, ...MedicalIcons.font };
 
 interface Props {
   name: IconName;
@@ -17,8 +22,8 @@ interface Props {
 
 /** Decorative: the control that holds an icon carries the accessible name. */
 export function Icon({ name, color, size = 20 }: Props): ReactElement {
-  const glyph = { color, size, style: { lineHeight: size }, "aria-hidden": true };
-  if (name === "needle" || name === "lungs")
-    return <MaterialCommunityIcons name={name} {...glyph} />;
+  const scaledSize = size * useAppearance().windowScale;
+  const glyph = { color, size: scaledSize, style: { lineHeight: scaledSize }, "aria-hidden": true };
+  if (name === "needle" || name === "lungs") return <MedicalIcons name={name} {...glyph} />;
   return <Ionicons name={name} {...glyph} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "../../src/ui/appearance";
+import { useAppearance } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { Icon, type IconName } from "./Icon";
 
@@ -12,8 +12,10 @@ interface Props {
 
 /** An icon on a tinted, rounded square. */
 export function IconBadge({ icon, tone = "primary", size = 40 }: Props): ReactElement {
-  const colors = useTheme().tones[tone];
-  const shape = { width: size, height: size, borderRadius: size / 3 };
+  const { theme, windowScale } = useAppearance();
+  const colors = theme.tones[tone];
+  const scaledSize = size * windowScale;
+  const shape = { width: scaledSize, height: scaledSize, borderRadius: scaledSize / 3 };
   return (
     <View style={[styles.badge, shape, { backgroundColor: colors.tint }]}>
       <Icon name={icon} color={colors.text} size={Math.round(size * 0.52)} />

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { Text, View } from "react-native";
 import { useAppearance } from "../../src/ui/appearance";
+import { getFontFamily } from "../../src/ui/fontFamily";
 import type { Tone } from "../../src/ui/themes";
-import { FONT_FAMILIES } from "../../src/ui/tokens";
 
 const UNIT_SIZE_RATIO = 0.5;
 const LINE_HEIGHT_RATIO = 1.15;
@@ -38,7 +38,7 @@ export function NumericReadout({
   color,
   align = "left",
 }: Props): ReactElement {
-  const { theme, fontFamilies, fontScale } = useAppearance();
+  const { theme, fontScale } = useAppearance();
   const [width, setWidth] = useState(0);
   const scaledSize = fontSize * Math.min(fontScale, MAX_SCALE);
   // Independent of `value`, so a longer figure moves nothing around it.
@@ -56,7 +56,7 @@ export function NumericReadout({
         numberOfLines={1}
         style={{
           color: color ?? (tone ? theme.tones[tone].text : theme.text),
-          fontFamily: (CHINESE_CHARACTER.test(value) ? fontFamilies : FONT_FAMILIES.en).heavy,
+          fontFamily: getFontFamily("heavy", value),
           fontSize: fittedSize,
           fontVariant: ["tabular-nums"],
 

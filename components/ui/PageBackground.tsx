@@ -6,11 +6,12 @@ import { MAX_CONTENT_WIDTH, RADII } from "../../src/ui/tokens";
 
 interface Props {
   hasCircles?: boolean;
+  columnCount?: number;
   children: ReactNode;
 }
 
 /** Fills the window, and centers its content below the status bar and above the keyboard. */
-export function PageBackground({ hasCircles, children }: Props): ReactElement {
+export function PageBackground({ hasCircles, columnCount = 1, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -21,7 +22,14 @@ export function PageBackground({ hasCircles, children }: Props): ReactElement {
           <View style={[styles.circle, styles.lowerCircle]} />
         </View>
       )}
-      <View style={[styles.content, { paddingTop: insets.top }]}>{children}</View>
+      <View
+        style={[
+          styles.content,
+          { maxWidth: MAX_CONTENT_WIDTH * columnCount, paddingTop: insets.top },
+        ]}
+      >
+        {children}
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -32,5 +40,5 @@ const useStyles = createStylesHook(({ theme }) => ({
   circle: { backgroundColor: theme.pageCircle, borderRadius: RADII.round, position: "absolute" },
   upperCircle: { height: 260, right: -70, top: -90, width: 260 },
   lowerCircle: { height: 230, left: -110, top: "42%", width: 230 },
-  content: { alignSelf: "center", flex: 1, maxWidth: MAX_CONTENT_WIDTH, width: "100%" },
+  content: { alignSelf: "center", flex: 1, width: "100%" },
 }));

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useAppearance } from "../../src/ui/appearance";
+import { type FontWeight, getFontFamily } from "../../src/ui/fontFamily";
 import { RADII, TARGET_SIZES } from "../../src/ui/tokens";
 import { useGuardedPress } from "./useGuardedPress";
 
@@ -25,7 +26,7 @@ export function SegmentedChoice<Value>({
   testID,
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
-  const { theme, fontFamilies, fontScale, isLargeText } = useAppearance();
+  const { theme, fontScale, windowScale, isLargeText } = useAppearance();
   const runGuarded = useGuardedPress();
   const [lastRequest, setLastRequest] = useState<{ value: Value } | null>(null);
   const [refusalCount, setRefusalCount] = useState(0);
@@ -37,9 +38,10 @@ export function SegmentedChoice<Value>({
   const labelScale = isIos ? Math.min(fontScale, MAX_IOS_SCALE) : fontScale;
   const labels = options.map((option) => option.label);
   // The iOS control cannot resolve fonts loaded at run time, and then drops the text color too.
-  const families = isIos ? undefined : fontFamilies;
+  const getFamily = (weight: FontWeight): string | undefined =>
+    isIos ? undefined : getFontFamily(weight, labels.join(""));
   const font = {
-    fontSize: isIos ? Math.round(FONT_SIZE * labelScale) : FONT_SIZE,
+    fontSize: isIos ? Math.round(FONT_SIZE * labelScale) : FONT_SIZE * windowScale,
     fontWeight: "normal",
   } as const;
   // Android reads `testIDS` as the accessible names. The library's types omit both props.
@@ -66,8 +68,8 @@ export function SegmentedChoice<Value>({
       appearance={theme.isDark ? "dark" : "light"}
       backgroundColor={theme.isDark ? theme.surface : theme.border}
       tintColor={theme.isDark ? theme.tones.neutral.solid : theme.surface}
-      fontStyle={{ ...font, color: theme.secondaryText, fontFamily: families?.semibold }}
-      activeFontStyle={{ ...font, color: theme.text, fontFamily: families?.bold }}
+      fontStyle={{ ...font, color: theme.secondaryText, fontFamily: getFamily("semibold") }}
+      activeFontStyle={{ ...font, color: theme.text, fontFamily: getFamily("bold") }}
       tabStyle={{ alignSelf: "stretch" }}
       sliderStyle={{ borderRadius: RADII.badge }}
       style={{

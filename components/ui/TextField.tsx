@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from "react-native";
 import { MAX_DRAFT_LENGTH } from "../../src/input/limits";
 import type { InputError } from "../../src/input/parseInput";
 import { createStylesHook, useAppearance } from "../../src/ui/appearance";
+import { getFontFamily } from "../../src/ui/fontFamily";
 import { RADII, SPACING, TARGET_SIZES, TEXT_VARIANTS } from "../../src/ui/tokens";
 import { AppText } from "./AppText";
 import { FieldError } from "./FieldError";
@@ -71,7 +72,7 @@ export function TextField({
   );
 }
 
-const useStyles = createStylesHook(({ theme, fontFamilies, fontScale }) => ({
+const useStyles = createStylesHook(({ theme, fontScale }) => ({
   inset: { paddingHorizontal: SPACING.xs },
   frame: {
     backgroundColor: theme.surface,
@@ -91,7 +92,7 @@ const useStyles = createStylesHook(({ theme, fontFamilies, fontScale }) => ({
   input: {
     color: theme.text,
     flex: 1,
-    fontFamily: fontFamilies.medium,
+    fontFamily: getFontFamily("medium"),
     fontSize: TEXT_VARIANTS.body.fontSize * Math.min(fontScale, TEXT_VARIANTS.body.maxScale),
     minHeight: TARGET_SIZES.gloved - 2,
     minWidth: 0,

@@ -22,7 +22,7 @@ export interface Decision {
   nodeId: NodeId;
 }
 
-export interface DebriefStage {
+interface DebriefStage {
   stageId: StageId;
   decisions: Decision[];
 }

@@ -6,7 +6,7 @@ import type { RegimenId } from "../drugs/regimens";
 import type { StripId } from "../ecg/strips";
 import type { EventData } from "../record/eventData";
 
-export type SectionId =
+type SectionId =
   | "firstSteps"
   | "cardioversion"
   | "narrowRegular"
@@ -32,8 +32,8 @@ export interface NodeOption {
 }
 
 export type ShockOrder =
-  | { isSynchronized: true; energy: number | "higher" }
-  | { isSynchronized: false; energy: "deviceSetting" | "maximum" };
+  | { isSynchronized: true; energyJoules: number | "higher" }
+  | { isSynchronized: false; energyJoules: "deviceSetting" | "maximum" };
 
 /** An entry whose values have to be typed or chosen. */
 export type FormId = "vitals" | "pacing" | "fluid" | "airway" | "etco2" | "drug" | "causes";

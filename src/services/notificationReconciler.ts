@@ -53,7 +53,7 @@ export function createNotificationReconciler(
     };
 
     try {
-      await pTimeout(operate().then(finishOperation), OPERATION_TIMEOUT_MS);
+      await pTimeout(operate().then(finishOperation), { milliseconds: OPERATION_TIMEOUT_MS });
     } catch (error) {
       services.logFailure(error);
       setTimeout(finishOperation, RETRY_DELAY_MS);

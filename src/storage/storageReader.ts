@@ -49,7 +49,7 @@ export function readRecord(services: Services, sessionId: string): Promise<Sessi
  */
 export async function readSessions(services: Services): Promise<StoredSessions> {
   const [keys, index, activeSessionId] = await Promise.all([
-    pTimeout(services.keyValueStore.getAllKeys(), READ_TIMEOUT_MS),
+    pTimeout(services.keyValueStore.getAllKeys(), { milliseconds: READ_TIMEOUT_MS }),
     readValue(services, SESSION_INDEX_KEY, parseIndex).catch((error) =>
       logAndDiscard(services, error),
     ),
@@ -107,7 +107,9 @@ async function readValue<Value>(
   key: string,
   parseValue: (text: string) => Value,
 ): Promise<Value | null> {
-  const text = await pTimeout(services.keyValueStore.getItem(key), READ_TIMEOUT_MS);
+  const text = await pTimeout(services.keyValueStore.getItem(key), {
+    milliseconds: READ_TIMEOUT_MS,
+  });
   try {
     return text === null ? null : parseValue(text);
   } catch (error) {

@@ -35,11 +35,14 @@ export function createWriteQueue(
       const value = write.serializeValue();
       const writing =
         value === null ? keyValueStore.removeItem(key) : keyValueStore.setItem(key, value);
-      await pTimeout(writing, WRITE_TIMEOUT_MS, () => {
-        // It can still land, over a newer value, which then has to be written again.
-        const rewriteKey = (): void => enqueueWrite(key, latestWrites.get(key) ?? write);
-        writing.then(rewriteKey, rewriteKey);
-        throw new Error(`Writing key ${key} took over ${WRITE_TIMEOUT_MS} ms`);
+      await pTimeout(writing, {
+        milliseconds: WRITE_TIMEOUT_MS,
+        fallback() {
+          // It can still land, over a newer value, which then has to be written again.
+          const rewriteKey = (): void => enqueueWrite(key, latestWrites.get(key) ?? write);
+          writing.then(rewriteKey, rewriteKey);
+          throw new Error(`Writing key ${key} took over ${WRITE_TIMEOUT_MS} ms`);
+        },
       });
       if (pendingWrites.get(key) === write) pendingWrites.delete(key);
     } catch (error) {

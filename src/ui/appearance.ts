@@ -1,12 +1,13 @@
 import { createContext } from "react";
 import { StyleSheet } from "react-native";
 import type { Theme } from "./themes";
-import type { FontWeight } from "./tokens";
 import { useRequiredContext } from "./useRequiredContext";
 
 interface Appearance {
   theme: Theme;
-  fontFamilies: Record<FontWeight, string>;
+  /** Enlarges text and icons on a tablet, and reduces them on the narrowest phones. */
+  windowScale: number;
+  /** The system's text size, multiplied by `windowScale`. */
   fontScale: number;
   /** Layouts that sit side by side at the default text size stack when this is true. */
   isLargeText: boolean;

@@ -14,6 +14,7 @@ interface ToneColors {
 export interface Theme {
   isDark: boolean;
   page: string;
+  sheet: string;
   pageCircle: string;
   surface: string;
   inset: string;
@@ -35,6 +36,7 @@ const DARK_SLATE = "#0F172A";
 export const LIGHT_THEME: Theme = {
   isDark: false,
   page: "#F4F8FF",
+  sheet: "#F4F8FF",
   pageCircle: "#E5EDFD",
   surface: WHITE,
   inset: "#EEF2F8",
@@ -94,6 +96,7 @@ export const LIGHT_THEME: Theme = {
 export const DARK_THEME: Theme = {
   isDark: true,
   page: "#0A1020",
+  sheet: "#10182B",
   pageCircle: "#0F1A36",
   surface: "#151E33",
   inset: "#1E2A44",
@@ -101,7 +104,7 @@ export const DARK_THEME: Theme = {
   controlOutline: "#6B7A99",
   text: "#F1F5F9",
   secondaryText: "#A9B6CC",
-  sheetScrim: "rgba(0, 0, 0, 0.35)",
+  sheetScrim: "rgba(0, 0, 0, 0.45)",
   dialogScrim: "rgba(0, 0, 0, 0.65)",
   cardBoxShadow: "0 1px 2px rgba(0, 0, 0, 0.3)",
   tones: {

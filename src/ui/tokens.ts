@@ -9,23 +9,6 @@ export const MAX_CONTENT_WIDTH = 600;
 
 export const TRANSITION_MS = 180;
 
-export const FONT_FAMILIES = {
-  en: {
-    medium: "Inter_500Medium",
-    semibold: "Inter_600SemiBold",
-    bold: "Inter_700Bold",
-    heavy: "Inter_800ExtraBold",
-  },
-  "zh-Hant": {
-    medium: "NotoSansTC_500Medium",
-    semibold: "NotoSansTC_700Bold",
-    bold: "NotoSansTC_700Bold",
-    heavy: "NotoSansTC_700Bold",
-  },
-} as const;
-
-export type FontWeight = keyof typeof FONT_FAMILIES.en;
-
 /** `maxScale` caps the system text size; text that starts large needs less enlargement. */
 export const TEXT_VARIANTS = {
   display: { fontSize: 28, lineHeight: 35, weight: "heavy", letterSpacing: -0.2, maxScale: 1.3 },
@@ -41,3 +24,6 @@ export const TEXT_VARIANTS = {
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** The code points of the two Material Design Icons glyphs that Ionicons lacks. */
+export const MEDICAL_GLYPHS = { needle: 0xf0391, lungs: 0xf1084 };

@@ -138,7 +138,7 @@ function formatEdges(options) {
 
 function formatOrders({ shock, regimenIds, additionalRegimenIds }) {
   const shockText =
-    shock && `${shock.isSynchronized ? "synchronized" : "unsynchronized"} ${shock.energy}`;
+    shock && `${shock.isSynchronized ? "synchronized" : "unsynchronized"} ${shock.energyJoules}`;
   return [shockText, regimenIds, additionalRegimenIds].filter(Boolean).join(" + ");
 }
 

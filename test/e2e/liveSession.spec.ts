@@ -49,7 +49,7 @@ for (const viewport of [VIEWPORTS.phone, VIEWPORTS.small, VIEWPORTS.bars]) {
     test("a whole code takes 14 taps with no scrolling", async ({ app, page }) => {
       await app.openApp();
       for (const name of ARREST_TAP_SEQUENCE) await tapWithoutScrolling(app, name);
-      await expect(page.getByText("1 cycle · 1 shock · 2 doses")).toBeVisible();
+      await expect(page.getByRole("img", { name: /Shocks: 1. Doses: 2./ })).toBeVisible();
       expect(ARREST_TAP_SEQUENCE).toHaveLength(14);
     });
 

@@ -18,7 +18,7 @@ function countPeaks(heights, thresholdY) {
   return heights.filter((y, index) => y < thresholdY && heights[index - 1] >= thresholdY).length;
 }
 
-function showStage(stageId, script = "", time = "1:00") {
+function getStageMonitorState(stageId, script = "", time = "1:00") {
   const timeline = getTimeline(script);
   return getMonitorState(
     getExaminedCondition(stageId, getPatientState(timeline)),
@@ -30,7 +30,7 @@ function showStage(stageId, script = "", time = "1:00") {
 it.each(Object.keys(STAGES).filter((stageId) => !/vf|torsades/i.test(stageId)))(
   "draws %s at the rate that it displays",
   (stageId) => {
-    const state = showStage(stageId);
+    const state = getStageMonitorState(stageId);
 
     expect(
       Math.abs(countPeaks(drawMinute({ ...state, startSeconds: 0 }), 70) - state.displayedRateBpm),
@@ -40,7 +40,7 @@ it.each(Object.keys(STAGES).filter((stageId) => !/vf|torsades/i.test(stageId)))(
 
 it("draws VF and asystole alike during compressions", () => {
   const [vf, asystole] = ["vf", "asystole"].map((stageId) =>
-    drawMinute({ ...showStage(stageId, "0:00 on"), startSeconds: 0 }),
+    drawMinute({ ...getStageMonitorState(stageId, "0:00 on"), startSeconds: 0 }),
   );
 
   expect(vf).toEqual(asystole);
@@ -50,8 +50,8 @@ it("draws a shock as one deflection off the top", () => {
   expect(
     countPeaks(
       drawMinute(
-        { ...showStage("asystole"), startSeconds: 0 },
-        { ...showStage("asystole"), startSeconds: 7, shockSeconds: 7 },
+        { ...getStageMonitorState("asystole"), startSeconds: 0 },
+        { ...getStageMonitorState("asystole"), startSeconds: 7, shockSeconds: 7 },
       ),
       2,
     ),
@@ -60,7 +60,10 @@ it("draws a shock as one deflection off the top", () => {
 
 it("draws spikes that do not capture at the pacer's rate", () => {
   expect(
-    countPeaks(drawMinute({ ...showStage("asystole", "0:00 pacing 80 40"), startSeconds: 0 }), 70),
+    countPeaks(
+      drawMinute({ ...getStageMonitorState("asystole", "0:00 pacing 80 40"), startSeconds: 0 }),
+      70,
+    ),
   ).toBe(80);
 });
 
@@ -69,7 +72,7 @@ it.each([
   ["0:00 pacing 80 40 mechanical", 80],
   ["0:00 pacing 80 90", 80],
 ])('shows complete block after "%s" at %i/min', (script, expected) => {
-  expect(showStage("completeBlock", script).displayedRateBpm).toBe(expected);
+  expect(getStageMonitorState("completeBlock", script).displayedRateBpm).toBe(expected);
 });
 
 it.each([
@@ -77,5 +80,5 @@ it.each([
   ["pea", "0:00 on, 1:32 off", 8],
   ["rosc", "0:00 on, 1:55 rosc", 41],
 ])('shows %s after "%s" with an EtCO2 of %i', (stageId, script, expected) => {
-  expect(showStage(stageId, script, "2:00").etco2MmHg).toBe(expected);
+  expect(getStageMonitorState(stageId, script, "2:00").etco2MmHg).toBe(expected);
 });

@@ -23,8 +23,8 @@ function getTreatment(protocolId, answerIds) {
   };
 }
 
-function createCardioversionMatcher(energy) {
-  return { shock: { isSynchronized: true, energy } };
+function createCardioversionMatcher(energyJoules) {
+  return { shock: { isSynchronized: true, energyJoules } };
 }
 
 function createProhibitionMatcher(pattern, doses = []) {
@@ -129,7 +129,7 @@ it.each([
   [
     "polymorphic VT gets an unsynchronized maximum",
     "notSinus polymorphicVt",
-    { shock: { isSynchronized: false, energy: "maximum" } },
+    { shock: { isSynchronized: false, energyJoules: "maximum" } },
   ],
   [
     "torsades gets magnesium",

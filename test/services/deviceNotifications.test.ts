@@ -1,4 +1,9 @@
-import { deleteNotificationChannelAsync, setNotificationChannelAsync , dismissNotificationAsync, scheduleNotificationAsync } from "expo-notifications";
+import {
+  deleteNotificationChannelAsync,
+  setNotificationChannelAsync,
+  dismissNotificationAsync,
+  scheduleNotificationAsync,
+} from "expo-notifications";
 import { deviceNotifications } from "../../src/services/device/deviceNotifications";
 
 jest.mock("expo-notifications", () => ({

@@ -11,11 +11,24 @@ import {
   getTimeline,
 } from "../support/sessionBuilders";
 
-/** Returns `[cycle, time left, CCF]`. "P" after the cycle number means that the prompt shows. */
-function getReadoutsAt(script, time) {
-  const { cycle, ccfPercent } = getSnapshotAt(script, time);
-  const cycleText = cycle.rhythmCheckAtMs === null ? `${cycle.number}` : `${cycle.number} P`;
-  return [cycleText, cycle.isRunning ? formatDuration(cycle.remainingMs) : "stopped", ccfPercent];
+/** A row is `[time, cycle, time left, CCF]`. "P" after the cycle number means that the prompt shows. */
+function testReadouts(script, rows) {
+  describe.each(rows)("at %s", (time, cycleText, timeLeft, ccfPercent) => {
+    const snapshot = getSnapshotAt(script, time);
+    const { number, rhythmCheckAtMs, isRunning, remainingMs } = snapshot.cycle;
+
+    it(`shows cycle ${cycleText}`, () => {
+      expect(rhythmCheckAtMs === null ? `${number}` : `${number} P`).toBe(cycleText);
+    });
+
+    it(`shows the countdown as ${timeLeft}`, () => {
+      expect(isRunning ? formatDuration(remainingMs) : "stopped").toBe(timeLeft);
+    });
+
+    it(`shows CCF ${ccfPercent}`, () => {
+      expect(snapshot.ccfPercent).toBe(ccfPercent);
+    });
+  });
 }
 
 describe("refractory VF", () => {
@@ -35,7 +48,7 @@ describe("refractory VF", () => {
     "5:10 amiodarone, 9:30 amiodarone, 24:20 off",
   ].join(",");
 
-  it.each([
+  testReadouts(script, [
     ["0:40", "1", "2:00", 75],
     ["2:40", "2 P", "2:00", 94],
     ["2:50", "2", "2:00", 88],
@@ -43,9 +56,7 @@ describe("refractory VF", () => {
     ["9:30", "5", "1:50", 91],
     ["16:00", "8", "1:50", 92],
     ["25:00", "12 P", "1:20", 90],
-  ])("at %s shows cycle %s, %s left and CCF %i", (time, ...expected) => {
-    expect(getReadoutsAt(script, time)).toEqual(expected);
-  });
+  ]);
 
   it.each([
     ["6:00", "epinephrineArrest", { state: "due" }],
@@ -63,14 +74,12 @@ describe("ROSC and re-arrest", () => {
   const script = `0:00 pea, 0:00 on, 1:00 epinephrine, 2:00 off, 2:05 pea, 2:10 on, 4:10 off,
     4:20 rosc, 10:00 on, 10:30 epinephrine, 12:00 off, 12:10 rosc`;
 
-  it.each([
+  testReadouts(script, [
     ["4:10", "3 P", "2:00", 96],
     ["9:59", "3", "stopped", 92],
     ["10:00", "3", "2:00", 92],
     ["30:00", "4", "stopped", 92],
-  ])("at %s shows cycle %s, %s left and CCF %i", (time, ...expected) => {
-    expect(getReadoutsAt(script, time)).toEqual(expected);
-  });
+  ]);
 
   it.each([
     ["4:10", "due"],
@@ -85,9 +94,7 @@ describe("ROSC and re-arrest", () => {
 describe("bradycardia", () => {
   const script = "0:10 pulse, 1:00 atropine, 4:10 atropine, 7:20 atropine";
 
-  it("has no rhythm prompt and no CCF", () => {
-    expect(getReadoutsAt(script, "7:20")).toEqual(["1", "stopped", null]);
-  });
+  testReadouts(script, [["7:20", "1", "stopped", null]]);
 
   it.each([
     ["3:59", "waiting"],
@@ -116,9 +123,7 @@ describe("SVT", () => {
 describe("VT to VF", () => {
   const script = "0:05 pulse, 1:00 amiodaroneWideComplex, 8:00 vf";
 
-  it("starts cycle 1 when the pulse is lost", () => {
-    expect(getReadoutsAt(script, "8:00")).toEqual(["1", "2:00", null]);
-  });
+  testReadouts(script, [["8:00", "1", "2:00", null]]);
 
   it("still offers the 300 mg arrest dose", () => {
     const doseCount = getRegimenDoses(getPatientAfter(script), "amiodaroneArrest").length;
@@ -143,9 +148,7 @@ describe("dismissal", () => {
 describe("early shock", () => {
   const script = "0:00 on, 0:40 off, 0:50 on, 1:30 off, 1:35 shock, 1:38 on";
 
-  it("starts cycle 2 when CPR resumes", () => {
-    expect(getReadoutsAt(script, "1:38")).toEqual(["2", "2:00", 82]);
-  });
+  testReadouts(script, [["1:38", "2", "2:00", 82]]);
 
   it("next prompts at 3:38", () => {
     expect(getSnapshotAt(script, "3:50").cycle.rhythmCheckAtMs).toBe(parseTime("3:38"));

@@ -21,6 +21,7 @@ describe.each([
   const tones = Object.values(theme.tones);
   const backgrounds = [
     theme.page,
+    theme.sheet,
     theme.pageCircle,
     theme.surface,
     theme.inset,

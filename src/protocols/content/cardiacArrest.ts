@@ -7,7 +7,7 @@ import {
   type ShockOrder,
 } from "../protocolNode";
 
-const DEFIBRILLATION: ShockOrder = { isSynchronized: false, energy: "deviceSetting" };
+const DEFIBRILLATION: ShockOrder = { isSynchronized: false, energyJoules: "deviceSetting" };
 
 function createRhythmCheck(shockableId: NodeId, nonShockableId: NodeId): NodeOption[] {
   return [

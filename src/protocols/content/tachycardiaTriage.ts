@@ -23,7 +23,7 @@ export function createCardioversionNode(
 ): ProtocolNode {
   return {
     kind: "action",
-    shock: { isSynchronized: true, energy: energyJoules },
+    shock: { isSynchronized: true, energyJoules },
     entries: [SEDATION],
     options: [convertedOption, createOption("notConverted", "cardioversionRetry"), TURNED_TO_VF],
   };
@@ -113,7 +113,7 @@ export const CARDIOVERSION: ProtocolSection = {
     cardiovertVt: createCardioversionNode(CARDIOVERSION_JOULES.monomorphicVt),
     cardioversionRetry: {
       kind: "action",
-      shock: { isSynchronized: true, energy: "higher" },
+      shock: { isSynchronized: true, energyJoules: "higher" },
       options: [CONVERTED, createOption("notConverted", "cardioversionRefractory"), TURNED_TO_VF],
     },
     cardioversionRefractory: {

@@ -63,7 +63,7 @@ export const WIDE_IRREGULAR: ProtocolSection = {
     },
     polymorphicShock: {
       kind: "action",
-      shock: { isSynchronized: false, energy: "maximum" },
+      shock: { isSynchronized: false, energyJoules: "maximum" },
       options: [
         createOption("converted", "polymorphicQt"),
         createOption("notConverted", "polymorphicShock"),

@@ -37,7 +37,7 @@ export function createDeviceAudio(fileCache: FileCache): AudioOutput {
     return fileCache.writeFile(fileName, encodeWav(synthesize()));
   }
 
-  function isWanted(fileName: string): boolean {
+  function isRequested(fileName: string): boolean {
     return (
       currentTrack !== null && [currentTrack, SILENT_TRACK].map(getTrackFileName).includes(fileName)
     );
@@ -76,24 +76,24 @@ export function createDeviceAudio(fileCache: FileCache): AudioOutput {
   async function startTrack(track: MetronomeTrack, positionMs: number): Promise<void> {
     const fileName = getTrackFileName(track);
     const player = loopPlayers.readyValues.get(fileName) ?? (await getLoopPlayer(track));
-    if (!isWanted(fileName)) return;
+    if (!isRequested(fileName)) return;
 
     player.setVolume(volume);
     await player.startPlayback(positionMs);
   }
 
-  async function stopUnwantedTracks(): Promise<void> {
-    const unwantedPlayers = [...loopPlayers.readyValues].filter(
-      ([fileName]) => !isWanted(fileName),
+  async function stopOtherTracks(): Promise<void> {
+    const otherPlayers = [...loopPlayers.readyValues].filter(
+      ([fileName]) => !isRequested(fileName),
     );
-    await Promise.all(unwantedPlayers.map(([, player]) => player.stopPlayback()));
+    await Promise.all(otherPlayers.map(([, player]) => player.stopPlayback()));
   }
 
   return {
     async prepareSounds(rateBpm) {
       const tracks = getTrackVariants(rateBpm);
       for (const fileName of loopPlayers.readyValues.keys()) {
-        if (!tracks.map(getTrackFileName).includes(fileName) && !isWanted(fileName))
+        if (!tracks.map(getTrackFileName).includes(fileName) && !isRequested(fileName))
           discardLoopPlayer(fileName);
       }
       for (const track of tracks) await getLoopPlayer(track);
@@ -107,14 +107,14 @@ export function createDeviceAudio(fileCache: FileCache): AudioOutput {
       currentTrack = track;
       await Promise.all([
         track !== SILENT_TRACK && startTrack(track, startPositionMs),
-        stopUnwantedTracks(),
+        stopOtherTracks(),
         startTrack(SILENT_TRACK, FIRST_BEAT_POSITION_MS),
       ]);
     },
 
     stopTrack() {
       currentTrack = null;
-      return stopUnwantedTracks();
+      return stopOtherTracks();
     },
 
     async setDucked(isDucked) {

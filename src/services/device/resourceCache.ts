@@ -21,7 +21,7 @@ export function createResourceCache<Value>(): ResourceCache<Value> {
       const cachedPromise = promises.get(key);
       if (cachedPromise) return cachedPromise;
 
-      const promise = pTimeout(createValue(), CREATE_TIMEOUT_MS);
+      const promise = pTimeout(createValue(), { milliseconds: CREATE_TIMEOUT_MS });
       promises.set(key, promise);
       promise.then(
         (value) => readyValues.set(key, value),

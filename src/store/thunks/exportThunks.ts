@@ -15,7 +15,9 @@ export function shareExportFile({
 }: ExportFile): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     try {
-      const uri = await pTimeout(services.fileCache.writeFile(fileName, content), WRITE_TIMEOUT_MS);
+      const uri = await pTimeout(services.fileCache.writeFile(fileName, content), {
+        milliseconds: WRITE_TIMEOUT_MS,
+      });
       await services.shareFile({ uri, fileName, mimeType });
     } catch (error) {
       services.logFailure(error);

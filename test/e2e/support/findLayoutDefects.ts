@@ -41,7 +41,7 @@ export function findLayoutDefects() {
   }
 
   function findBrokenWord(textNode) {
-    return [...textNode.data.matchAll(/[A-Za-z]+/g)].find(({ 0: word, index }) => {
+    return [...textNode.data.matchAll(/[A-Za-z]+|\d+/g)].find(({ 0: word, index }) => {
       const range = document.createRange();
       range.setStart(textNode, index);
       range.setEnd(textNode, index + word.length);

@@ -8,7 +8,9 @@ export const VIEWPORTS = {
   small: { width: 360, height: 640 },
   /** What remains of 360 × 640 between Android's status bar and its navigation bar. */
   bars: { width: 360, height: 568 },
+  narrow: { width: 320, height: 568 },
   tablet: { width: 820, height: 1180 },
+  landscape: { width: 1180, height: 820 },
 };
 
 /** Serves the exported preview on the loopback interface, for every Playwright configuration. */

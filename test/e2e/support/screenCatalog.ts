@@ -102,10 +102,6 @@ function waitForText(textKey) {
   return (app) => app.page.getByText(app.t(textKey)).last().scrollIntoViewIfNeeded();
 }
 
-async function finishToastEntrance({ page }) {
-  await page.clock.runFor(800);
-}
-
 function openStep(protocolId, nodeId) {
   return [...openAlgorithm(protocolId), "algorithms.allSteps", `steps.${nodeId}.title`];
 }
@@ -185,7 +181,8 @@ export const SCREEN_CATALOG = {
   "live-pulse": [WITH_PULSE],
   "live-idle": [{ session: { script: EARLY_VF, duration: "75:00" } }],
   "live-audio-stopped": [{ ...RUNNING, query: "fault=audio" }, waitForText("session.audioStopped")],
-  "live-save-failed": [{ ...RUNNING, query: "fault=storage" }, finishToastEntrance],
+  "live-save-failed": [{ ...RUNNING, query: "fault=storage" }],
+  "home-save-failed": [{ ...RUNNING, query: "fault=storage" }, "session.minimize"],
   "live-megacode": [MEGACODE_RUN],
   "sheet-rhythm": [RUNNING, "session.rhythm"],
   "sheet-shock": [RUNNING, "session.shock"],
@@ -451,12 +448,7 @@ export const SCREEN_CATALOG = {
   ],
   "review-no-events": [createEndedSession({ duration: "0:12", outcome: null }), openLastSession],
   "review-unreadable": [UNREADABLE, openTab("history"), "history.unreadable.title"],
-  "review-export-failed": [
-    { query: "samples&fault=export" },
-    openLastSession,
-    "review.exportCsv",
-    finishToastEntrance,
-  ],
+  "review-export-failed": [{ query: "samples&fault=export" }, openLastSession, "review.exportCsv"],
   "megacode-setup": [{}, "home.megacode"],
   "practice-setup": [{}, "home.megacode", "practice.title"],
   "practice-story": [createPractice("hypovolemicPea", "", "0:03")],
@@ -486,6 +478,7 @@ export const SCREEN_CATALOG = {
   settings: [{}, openTab("settings")],
   "settings-warnings": [{ query: "fault=notifications&fault=voice" }, openTab("settings")],
   "settings-references": [{}, openTab("settings"), "protocols.references.title"],
+  "settings-privacy": [{}, openTab("settings"), "settings.privacy.title"],
   "settings-disclaimer": [{}, openTab("settings"), "onboarding.disclaimer.name"],
   recovery: [{ ...RUNNING, query: "fault=render" }, "session.minimize", openTab("history")],
 };

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require("./plugins/createMetroConfig");
+
+module.exports = createMetroConfig(__dirname);
