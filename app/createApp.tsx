@@ -8,6 +8,14 @@ import type { Runtime } from "../src/store/runtime";
 import { AppRoot } from "./AppRoot";
 import { FONT_ASSETS } from "./fonts";
 
+const PRELOAD_DELAY_MS = 200;
+
+/** Home does not need it, and it would otherwise load during the first tap on Start CPR. */
+function loadAnimationLibrary(): void {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would be evaluated at launch.
+  require("react-native-reanimated");
+}
+
 /**
  * Returns the root component. The runtime is launched outside React, so a session survives
  * when Android recreates the activity and mounts the root again.
@@ -25,7 +33,10 @@ export function createApp(launch: Promise<Runtime>): ComponentType {
       void launch.then(setRuntime);
     }, []);
     useEffect(() => {
-      if (isReady) SplashScreen.hide();
+      if (!isReady) return;
+      SplashScreen.hide();
+      const timeout = setTimeout(loadAnimationLibrary, PRELOAD_DELAY_MS);
+      return () => clearTimeout(timeout);
     }, [isReady]);
 
     if (!isReady) return null;

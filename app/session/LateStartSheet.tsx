@@ -35,6 +35,7 @@ import {
 } from "../../src/store/selectors/sessionSelectors";
 import { reportEvents, saveReportedTimes } from "../../src/store/thunks/lateStartThunks";
 import { MINUTE_MS } from "../../src/time/time";
+import { useAppearance } from "../../src/ui/appearance";
 import { RADII, SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import type { RouteProps } from "../navigation/routes";
 
@@ -43,6 +44,7 @@ const LARGE_STEP_MS = 10 * MINUTE_MS;
 /** Sets when the arrest was recognized, and what was done before the recording began. */
 export function LateStartSheet({ navigation }: RouteProps<"LateStart">): ReactElement | null {
   const { t } = useTranslation();
+  const { isNarrow } = useAppearance();
   const dispatch = useAppDispatch();
   const closeSheet = useCloseSheet();
   const session = useAppSelector((state) => state.activeRecord?.session);
@@ -186,7 +188,7 @@ export function LateStartSheet({ navigation }: RouteProps<"LateStart">): ReactEl
             }
           >
             <Touchable style={styles.entry} onPress={() => openCorrection(event.id)}>
-              <IconBadge {...getEventStyle(event)} size={34} />
+              {!isNarrow && <IconBadge {...getEventStyle(event)} size={34} />}
               <AppText variant="detail" weight="bold">
                 {describeEvent(event, t)}
               </AppText>

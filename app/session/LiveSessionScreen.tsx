@@ -24,6 +24,9 @@ import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
 import { selectPractice } from "../../src/store/selectors/sessionSelectors";
 import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 
+/** Text can grow this much before it leaves a row of fixed height. */
+const MAX_FIXED_SCALE = 1.05;
+
 /** Holds no session state: each control selects its own, so a tick does not render this screen. */
 export function LiveSessionScreen(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -63,7 +66,10 @@ function FixedRows({ actionRow, drugRow }: PromptRows): ReactElement {
     );
   }
   return (
-    <FontScaleLimit minScale={contentScale} maxScale={isCompact ? 1 : contentScale * 1.05}>
+    <FontScaleLimit
+      minScale={contentScale}
+      maxScale={isCompact ? 1 : contentScale * MAX_FIXED_SCALE}
+    >
       {renderRow("header", <SessionHeader />)}
       {renderRow("timer", <TimerCard />)}
       <IdleGate>{renderRow("measurements", <MeasurementRow />)}</IdleGate>
@@ -73,7 +79,9 @@ function FixedRows({ actionRow, drugRow }: PromptRows): ReactElement {
         {renderRow("eventTiles", <EventTiles />)}
         {renderRow("actionTiles", <ActionTiles />)}
         {renderRow("cpr", <CprButton />)}
-        {renderRow("lastEvent", <LastEventBar />)}
+        <FontScaleLimit maxScale={MAX_FIXED_SCALE}>
+          {renderRow("lastEvent", <LastEventBar />)}
+        </FontScaleLimit>
       </IdleGate>
     </FontScaleLimit>
   );

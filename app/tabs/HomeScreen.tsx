@@ -1,5 +1,5 @@
-import { CommonActions, useFocusEffect, useNavigation } from "@react-navigation/native";
-import { type ReactElement, useCallback } from "react";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { HomeShortcuts } from "../../components/home/HomeShortcuts";
@@ -20,13 +20,11 @@ import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
 import { selectIsInUse } from "../../src/store/selectors/sessionSelectors";
 import { SPACING } from "../../src/ui/tokens";
 
-const PRELOAD_DELAY_MS = 300;
-
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startSession = useStartSession();
-  usePreloadedHistory();
+
   const isInUse = useAppSelector(selectIsInUse);
   const isTraining = useAppSelector(selectIsTraining) && isInUse;
   // A real code outranks a training run, and an idle session is more likely forgotten than running.
@@ -86,20 +84,6 @@ export function HomeScreen(): ReactElement {
         </>
       )}
     </ScreenLayout>
-  );
-}
-
-/** Renders History after the first frame. That also loads the animation library before a session needs it. */
-function usePreloadedHistory(): void {
-  const navigation = useNavigation();
-  useFocusEffect(
-    useCallback(() => {
-      const timeout = setTimeout(
-        () => navigation.dispatch(CommonActions.preload("History")),
-        PRELOAD_DELAY_MS,
-      );
-      return () => clearTimeout(timeout);
-    }, [navigation]),
   );
 }
 

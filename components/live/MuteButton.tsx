@@ -4,6 +4,8 @@ import { StyleSheet } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectIsMetronomeOn } from "../../src/store/selectors/audioSelectors";
 import { metronomeOverridden } from "../../src/store/slices/activeRecordSlice";
+import { useAppearance } from "../../src/ui/appearance";
+import { TARGET_SIZES } from "../../src/ui/tokens";
 import { Button } from "../ui/Button";
 
 const ON_STYLE = { icon: "volume-high", tone: "primary", variant: "tinted" } as const;
@@ -18,18 +20,21 @@ export function MuteButton(): ReactElement {
   const rateBpm = useAppSelector((state) => state.settings.metronomeRate);
   const isAudioStopped = useAppSelector((state) => state.device.isAudioStopped);
   const switchStyle = isOn ? ON_STYLE : OFF_STYLE;
+  const { icon, ...colors } = isAudioStopped ? STOPPED_STYLE : switchStyle;
+  const { isNarrow } = useAppearance();
   return (
     <Button
       role="switch"
       aria-checked={isOn}
       aria-label={isOn ? t("session.mute", { rateBpm }) : t("session.unmute")}
       label={isOn ? String(rateBpm) : t("session.muted")}
-      {...(isAudioStopped ? STOPPED_STYLE : switchStyle)}
+      {...colors}
+      icon={isNarrow ? undefined : icon}
       size="small"
-      style={styles.button}
+      style={[styles.button, { width: isNarrow ? TARGET_SIZES.standard : 68 }]}
       onPress={() => dispatch(metronomeOverridden(!isOn))}
     />
   );
 }
 
-const styles = StyleSheet.create({ button: { gap: 3, paddingHorizontal: 0, width: 68 } });
+const styles = StyleSheet.create({ button: { gap: 3, paddingHorizontal: 0 } });

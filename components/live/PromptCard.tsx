@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { createStylesHook, useTheme } from "../../src/ui/appearance";
+import { createStylesHook, useAppearance } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { RADII, SPACING } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
@@ -43,7 +43,7 @@ export function PromptCard({
   style,
   children,
 }: Props): ReactElement {
-  const theme = useTheme();
+  const { theme, isNarrow } = useAppearance();
   const styles = useStyles();
   const { isCompact } = useLiveLayout();
   const colors = theme.tones[tone];
@@ -59,7 +59,8 @@ export function PromptCard({
   const { color, ...fill } = fills[variant];
   const isCrowded =
     (Boolean(children) || Boolean(linkLabel)) && title.length > MAX_LARGE_TITLE_LENGTH;
-  const crowdedVariant = isCompact ? "detail" : "label";
+  const compactVariant = isNarrow ? "footnote" : "detail";
+  const crowdedVariant = isCompact ? compactVariant : "label";
   const roomyVariant = icon ? "title" : "heading";
   const titleVariant = isCrowded ? crowdedVariant : roomyVariant;
   const linkColor = variant === "surface" ? theme.tones.primary.text : color;
@@ -116,7 +117,7 @@ export function PromptCard({
   );
 }
 
-const useStyles = createStylesHook(({ isLargeText, fontScale }) => ({
+const useStyles = createStylesHook(({ isLargeText, isNarrow, fontScale }) => ({
   card: {
     borderRadius: RADII.tile + 2,
     borderWidth: 1,
@@ -130,7 +131,7 @@ const useStyles = createStylesHook(({ isLargeText, fontScale }) => ({
     flexDirection: "row",
     gap: 6,
     paddingLeft: SPACING.sm,
-    paddingRight: SPACING.xs,
+    paddingRight: isNarrow ? 0 : SPACING.xs,
     paddingVertical: isLargeText ? SPACING.sm : 0,
   },
   compactTitle: isLargeText ? {} : { lineHeight: 20 },

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
 import { selectProtocolPosition } from "../../src/store/selectors/protocolSelectors";
-import { useAppearance } from "../../src/ui/appearance";
 import { Button } from "../ui/Button";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { IconButton } from "../ui/IconButton";
@@ -17,8 +15,6 @@ export function SessionHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTraining = useAppSelector(selectIsTraining);
-  // The narrowest phones reach the protocols through the action row and the tab.
-  const hasProtocolButton = useAppearance().windowScale >= 1 && !isTraining;
   const hasProtocolPosition = useAppSelector((state) => selectProtocolPosition(state) !== null);
 
   function openProtocols(): void {
@@ -28,10 +24,10 @@ export function SessionHeader(): ReactElement {
 
   return (
     <FontScaleLimit maxScale={1}>
-      <Row style={styles.header}>
+      <Row gap="xs">
         <IconButton icon="chevron-down" label={t("session.minimize")} onPress={navigation.goBack} />
         <SessionTitle />
-        {hasProtocolButton && (
+        {!isTraining && (
           <IconButton
             icon="git-network-outline"
             label={t("common.tabs.protocols")}
@@ -50,5 +46,3 @@ export function SessionHeader(): ReactElement {
     </FontScaleLimit>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: 6 } });

@@ -38,6 +38,7 @@ export function PathChips({ path, onSelect }: Props): ReactElement {
               onPress={() => onSelect(pathIndex)}
             >
               <Badge
+                isOutlined
                 label={label}
                 tone="primary"
                 icon={answerId ? "checkmark" : "arrow-undo-outline"}

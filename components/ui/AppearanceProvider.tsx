@@ -24,6 +24,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
     () => ({
       theme,
       windowScale,
+      isNarrow: windowScale < 1,
       fontScale: systemFontScale * windowScale,
       isLargeText: systemFontScale > LARGE_TEXT_SCALE,
     }),

@@ -13,15 +13,18 @@ interface BadgeProps {
   icon?: IconName;
   /** Larger, to be read at arm's length. */
   isProminent?: boolean;
+  /** For a badge on the page, where a tint would not show. */
+  isOutlined?: boolean;
 }
 
-export function Badge({ label, tone, icon, isProminent }: BadgeProps): ReactElement {
-  const { text: color, tint } = useTheme().tones[tone];
+export function Badge({ label, tone, icon, isProminent, isOutlined }: BadgeProps): ReactElement {
+  const theme = useTheme();
+  const { text: color, tint } = theme.tones[tone];
+  const fill = isOutlined
+    ? { backgroundColor: theme.surface, boxShadow: `0 0 0 1px ${theme.border}` }
+    : { backgroundColor: tint };
   return (
-    <Row
-      gap="xs"
-      style={[styles.badge, isProminent && styles.prominent, { backgroundColor: tint }]}
-    >
+    <Row gap="xs" style={[styles.badge, isProminent && styles.prominent, fill]}>
       {icon && <Icon name={icon} color={color} size={isProminent ? 16 : 13} />}
       <AppText
         variant={isProminent ? "heading" : "caption"}

@@ -7,6 +7,8 @@ interface Appearance {
   theme: Theme;
   /** Enlarges text and icons on a tablet, and reduces them on the narrowest phones. */
   windowScale: number;
+  /** Crowded rows give up their decorative icons when this is true. */
+  isNarrow: boolean;
   /** The system's text size, multiplied by `windowScale`. */
   fontScale: number;
   /** Layouts that sit side by side at the default text size stack when this is true. */

@@ -98,6 +98,15 @@ function typeText(labelKey, text) {
   return (app) => app.page.getByRole("textbox", { name: app.t(labelKey) }).fill(text);
 }
 
+/** The last-entry bar comes before the side panel's row for the same entry. */
+function openTimeline(lastEntryTime) {
+  return ({ page }) =>
+    page
+      .getByRole("button", { name: new RegExp(`^${lastEntryTime}`) })
+      .first()
+      .click();
+}
+
 function waitForText(textKey) {
   return (app) => app.page.getByText(app.t(textKey)).last().scrollIntoViewIfNeeded();
 }
@@ -219,7 +228,7 @@ export const SCREEN_CATALOG = {
       `${LATER_VF}, 3:30 access iv, 3:40 etco2 22, 3:50 cause coronaryThrombosis, 4:00 amiodarone`,
       "4:42",
     ),
-    tapText("04:00"),
+    openTimeline("04:00"),
     "review.summary",
   ],
   "sheet-drug": [MAXED, "session.drug"],
@@ -241,7 +250,7 @@ export const SCREEN_CATALOG = {
   ],
   "sheet-note": [RUNNING, "session.note"],
   "sheet-timeline-empty": [{}, "home.start", "session.nothingLogged"],
-  "sheet-timeline": [RUNNING, tapText("03:20"), tapText("03:20"), "events.enteredInError"],
+  "sheet-timeline": [RUNNING, openTimeline("03:20"), tapText("03:20"), "events.enteredInError"],
   "sheet-end": [createSession(`${LATER_VF}, 4:00 lidocaine, 4:57 off`, "8:22"), "session.end"],
   "sheet-end-time": [
     RUNNING,
@@ -251,9 +260,9 @@ export const SCREEN_CATALOG = {
   ],
   "sheet-end-no-arrest": [WITH_PULSE, "session.end"],
   "sheet-end-details": [STOPPED, "session.end", "end.details.title"],
-  "sheet-correction": [RUNNING, tapText("03:20"), tapText("02:55")],
+  "sheet-correction": [RUNNING, openTimeline("03:20"), tapText("02:55")],
   "sheet-correction-reported": [LATE_START, "session.title", tapText("Epinephrine")],
-  "sheet-missed": [RUNNING, tapText("03:20"), "sheets.missed.title"],
+  "sheet-missed": [RUNNING, openTimeline("03:20"), "sheets.missed.title"],
   "sheet-late-start-empty": [RUNNING, "session.title"],
   "sheet-late-start": [LATE_START, "session.title"],
   "sheet-blood": [RUNNING, "session.note", "sheets.blood.title", pressKeys("7.12")],
