@@ -86,7 +86,7 @@ function DoseTile({ label, order }: { label: string; order: DoseOrder }): ReactE
       <AppText variant="footnote" tone="neutral">
         {label}
       </AppText>
-      <FontScaleLimit maxScale={1.12}>
+      <FontScaleLimit maxScale={1.1}>
         <AppText variant="headline" tone="drug">
           {formatDoseOrder(order)}
         </AppText>

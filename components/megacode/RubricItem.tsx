@@ -9,6 +9,7 @@ import { markItems } from "../../src/store/thunks/megacodeThunks";
 import { useTheme } from "../../src/ui/appearance";
 import { RADII, TARGET_SIZES } from "../../src/ui/tokens";
 import { CheckItem } from "../ui/CheckItem";
+import { FontScaleLimit } from "../ui/FontScaleLimit";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
@@ -30,12 +31,14 @@ export function RubricItem({ session, item }: Props): ReactElement {
   return (
     <Row gap="xs">
       <Column grows>
-        <CheckItem
-          title={title}
-          subtitle={describeItemBasis(item, t)}
-          isChecked={item.isPassed === true}
-          onPress={() => dispatch(markItems(session, [item.id], getToggledMark(item)))}
-        />
+        <FontScaleLimit maxScale={1.7}>
+          <CheckItem
+            title={title}
+            subtitle={describeItemBasis(item, t)}
+            isChecked={item.isPassed === true}
+            onPress={() => dispatch(markItems(session, [item.id], getToggledMark(item)))}
+          />
+        </FontScaleLimit>
       </Column>
       {item.evidence ? (
         <View style={styles.failure}>{isFailed && <Icon name="close" color={text} />}</View>

@@ -42,7 +42,7 @@ interface Narration {
   tMs: number;
 }
 
-/** Returns the latest thing that the student can see or feel. No line names a rhythm or what to do. */
+/** Returns the latest sign that the student can see or feel. No line names a rhythm or what to do. */
 export function getNarration(simulation: Simulation): Narration {
   const { run, course, isOver } = simulation;
   if (isOver) return { lineId: course.exit === "survival" ? "survival" : "death", tMs: run.endMs };

@@ -22,7 +22,7 @@ export function createNotificationReconciler(
   const statuses = new Map<string, "scheduled" | "unconfirmed">();
   const busyIds = new Set<string>();
 
-  function reconcile(): void {
+  function reconcileAll(): void {
     const expected = getExpected();
     for (const id of new Set([...statuses.keys(), ...expected.keys()])) reconcileId(id, expected);
   }
@@ -64,8 +64,8 @@ export function createNotificationReconciler(
   runBestEffort(services, async () => {
     for (const id of await pRetry(notifications.getNotificationIds))
       statuses.set(id, statuses.get(id) ?? "unconfirmed");
-    reconcile();
+    reconcileAll();
   });
 
-  return reconcile;
+  return reconcileAll;
 }

@@ -7,7 +7,7 @@ import { getArrestPeriods, type Run, type RunSpan } from "../run";
 /** The timeline's verdict on one rubric item, and the figure behind it. */
 export interface Evidence {
   isPassed: boolean;
-  /** The right thing was done, but not in time. */
+  /** The action was correct, but exceeded its time limit. */
   isLate?: boolean;
   textKey:
     | "percent"

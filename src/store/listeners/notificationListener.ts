@@ -23,7 +23,7 @@ const TAKEOVER_LEAD_MS = 2 * SECOND_MS;
 /** Keeps the system's notifications equal to the session's alerts. */
 export function startNotificationListener(runtime: Runtime): void {
   const { store, services, i18n } = runtime;
-  const reconcile = createNotificationReconciler(services, getExpectedNotifications);
+  const reconcileAll = createNotificationReconciler(services, getExpectedNotifications);
 
   function getExpectedNotifications(): ExpectedNotifications {
     const state = store.getState();
@@ -76,7 +76,7 @@ export function startNotificationListener(runtime: Runtime): void {
       ...selectNotifiedAlerts(state).flatMap((alert) => [alert, isCuedByApp(state, alert)]),
     ],
     // In front, the tap is drawn first. In the background Android runs no timers.
-    () => (store.getState().device.isForeground ? setTimeout(reconcile, 0) : reconcile()),
+    () => (store.getState().device.isForeground ? setTimeout(reconcileAll, 0) : reconcileAll()),
   );
 }
 
