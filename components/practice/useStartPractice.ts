@@ -14,7 +14,7 @@ export function useStartPractice(): (
 
   return (scenarioIds, isCoached) => {
     const seed = clock.getReading().wallClockMs;
-    const scenarioId = createRandom(seed).pick([...scenarioIds]);
+    const scenarioId = createRandom(seed).drawItem(scenarioIds);
     return startSession({
       megacode: { scenarioId, studentLabel: null, practice: { seed, isCoached } },
       hasPulse: opensWithPulse(scenarioId),

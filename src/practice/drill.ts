@@ -1,7 +1,6 @@
-import type { Random } from "random-js";
 import { STRIPS } from "../ecg/strips";
 import type { Signal } from "../ecg/sweep";
-import { createRandom } from "./createRandom";
+import { createRandom, type Random } from "./createRandom";
 import { DRILL_RHYTHMS, type DrillRhythmId, getDrillStripId } from "./drillRhythms";
 export const DRILL_LENGTH = 10;
 
@@ -14,7 +13,9 @@ export interface DrillQuestion {
 /** Returns ten different rhythms, followed by a fresh strip of each that `answerIds` got wrong. */
 export function createDrill(seed: number, answerIds: DrillRhythmId[]): DrillQuestion[] {
   const random = createRandom(seed);
-  const rhythmIds = random.sample(Object.keys(DRILL_RHYTHMS) as DrillRhythmId[], DRILL_LENGTH);
+  const rhythmIds = random
+    .shuffleItems(Object.keys(DRILL_RHYTHMS) as DrillRhythmId[])
+    .slice(0, DRILL_LENGTH);
   const questions = rhythmIds.map((rhythmId) => createQuestion(rhythmId, random));
 
   for (const [index, answerId] of answerIds.entries()) {
@@ -33,9 +34,9 @@ function createQuestion(rhythmId: DrillRhythmId, random: Random): DrillQuestion 
     rhythmId,
     signal: {
       stripId,
-      rateBpm: rateBpm && Math.round(rateBpm * random.real(0.9, 1.12)),
-      gain: random.real(0.75, 1.15),
+      rateBpm: rateBpm && Math.round(rateBpm * (random.drawInteger(90, 112) / 100)),
+      gain: random.drawInteger(75, 115) / 100,
     },
-    choiceIds: random.shuffle([rhythmId, ...DRILL_RHYTHMS[rhythmId].distractorIds]),
+    choiceIds: random.shuffleItems([rhythmId, ...DRILL_RHYTHMS[rhythmId].distractorIds]),
   };
 }

@@ -22,12 +22,12 @@ export function createPracticeCase(scenarioId: ScenarioId, seed: number): Practi
 
   return {
     scenarioId,
-    settingId: random.pick([...SETTING_IDS]),
-    ageYears: SCENARIOS[scenarioId].ageYears + random.integer(-6, 6),
-    weightKg: random.pick([60, 70, 80]),
-    rateFactor: random.real(0.92, 1.08),
-    gain: random.real(0.85, 1.1),
-    pressureOffsetMmHg: random.integer(-5, 3),
-    captureThresholdMa: random.integer(5, 9) * 10,
+    settingId: random.drawItem(SETTING_IDS),
+    ageYears: SCENARIOS[scenarioId].ageYears + random.drawInteger(-6, 6),
+    weightKg: random.drawItem([60, 70, 80]),
+    rateFactor: random.drawInteger(92, 108) / 100,
+    gain: random.drawInteger(85, 110) / 100,
+    pressureOffsetMmHg: random.drawInteger(-5, 3),
+    captureThresholdMa: random.drawInteger(5, 9) * 10,
   };
 }
