@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { eventDataSchema, type EventType, isDose, lacksAmount } from "../../src/record/eventData";
 import { setDoseAmount } from "../../src/record/eventFactories";
 import type { SessionEvent } from "../../src/record/sessionEvent";
@@ -27,7 +28,7 @@ export function getValueEditor(
   event: SessionEvent,
 ): [routeName: keyof ReactNavigation.RootParamList, params: object] | null {
   const target: EntryTarget = { kind: "replace", eventId: event.id };
-  const dose = eventDataSchema.parse(event);
+  const dose = v.parse(eventDataSchema, event);
   if (isDose(dose))
     return lacksAmount(setDoseAmount(dose, null)) ? ["Amount", { target, dose }] : null;
   return hasEditorRoute(event.type) ? [EDITOR_ROUTES[event.type], { target }] : null;

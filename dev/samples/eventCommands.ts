@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { OBSERVATION_IDS } from "../../src/clinical/findings";
 import { RHYTHM_CODES } from "../../src/clinical/rhythms";
 import { type AmountUnit, getFixedAmount } from "../../src/drugs/doseAmounts";
@@ -101,7 +102,7 @@ export function parseCommand(
     const amount = value
       ? { value: Number(value), unit: unit as AmountUnit }
       : getFixedAmount(getNextDoseOrder(regimenId, doseCount));
-    return eventDataSchema.parse(createDoseData(regimenId, amount, null));
+    return v.parse(eventDataSchema, createDoseData(regimenId, amount, null));
   }
 
   const rhythm = RHYTHM_CODES.find((code) => code === command);
@@ -112,5 +113,5 @@ export function parseCommand(
   const createEvent = COMMANDS[command];
   if (!createEvent) throw new Error(`Unknown command "${command}" in event script`);
   const [type, payload] = createEvent(...words);
-  return eventDataSchema.parse({ type, payload });
+  return v.parse(eventDataSchema, { type, payload });
 }

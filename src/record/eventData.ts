@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { ASSESSMENT_ANSWER_IDS } from "../clinical/answerIds";
 import {
   CIRCUMSTANCE_IDS,
@@ -11,6 +11,7 @@ import { RHYTHM_CODES, type RhythmCode } from "../clinical/rhythms";
 import { BOLUS_UNITS, RATE_UNITS } from "../drugs/doseAmounts";
 import { DRUG_IDS } from "../drugs/drugs";
 import { REGIMEN_IDS, REMINDED_REGIMEN_IDS } from "../drugs/regimens";
+import { finiteNumberSchema, nonNegativeIntegerSchema } from "./valueSchemas";
 
 export const AIRWAY_MODES = ["standard", "advanced"] as const;
 export type AirwayMode = (typeof AIRWAY_MODES)[number];
@@ -29,66 +30,72 @@ const REMINDER_IDS = [...REMINDED_REGIMEN_IDS, ...HINT_IDS, "rhythmCheck", "shoc
 export type ReminderId = (typeof REMINDER_IDS)[number];
 
 /** `null` is a value that was not recorded. */
-const measurementSchema = z.number().nullable();
+const measurementSchema = v.nullable(finiteNumberSchema);
 
-const actionSchema = z.enum(["start", "change", "stop"]);
+const actionSchema = v.picklist(["start", "change", "stop"]);
 
 /** Set if the recorder said, on logging an arrest treatment, that the pulse on record was lost. */
-const isPulseLostSchema = z.literal(true).optional();
+const isPulseLostSchema = v.optional(v.literal(true));
 
-const doseSchema = z.object({
+const doseSchema = v.object({
   /** Both ids are `null` for a drug outside the table, which has a `drugName` instead. */
-  drugId: z.enum(DRUG_IDS).nullable(),
-  regimenId: z.enum(REGIMEN_IDS).nullable(),
-  drugName: z.string().optional(),
-  amount: z
-    .object({ value: z.number().positive(), unit: z.enum([...BOLUS_UNITS, ...RATE_UNITS]) })
-    .nullable(),
+  drugId: v.nullable(v.picklist(DRUG_IDS)),
+  regimenId: v.nullable(v.picklist(REGIMEN_IDS)),
+  drugName: v.optional(v.string()),
+  amount: v.nullable(
+    v.object({
+      value: v.pipe(finiteNumberSchema, v.gtValue(0)),
+      unit: v.picklist([...BOLUS_UNITS, ...RATE_UNITS]),
+    }),
+  ),
   /** The dose as it is shown. Format 1 stored only this, so it can exist without an `amount`. */
-  doseText: z.string().nullable(),
-  route: z.enum(["iv", "io", "ivIo", "im", "ivIoIm"]).nullable(),
+  doseText: v.nullable(v.string()),
+  route: v.nullable(v.picklist(["iv", "io", "ivIo", "im", "ivIoIm"])),
 });
 
-export type DoseGiven = z.infer<typeof doseSchema>;
+export type DoseGiven = v.InferOutput<typeof doseSchema>;
 
-function defineEvent<const Type extends string, Shape extends z.ZodRawShape>(
+function defineEvent<const Type extends string, Fields extends v.ObjectEntries>(
   type: Type,
-  payload: Shape,
-): z.ZodObject<{ type: z.ZodLiteral<Type>; payload: z.ZodObject<z.util.Writeable<Shape>> }> {
-  return z.object({ type: z.literal(type), payload: z.object(payload) });
+  payload: Fields,
+): v.ObjectSchema<
+  { type: v.LiteralSchema<Type, undefined>; payload: v.ObjectSchema<Fields, undefined> },
+  undefined
+> {
+  return v.object({ type: v.literal(type), payload: v.object(payload) });
 }
 
 /** What an event states. A stored type, field or code is never renamed or removed. */
-export const eventDataSchema = z.discriminatedUnion("type", [
+export const eventDataSchema = v.variant("type", [
   defineEvent("cpr_start", {}),
   defineEvent("cpr_stop", {}),
   defineEvent("arrest", {}),
   defineEvent("rosc", {}),
   defineEvent("efforts_stopped", {}),
-  defineEvent("rhythm", { rhythm: z.enum(RHYTHM_CODES) }),
+  defineEvent("rhythm", { rhythm: v.picklist(RHYTHM_CODES) }),
   defineEvent("shock", {
     energyJoules: measurementSchema,
-    isSynchronized: z.boolean(),
+    isSynchronized: v.boolean(),
     isPulseLost: isPulseLostSchema,
   }),
-  defineEvent("drug", { ...doseSchema.shape, isPulseLost: isPulseLostSchema }),
-  defineEvent("infusion", { ...doseSchema.shape, action: actionSchema }),
-  defineEvent("airway", { mode: z.enum(AIRWAY_MODES) }),
+  defineEvent("drug", { ...doseSchema.entries, isPulseLost: isPulseLostSchema }),
+  defineEvent("infusion", { ...doseSchema.entries, action: actionSchema }),
+  defineEvent("airway", { mode: v.picklist(AIRWAY_MODES) }),
   defineEvent("airway_details", {
-    device: z.enum(["trachealTube", "supraglottic"]).nullable(),
+    device: v.nullable(v.picklist(["trachealTube", "supraglottic"])),
     size: measurementSchema,
-    isConfirmed: z.boolean(),
+    isConfirmed: v.boolean(),
   }),
-  defineEvent("access", { route: z.enum(["iv", "io"]) }),
+  defineEvent("access", { route: v.picklist(["iv", "io"]) }),
   defineEvent("pacing", {
     action: actionSchema,
     rateBpm: measurementSchema,
     currentMa: measurementSchema,
-    capture: z.enum(["none", "electrical", "electricalOnly", "mechanical"]).nullable(),
+    capture: v.nullable(v.picklist(["none", "electrical", "electricalOnly", "mechanical"])),
   }),
-  defineEvent("procedure", { procedureId: z.enum(PROCEDURE_IDS) }),
-  defineEvent("rate_sample", { rateBpm: z.number() }),
-  defineEvent("etco2", { etco2MmHg: z.number() }),
+  defineEvent("procedure", { procedureId: v.picklist(PROCEDURE_IDS) }),
+  defineEvent("rate_sample", { rateBpm: finiteNumberSchema }),
+  defineEvent("etco2", { etco2MmHg: finiteNumberSchema }),
   defineEvent("vitals", {
     systolicMmHg: measurementSchema,
     diastolicMmHg: measurementSchema,
@@ -99,28 +106,28 @@ export const eventDataSchema = z.discriminatedUnion("type", [
     ph: measurementSchema,
     potassiumMmolL: measurementSchema,
     glucose: measurementSchema,
-    glucoseUnit: z.enum(["mmol/L", "mg/dL"]),
+    glucoseUnit: v.picklist(["mmol/L", "mg/dL"]),
     lactateMmolL: measurementSchema,
   }),
-  defineEvent("fluid", { kind: z.enum(["crystalloid", "blood"]), volumeMl: measurementSchema }),
-  defineEvent("observation", { observationId: z.enum(OBSERVATION_IDS) }),
-  defineEvent("finding", { findingId: z.enum(FINDING_IDS), isPresent: z.boolean() }),
+  defineEvent("fluid", { kind: v.picklist(["crystalloid", "blood"]), volumeMl: measurementSchema }),
+  defineEvent("observation", { observationId: v.picklist(OBSERVATION_IDS) }),
+  defineEvent("finding", { findingId: v.picklist(FINDING_IDS), isPresent: v.boolean() }),
   // `considered` is the only status that format 1 had.
   defineEvent("cause", {
-    causeId: z.enum(CAUSE_IDS),
-    status: z.enum([...CAUSE_STATUSES, "considered"]),
+    causeId: v.picklist(CAUSE_IDS),
+    status: v.picklist([...CAUSE_STATUSES, "considered"]),
   }),
   // `rhythm` is `null` in an assessment from format 1, which changed nothing.
   defineEvent("assessment", {
-    answerIds: z.array(z.enum(ASSESSMENT_ANSWER_IDS)),
-    rhythm: z.enum(RHYTHM_CODES).nullable(),
+    answerIds: v.array(v.picklist(ASSESSMENT_ANSWER_IDS)),
+    rhythm: v.nullable(v.picklist(RHYTHM_CODES)),
   }),
-  defineEvent("note", { text: z.string() }),
-  defineEvent("reminder_dismissed", { reminderId: z.enum(REMINDER_IDS) }),
-  defineEvent("stage", { stageIndex: z.int().nonnegative() }),
+  defineEvent("note", { text: v.string() }),
+  defineEvent("reminder_dismissed", { reminderId: v.picklist(REMINDER_IDS) }),
+  defineEvent("stage", { stageIndex: nonNegativeIntegerSchema }),
 ]);
 
-export type EventData = z.infer<typeof eventDataSchema>;
+export type EventData = v.InferOutput<typeof eventDataSchema>;
 export type EventType = EventData["type"];
 export type DataOf<Type extends EventType> = Extract<EventData, { type: Type }>;
 export type PayloadOf<Type extends EventType> = DataOf<Type>["payload"];

@@ -1,5 +1,6 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { AIRWAY_MODES } from "./eventData";
+import { integerSchema } from "./valueSchemas";
 
 /** Stored records refer to the ids in this file, so an id is never renamed or removed. */
 export const SCENARIO_IDS = [
@@ -60,8 +61,8 @@ export const RUBRIC_ITEM_IDS = [
 export type RubricItemId = (typeof RUBRIC_ITEM_IDS)[number];
 
 /** The instructor's own ticks. An entry overrides what the timeline decides. */
-export const rubricMarksSchema = z.partialRecord(z.enum(RUBRIC_ITEM_IDS), z.boolean());
-export type RubricMarks = z.infer<typeof rubricMarksSchema>;
+export const rubricMarksSchema = v.record(v.picklist(RUBRIC_ITEM_IDS), v.boolean());
+export type RubricMarks = v.InferOutput<typeof rubricMarksSchema>;
 
 export const CRITICAL_ERROR_IDS = [
   "shockedNonShockable",
@@ -75,11 +76,11 @@ export const CRITICAL_ERROR_IDS = [
 ] as const;
 export type CriticalErrorId = (typeof CRITICAL_ERROR_IDS)[number];
 
-export const megacodeScoreSchema = z.object({
-  sessionId: z.string(),
-  standard: z.enum(AIRWAY_MODES),
-  dimensions: z.record(z.enum(DIMENSION_IDS), z.int()),
-  total: z.int(),
-  items: z.array(z.object({ id: z.enum(RUBRIC_ITEM_IDS), passed: z.boolean() })),
+export const megacodeScoreSchema = v.object({
+  sessionId: v.string(),
+  standard: v.picklist(AIRWAY_MODES),
+  dimensions: v.object(v.entriesFromList(DIMENSION_IDS, integerSchema)),
+  total: integerSchema,
+  items: v.array(v.object({ id: v.picklist(RUBRIC_ITEM_IDS), passed: v.boolean() })),
 });
-export type MegacodeScore = z.infer<typeof megacodeScoreSchema>;
+export type MegacodeScore = v.InferOutput<typeof megacodeScoreSchema>;

@@ -1,42 +1,49 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { eventDataSchema, type EventType } from "./eventData";
+import { integerSchema, nonNegativeIntegerSchema } from "./valueSchemas";
 
-const eventTimeSchema = z.object({
+const eventTimeSchema = v.object({
   /** When it happened, as an offset from the start of the recording. */
-  tMs: z.int(),
+  tMs: integerSchema,
   /** The last two happened before the recording. An `untimed` event has a `tMs` of 0. */
-  timing: z.enum(["live", "reported", "untimed"]),
+  timing: v.picklist(["live", "reported", "untimed"]),
 });
 
-export type EventTime = z.infer<typeof eventTimeSchema>;
+export type EventTime = v.InferOutput<typeof eventTimeSchema>;
 
 export const UNKNOWN_TIME: EventTime = { tMs: 0, timing: "untimed" };
 
 /** When the entry was made. The entries of one tap share it. */
-const enteredAtMsSchema = z.int().nonnegative();
+const enteredAtMsSchema = nonNegativeIntegerSchema;
 
-export const eventSchema = eventTimeSchema
-  .extend({ id: z.string(), sessionId: z.string(), enteredAtMs: enteredAtMsSchema })
-  .and(eventDataSchema);
-
-export type SessionEvent = z.infer<typeof eventSchema>;
-export type EventOf<Type extends EventType> = Extract<SessionEvent, { type: Type }>;
-
-const changeSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.enum(["void", "restore"]) }),
-  z.object({ kind: z.literal("move"), time: eventTimeSchema }),
-  z.object({ kind: z.literal("replace"), data: eventDataSchema }),
+export const eventSchema = v.intersect([
+  v.object({
+    ...eventTimeSchema.entries,
+    id: v.string(),
+    sessionId: v.string(),
+    enteredAtMs: enteredAtMsSchema,
+  }),
+  eventDataSchema,
 ]);
 
-export type EventChange = z.infer<typeof changeSchema>;
+export type SessionEvent = v.InferOutput<typeof eventSchema>;
+export type EventOf<Type extends EventType> = Extract<SessionEvent, { type: Type }>;
 
-export const correctionSchema = z.object({
-  eventId: z.string(),
+const changeSchema = v.variant("kind", [
+  v.object({ kind: v.picklist(["void", "restore"]) }),
+  v.object({ kind: v.literal("move"), time: eventTimeSchema }),
+  v.object({ kind: v.literal("replace"), data: eventDataSchema }),
+]);
+
+export type EventChange = v.InferOutput<typeof changeSchema>;
+
+export const correctionSchema = v.object({
+  eventId: v.string(),
   enteredAtMs: enteredAtMsSchema,
   change: changeSchema,
 });
 
-export type Correction = z.infer<typeof correctionSchema>;
+export type Correction = v.InferOutput<typeof correctionSchema>;
 
 /** What a record can gain. Nothing in it is ever overwritten or removed. */
 export type Entry = SessionEvent | Correction;

@@ -1,10 +1,11 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { ANSWER_IDS } from "../clinical/answerIds";
 import { NODE_IDS } from "../clinical/nodeIds";
 import type { ClockReading } from "../time/sessionClock";
 import { HOUR_MS } from "../time/time";
 import { megacodeScoreSchema, rubricMarksSchema, SCENARIO_IDS } from "./megacodeRecord";
 import { correctionSchema, type Entries, eventSchema } from "./sessionEvent";
+import { integerSchema, nonNegativeIntegerSchema, timestampSchema } from "./valueSchemas";
 
 /** Cues stop after this long with no entry. */
 const IDLE_TIMEOUT_MS = HOUR_MS;
@@ -22,92 +23,100 @@ export const LOCATION_IDS = [
 ] as const;
 
 /** Optional facts about the arrest. None identifies the patient. */
-const arrestDetailsSchema = z
-  .object({ isWitnessed: z.boolean(), isMonitored: z.boolean(), locationId: z.enum(LOCATION_IDS) })
-  .partial();
-export type ArrestDetails = z.infer<typeof arrestDetailsSchema>;
+const arrestDetailsSchema = v.partial(
+  v.object({
+    isWitnessed: v.boolean(),
+    isMonitored: v.boolean(),
+    locationId: v.picklist(LOCATION_IDS),
+  }),
+);
+export type ArrestDetails = v.InferOutput<typeof arrestDetailsSchema>;
 
-export const baseSessionSchema = z.object({
-  id: z.string(),
-  startedAt: z.iso.datetime(),
+export const baseSessionSchema = v.object({
+  id: v.string(),
+  startedAt: timestampSchema,
   /** The UTC offset in force at `startedAt`. Every clock time of the session uses it. */
-  utcOffsetMinutes: z.int(),
+  utcOffsetMinutes: integerSchema,
   /** `startedAt` plus the elapsed time at End, so it is immune to wall-clock changes. */
-  endedAt: z.iso.datetime().nullable(),
-  outcome: z.enum(OUTCOMES).nullable(),
+  endedAt: v.nullable(timestampSchema),
+  outcome: v.nullable(v.picklist(OUTCOMES)),
   /** The time of the ROSC or the stop, if the session was ended with no entry for it. */
-  arrestEndMs: z.int().nonnegative().nullable().default(null),
-  details: arrestDetailsSchema.default({}),
-  notes: z.string(),
+  arrestEndMs: v.optional(v.nullable(nonNegativeIntegerSchema), null),
+  details: v.optional(arrestDetailsSchema, {}),
+  notes: v.string(),
 });
 
-const megacodeSessionSchema = baseSessionSchema.extend({
-  kind: z.literal("megacode"),
-  scenarioId: z.enum(SCENARIO_IDS),
-  studentLabel: z.string().nullable(),
+const megacodeSessionSchema = v.object({
+  ...baseSessionSchema.entries,
+  kind: v.literal("megacode"),
+  scenarioId: v.picklist(SCENARIO_IDS),
+  studentLabel: v.nullable(v.string()),
   /** The stage before any `stage` event. Above 0 only from format 1, which did not time stages. */
-  initialStageIndex: z.int().nonnegative(),
+  initialStageIndex: nonNegativeIntegerSchema,
   marks: rubricMarksSchema,
   /** The keys of the critical errors that the instructor has withdrawn. */
-  withdrawnErrorKeys: z.array(z.string()).default([]),
+  withdrawnErrorKeys: v.optional(v.array(v.string()), []),
   /** Present if the student ran the case alone. Such a run is never scored. */
-  practice: z.object({ seed: z.int(), isCoached: z.boolean() }).nullable().default(null),
+  practice: v.optional(v.nullable(v.object({ seed: integerSchema, isCoached: v.boolean() })), null),
   /** `null` until it is saved. It never changes afterwards. */
-  score: megacodeScoreSchema.nullable(),
+  score: v.nullable(megacodeScoreSchema),
 });
 
-const sessionSchema = z.discriminatedUnion("kind", [
-  baseSessionSchema.extend({
-    kind: z.literal("live"),
-    scenarioId: z.null(),
-    studentLabel: z.null(),
+const sessionSchema = v.variant("kind", [
+  v.object({
+    ...baseSessionSchema.entries,
+    kind: v.literal("live"),
+    scenarioId: v.null(),
+    studentLabel: v.null(),
   }),
   megacodeSessionSchema,
 ]);
 
-export type Session = z.infer<typeof sessionSchema>;
-export type MegacodeSession = z.infer<typeof megacodeSessionSchema>;
+export type Session = v.InferOutput<typeof sessionSchema>;
+export type MegacodeSession = v.InferOutput<typeof megacodeSessionSchema>;
 
 /** The step on screen and the steps that led to it. */
-const protocolPositionSchema = z.object({
-  nodeId: z.enum(NODE_IDS),
-  path: z.array(
-    z.object({
-      nodeId: z.enum(NODE_IDS),
+const protocolPositionSchema = v.object({
+  nodeId: v.picklist(NODE_IDS),
+  path: v.array(
+    v.object({
+      nodeId: v.picklist(NODE_IDS),
       /** `null` if the step was left without an answer, by a link or the overview. */
-      answerId: z.enum(ANSWER_IDS).nullable(),
+      answerId: v.nullable(v.picklist(ANSWER_IDS)),
       /** The last event that the answer logged, if it logged any. */
-      eventId: z.string().optional(),
+      eventId: v.optional(v.string()),
     }),
   ),
 });
 
-export type ProtocolPosition = z.infer<typeof protocolPositionSchema>;
+export type ProtocolPosition = v.InferOutput<typeof protocolPositionSchema>;
 
-export const sessionRecordSchema = z.object({
+export const sessionRecordSchema = v.object({
   session: sessionSchema,
-  events: z.array(eventSchema),
-  corrections: z.array(correctionSchema),
-  clockAnchor: z.object({
-    elapsedMs: z.int().nonnegative(),
-    monotonicMs: z.int(),
-    wallClockMs: z.int(),
+  events: v.array(eventSchema),
+  corrections: v.array(correctionSchema),
+  clockAnchor: v.object({
+    elapsedMs: nonNegativeIntegerSchema,
+    monotonicMs: integerSchema,
+    wallClockMs: integerSchema,
   }),
   /** The elapsed time at which an idle session was last resumed; 0 if it never was. */
-  resumedAtMs: z.int().nonnegative(),
+  resumedAtMs: nonNegativeIntegerSchema,
   /** The mute button overrides the metronome setting for this session only. */
-  metronomeOverride: z.boolean().nullable().default(null),
+  metronomeOverride: v.optional(v.nullable(v.boolean()), null),
   /**
    * The position is current while the phase that `phaseEventId` began lasts. A step that a later
    * release has dropped loses the position, and never the record.
    */
-  protocol: z
-    .object({ position: protocolPositionSchema, phaseEventId: z.string().nullable() })
-    .nullable()
-    .catch(null),
+  protocol: v.fallback(
+    v.nullable(
+      v.object({ position: protocolPositionSchema, phaseEventId: v.nullable(v.string()) }),
+    ),
+    null,
+  ),
 });
 
-export type SessionRecord = z.infer<typeof sessionRecordSchema>;
+export type SessionRecord = v.InferOutput<typeof sessionRecordSchema>;
 
 export type MegacodeRecord = SessionRecord & { session: MegacodeSession };
 

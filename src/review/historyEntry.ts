@@ -1,6 +1,7 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { RHYTHM_CODES } from "../clinical/rhythms";
 import { baseSessionSchema, isMegacodeRecord, type SessionRecord } from "../record/sessionRecord";
+import { finiteNumberSchema } from "../record/valueSchemas";
 import { RESULT_IDS } from "../session/sessionSummary";
 import { isRosc } from "../session/timeline";
 import { reviewRecord } from "./sessionReview";
@@ -8,22 +9,21 @@ import { TARGET_IDS, TARGET_STATUSES } from "./targets";
 import { summarizeTraining, trainingResultSchema } from "./trainingResult";
 
 /** What History shows and counts of an ended session. */
-export const historyEntrySchema = baseSessionSchema
-  .pick({ id: true, startedAt: true, utcOffsetMinutes: true, outcome: true })
-  .extend({
-    kind: z.enum(["live", "megacode"]),
-    studentLabel: z.string().nullable(),
-    durationMs: z.number(),
-    ccfPercent: z.number().nullable(),
-    firstRhythm: z.enum(RHYTHM_CODES).nullable(),
-    resultId: z.enum(RESULT_IDS).nullable(),
-    hasArrest: z.boolean(),
-    hasRosc: z.boolean(),
-    targets: z.partialRecord(z.enum(TARGET_IDS), z.enum(TARGET_STATUSES)),
-    training: trainingResultSchema.nullable(),
-  });
+export const historyEntrySchema = v.object({
+  ...v.pick(baseSessionSchema, ["id", "startedAt", "utcOffsetMinutes", "outcome"]).entries,
+  kind: v.picklist(["live", "megacode"]),
+  studentLabel: v.nullable(v.string()),
+  durationMs: finiteNumberSchema,
+  ccfPercent: v.nullable(finiteNumberSchema),
+  firstRhythm: v.nullable(v.picklist(RHYTHM_CODES)),
+  resultId: v.nullable(v.picklist(RESULT_IDS)),
+  hasArrest: v.boolean(),
+  hasRosc: v.boolean(),
+  targets: v.record(v.picklist(TARGET_IDS), v.picklist(TARGET_STATUSES)),
+  training: v.nullable(trainingResultSchema),
+});
 
-export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+export type HistoryEntry = v.InferOutput<typeof historyEntrySchema>;
 
 export function createHistoryEntry(record: SessionRecord): HistoryEntry {
   const { session } = record;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { getStandingErrors, gradeMegacode } from "../megacode/scoring";
 import { getVerdict } from "../megacode/verdict";
 import { debriefRecord } from "../practice/debrief";
@@ -9,20 +9,21 @@ import {
   SCENARIO_IDS,
 } from "../record/megacodeRecord";
 import type { MegacodeRecord } from "../record/sessionRecord";
+import { integerSchema } from "../record/valueSchemas";
 
-export const trainingResultSchema = z.object({
-  scenarioId: z.enum(SCENARIO_IDS),
-  verdict: z.enum(["pass", "notPassed", "notScored", "practice"]),
+export const trainingResultSchema = v.object({
+  scenarioId: v.picklist(SCENARIO_IDS),
+  verdict: v.picklist(["pass", "notPassed", "notScored", "practice"]),
   /** Only a practice run has decisions. */
-  decisions: z.object({ rightCount: z.int(), decisionCount: z.int() }).optional(),
-  total: z.int().nullable(),
-  metItemIds: z.array(z.enum(RUBRIC_ITEM_IDS)),
-  missedItemIds: z.array(z.enum(RUBRIC_ITEM_IDS)),
+  decisions: v.optional(v.object({ rightCount: integerSchema, decisionCount: integerSchema })),
+  total: v.nullable(integerSchema),
+  metItemIds: v.array(v.picklist(RUBRIC_ITEM_IDS)),
+  missedItemIds: v.array(v.picklist(RUBRIC_ITEM_IDS)),
   /** Each kind of critical error that stands, once. */
-  errorIds: z.array(z.enum(CRITICAL_ERROR_IDS)),
+  errorIds: v.array(v.picklist(CRITICAL_ERROR_IDS)),
 });
 
-export type TrainingResult = z.infer<typeof trainingResultSchema>;
+export type TrainingResult = v.InferOutput<typeof trainingResultSchema>;
 
 export function summarizeTraining(record: MegacodeRecord): TrainingResult {
   const { scenarioId, score } = record.session;

@@ -1,10 +1,11 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { type Amount, BOLUS_UNITS, RATE_UNITS } from "../drugs/doseAmounts";
 import { getRegimen, isArrestRegimen, REGIMEN_IDS } from "../drugs/regimens";
 import { normalizeInput } from "../input/parseInput";
 import { IO_ACCESS, IV_ACCESS, PACING_STARTED, TWELVE_LEAD_ECG } from "../record/eventFactories";
 import type { Correction, EventChange } from "../record/sessionEvent";
 import { getRecordedMs, type SessionRecord } from "../record/sessionRecord";
+import { integerSchema } from "../record/valueSchemas";
 import { resolveArrestEndMs } from "../session/arrestEnd";
 import { buildTimeline } from "../session/timeline";
 
@@ -16,33 +17,35 @@ const PRESET_NOTES = {
 };
 
 /** Only what the migration reads. The rest passes through, and the current schema checks it. */
-const version1Schema = z.looseObject({
-  session: z.looseObject({}),
-  events: z.array(
-    z.looseObject({
-      id: z.string(),
-      tMs: z.int(),
-      originalTMs: z.int().optional(),
-      isVoided: z.boolean().optional(),
-      type: z.string(),
-      payload: z.looseObject({
-        kind: z.string().optional(),
-        preset: z.enum(["ivAccess", "ioAccess", "pacingStarted", "twelveLeadEcg"]).optional(),
-        regimenId: z.enum(REGIMEN_IDS).nullish(),
-        doseText: z.string().optional(),
+const version1Schema = v.looseObject({
+  session: v.looseObject({}),
+  events: v.array(
+    v.looseObject({
+      id: v.string(),
+      tMs: integerSchema,
+      originalTMs: v.optional(integerSchema),
+      isVoided: v.optional(v.boolean()),
+      type: v.string(),
+      payload: v.looseObject({
+        kind: v.optional(v.string()),
+        preset: v.optional(v.picklist(["ivAccess", "ioAccess", "pacingStarted", "twelveLeadEcg"])),
+        regimenId: v.nullish(v.picklist(REGIMEN_IDS)),
+        doseText: v.optional(v.string()),
       }),
     }),
   ),
-  megacodeProgress: z.object({ stageIndex: z.int(), marks: z.unknown() }).nullable(),
+  megacodeProgress: v.nullable(v.object({ stageIndex: integerSchema, marks: v.unknown() })),
 });
 
-type Version1Event = z.infer<typeof version1Schema>["events"][number];
+type Version1Event = v.InferOutput<typeof version1Schema>["events"][number];
 type Version1Payload = Version1Event["payload"];
 
 /** Converts a record of format 1 to the shape of format 2. Each event stays one event. */
 export function migrateVersion1(storedRecord: unknown): unknown {
-  const { session, events, megacodeProgress, score, ...record } =
-    version1Schema.parse(storedRecord);
+  const { session, events, megacodeProgress, score, ...record } = v.parse(
+    version1Schema,
+    storedRecord,
+  );
   return {
     ...record,
     version: 2,

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { getRegimen } from "../drugs/regimens";
 import {
   getRecordedMs,
@@ -6,6 +6,7 @@ import {
   type SessionRecord,
   sessionRecordSchema,
 } from "../record/sessionRecord";
+import { integerSchema } from "../record/valueSchemas";
 import { getAirwayMode, type PatientState } from "../session/patient/patientState";
 import { deriveSession, getSessionSnapshot } from "../session/sessionSnapshot";
 import { buildTimeline } from "../session/timeline";
@@ -13,7 +14,10 @@ import { addArrestEnd, migrateVersion1 } from "./migrateVersion1";
 
 const RECORD_VERSION = 2;
 
-const storedRecordSchema = sessionRecordSchema.extend({ version: z.literal(RECORD_VERSION) });
+const storedRecordSchema = v.object({
+  ...sessionRecordSchema.entries,
+  version: v.literal(RECORD_VERSION),
+});
 
 /** Adds the derived fields, which describe the record to other readers and are never read back. */
 export function serializeRecord(record: SessionRecord): string {
@@ -46,8 +50,9 @@ export function serializeRecord(record: SessionRecord): string {
 
 /** Throws if `json` is damaged or has a version that this release does not know. */
 export function parseRecord(json: string): SessionRecord {
-  const stored = z.looseObject({ version: z.int() }).parse(JSON.parse(json));
-  const { version, ...record } = storedRecordSchema.parse(
+  const stored = v.parse(v.looseObject({ version: integerSchema }), JSON.parse(json));
+  const { version, ...record } = v.parse(
+    storedRecordSchema,
     stored.version === 1 ? migrateVersion1(stored) : stored,
   );
   return stored.version === 1 ? addArrestEnd(record) : record;

@@ -1,9 +1,9 @@
 import axios from "axios";
-import { z } from "zod";
+import * as v from "valibot";
 import { LABEL_TIMEOUT_MS } from "../../drugs/drugs";
 import type { LabelSource } from "../services";
 
-const responseSchema = z.object({ summary: z.string().min(1) });
+const responseSchema = v.object({ summary: v.pipe(v.string(), v.nonEmpty()) });
 
 /**
  * Requests `GET {baseUrl}/labels?name={labelSearchName}` once, with no retry.
@@ -18,7 +18,7 @@ export function createHttpLabelSource(baseUrl: string | null): LabelSource {
         params: { name: labelSearchName },
         timeout: LABEL_TIMEOUT_MS,
       });
-      return responseSchema.parse(response.data).summary;
+      return v.parse(responseSchema, response.data).summary;
     },
   };
 }

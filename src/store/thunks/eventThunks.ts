@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { isArrestRhythm, type RhythmCode } from "../../clinical/rhythms";
 import { getNode } from "../../protocols/protocols";
 import { findEntryRefusal } from "../../record/entryRules";
@@ -59,7 +60,7 @@ export function logTimedEvents(
     const isLogged = dispatch(
       appendEntries((enteredAtMs, sessionId) =>
         facts.map(({ data, time }) => ({
-          ...eventDataSchema.parse(data),
+          ...v.parse(eventDataSchema, data),
           id: services.createId(),
           sessionId,
           tMs: time?.tMs ?? enteredAtMs,
@@ -78,7 +79,7 @@ export function logEvent(data: EventData, time?: EventTime): AppThunk<string | n
 
 export function correctEvent(eventId: string, ...changes: EventChange[]): AppThunk<boolean> {
   return appendEntries((enteredAtMs) =>
-    changes.map((change) => correctionSchema.parse({ eventId, enteredAtMs, change })),
+    changes.map((change) => v.parse(correctionSchema, { eventId, enteredAtMs, change })),
   );
 }
 
