@@ -25,6 +25,13 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/**/*.test.tsx"],
+    // The preset's transform, with the React Compiler that the release uses.
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+    },
     setupFilesAfterEnv: ["<rootDir>/test/support/setupScreenTests.ts"],
     transformIgnorePatterns,
   };

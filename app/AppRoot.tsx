@@ -1,7 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { EntryPressGuard } from "../components/session/EntryPressGuard";
 import { AppearanceProvider } from "../components/ui/AppearanceProvider";
@@ -15,20 +14,18 @@ export function AppRoot(): ReactElement {
   const { logFailure } = useServices();
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppearanceProvider>
-          <PressGuardProvider>
-            <ErrorBoundary FallbackComponent={RecoveryScreen} onError={logFailure}>
-              <ConfirmationProvider>
-                <RootNavigator />
-              </ConfirmationProvider>
-            </ErrorBoundary>
-            <EntryPressGuard />
-            <StatusBar style="auto" />
-          </PressGuardProvider>
-        </AppearanceProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <AppearanceProvider>
+        <PressGuardProvider>
+          <ErrorBoundary FallbackComponent={RecoveryScreen} onError={logFailure}>
+            <ConfirmationProvider>
+              <RootNavigator />
+            </ConfirmationProvider>
+          </ErrorBoundary>
+          <EntryPressGuard />
+          <StatusBar style="auto" />
+        </PressGuardProvider>
+      </AppearanceProvider>
+    </SafeAreaProvider>
   );
 }

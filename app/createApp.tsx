@@ -1,4 +1,4 @@
-import { useFonts } from "expo-font";
+import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { type ComponentType, useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
@@ -8,38 +8,25 @@ import type { Runtime } from "../src/store/runtime";
 import { AppRoot } from "./AppRoot";
 import { FONT_ASSETS } from "./fonts";
 
-const PRELOAD_DELAY_MS = 200;
-
-/** Home does not need it, and it would otherwise load during the first tap on Start CPR. */
-function loadAnimationLibrary(): void {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would be evaluated at launch.
-  require("react-native-reanimated");
-}
-
 /**
  * Returns the root component. The runtime is launched outside React, so a session survives
  * when Android recreates the activity and mounts the root again.
  */
 export function createApp(launch: Promise<Runtime>): ComponentType {
   void SplashScreen.preventAutoHideAsync();
+  // System fonts are better than no app, so a font error does not block the launch.
+  const fontLoading = Promise.allSettled([loadAsync(FONT_ASSETS)]);
 
   return function App() {
     const [runtime, setRuntime] = useState<Runtime | null>(null);
-    const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-    // System fonts are better than no app, so a font error does not block the launch.
-    const isReady = runtime !== null && (areFontsLoaded || fontError !== null);
-
     useEffect(() => {
-      void launch.then(setRuntime);
+      void fontLoading.then(() => launch).then(setRuntime);
     }, []);
     useEffect(() => {
-      if (!isReady) return;
-      SplashScreen.hide();
-      const timeout = setTimeout(loadAnimationLibrary, PRELOAD_DELAY_MS);
-      return () => clearTimeout(timeout);
-    }, [isReady]);
+      if (runtime) SplashScreen.hide();
+    }, [runtime]);
 
-    if (!isReady) return null;
+    if (!runtime) return null;
     return (
       <ServicesContext value={runtime.services}>
         <Provider store={runtime.store}>

@@ -3,7 +3,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useAppSelector, useAppStore } from "../../src/store/hooks";
 import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
 import { selectOnboardingStep } from "../../src/store/selectors/settingsSelectors";
@@ -51,6 +51,7 @@ import { VitalsSheet } from "../session/VitalsSheet";
 import { DisclaimerScreen } from "../settings/DisclaimerScreen";
 import { PrivacyScreen } from "../settings/PrivacyScreen";
 import { ReferencesScreen } from "../settings/ReferencesScreen";
+import { IsPreloadedContext, PreloadBoundary } from "./preloading";
 import type { StackRoutes } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -79,23 +80,27 @@ export function RootNavigator(): ReactElement {
   const [initialState] = useState(() =>
     selectHasOpenSession(store.getState()) ? OPEN_SESSION_STATE : undefined,
   );
-  const containerTheme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: theme.isDark,
-      colors: {
-        ...DefaultTheme.colors,
-        background: theme.page,
-        card: theme.surface,
-        border: theme.border,
-      },
-    }),
-    [theme],
-  );
+  const containerTheme = {
+    ...DefaultTheme,
+    dark: theme.isDark,
+    colors: {
+      ...DefaultTheme.colors,
+      background: theme.page,
+      card: theme.surface,
+      border: theme.border,
+    },
+  };
 
   return (
     <NavigationContainer theme={containerTheme} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <IsPreloadedContext value={state.preloadedRoutes.length > 0}>
+            {children}
+          </IsPreloadedContext>
+        )}
+      >
         {onboardingStep === "disclaimer" && (
           <Stack.Screen name="FirstLaunch" getComponent={() => FirstLaunchScreen} />
         )}
@@ -108,6 +113,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="LiveSession"
               getComponent={() => LiveSessionScreen}
+              layout={({ children }) => <PreloadBoundary>{children}</PreloadBoundary>}
               options={LIVE_SESSION_OPTIONS}
             />
             <Stack.Screen name="SessionReview" getComponent={() => SessionReviewScreen} />

@@ -12,6 +12,7 @@ import { HistoryScreen } from "../tabs/HistoryScreen";
 import { HomeScreen } from "../tabs/HomeScreen";
 import { ProtocolsScreen } from "../tabs/ProtocolsScreen";
 import { SettingsScreen } from "../tabs/SettingsScreen";
+import { usePreloadLiveSession } from "./preloading";
 import type { TabRoutes } from "./routes";
 
 const TAB_BAR_HEIGHT = 58;
@@ -35,6 +36,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { theme, windowScale } = useAppearance();
   const insets = useSafeAreaInsets();
+  usePreloadLiveSession();
   const renderBlur = (): ReactElement => (
     <BlurView tint="systemChromeMaterial" intensity={100} style={StyleSheet.absoluteFill} />
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ClassCard } from "../../components/history/ClassCard";
 import { HistoryExportButton } from "../../components/history/HistoryExportButton";
@@ -9,6 +9,7 @@ import { QualityCard } from "../../components/history/QualityCard";
 import { OpenSessionItem } from "../../components/history/SessionItem";
 import { useTodayNumber } from "../../components/history/useTodayNumber";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
+import { useShowLiveSession } from "../../components/session/useShowLiveSession";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { FontScaleLimit } from "../../components/ui/FontScaleLimit";
@@ -53,12 +54,8 @@ function FilteredHistory(): ReactElement {
     periodId,
     onPeriodChange: (id) => setPeriodIds({ ...periodIds, [viewId]: id }),
   };
-  const entries = useMemo(
-    () =>
-      filterEntries(allEntries, viewId, periodId, todayNumber).filter(
-        ({ targets }) => !missedId || targets[missedId] === "missed",
-      ),
-    [allEntries, viewId, periodId, todayNumber, missedId],
+  const entries = filterEntries(allEntries, viewId, periodId, todayNumber).filter(
+    ({ targets }) => !missedId || targets[missedId] === "missed",
   );
   // An unreadable record may be a patient's, so it is never left out of their figures unnoticed.
   const unreadableIds = viewId === "training" || missedId ? [] : allUnreadableIds;
@@ -149,7 +146,7 @@ function EmptyHistory(): ReactElement {
 
 function OpenSessionSection({ viewId }: { viewId: HistoryViewId }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const showLiveSession = useShowLiveSession();
   const session = useAppSelector((state) => state.activeRecord?.session);
   if (!session || !isInView(session, viewId)) return null;
 
@@ -157,7 +154,7 @@ function OpenSessionSection({ viewId }: { viewId: HistoryViewId }): ReactElement
     <>
       <GroupLabel text={t("history.inProgress")} />
       <ListCard>
-        <Touchable onPress={() => navigation.navigate("LiveSession")}>
+        <Touchable onPress={showLiveSession}>
           <OpenSessionItem session={session} />
         </Touchable>
       </ListCard>

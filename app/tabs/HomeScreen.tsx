@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { HomeShortcuts } from "../../components/home/HomeShortcuts";
 import { LastSessionCard } from "../../components/home/LastSessionCard";
 import { StartButton } from "../../components/home/StartButton";
 import { ScreenLayout } from "../../components/layout/ScreenLayout";
+import { useShowLiveSession } from "../../components/session/useShowLiveSession";
 import { useStartSession } from "../../components/session/useStartSession";
 import { AppLogo } from "../../components/ui/AppLogo";
 import { AppText } from "../../components/ui/AppText";
@@ -23,9 +24,11 @@ import { SPACING } from "../../src/ui/tokens";
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const showLiveSession = useShowLiveSession();
   const startSession = useStartSession();
 
-  const isInUse = useAppSelector(selectIsInUse);
+  // A new session covers Home, so the Live Session is drawn first.
+  const isInUse = useDeferredValue(useAppSelector(selectIsInUse));
   const isTraining = useAppSelector(selectIsTraining) && isInUse;
   // A real code outranks a training run, and an idle session is more likely forgotten than running.
   const hasOpenSession = isInUse && !isTraining;
@@ -38,7 +41,7 @@ export function HomeScreen(): ReactElement {
             tone="primary"
             title={t("home.resume")}
             hint={t("home.resumeHint")}
-            onPress={() => navigation.navigate("LiveSession")}
+            onPress={showLiveSession}
           />
         ) : (
           <StartButton
@@ -65,7 +68,7 @@ export function HomeScreen(): ReactElement {
               icon="play"
               title={t("home.resumeTraining")}
               subtitle={t("home.resumeTrainingHint")}
-              onPress={() => navigation.navigate("LiveSession")}
+              onPress={showLiveSession}
             />
           )}
           <MenuItem

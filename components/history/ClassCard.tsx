@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { calculateClassResults } from "../../src/review/classResults";
@@ -14,10 +14,8 @@ export function ClassCard({
   ...period
 }: PeriodProps & { entries: HistoryEntry[] }): ReactElement {
   const { t } = useTranslation();
-  const { scoredCount, passCount, unscoredCount, missedItems, errors } = useMemo(
-    () => calculateClassResults(entries),
-    [entries],
-  );
+  const { scoredCount, passCount, unscoredCount, missedItems, errors } =
+    calculateClassResults(entries);
 
   return (
     <PeriodCard

@@ -1,19 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { lazy, type ReactElement, type ReactNode, Suspense } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
-import { createStylesHook, useTheme } from "../../src/ui/appearance";
+import { useTheme } from "../../src/ui/appearance";
 import { SPACING } from "../../src/ui/tokens";
 import { useDeleteSession } from "../review/useDeleteSession";
-import { AppText } from "../ui/AppText";
-import { FontScaleLimit } from "../ui/FontScaleLimit";
-import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
+
+/** Nothing else needs Gesture Handler and Reanimated, so they load after the first rows are drawn. */
+const SwipeToDelete = lazy(() => import("./SwipeToDelete"));
 
 interface Props {
   sessionId: string;
-  /** The list keeps one row swiped at most. */
   isSwiped: boolean;
   onSwipeChange: (sessionId: string, isSwiped: boolean) => void;
   children: ReactNode;
@@ -27,68 +24,38 @@ export function DeletableRow({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { onSolid } = useTheme().tones.danger;
+  const theme = useTheme();
   const navigation = useNavigation();
   const deleteSession = useDeleteSession();
-  const swipeable = useRef<SwipeableMethods>(null);
-  useEffect(() => {
-    const row = swipeable.current;
-    return isSwiped ? () => row?.close() : undefined;
-  }, [isSwiped]);
 
   async function requestDeletion(): Promise<void> {
-    if (!(await deleteSession(sessionId))) swipeable.current?.close();
+    if (!(await deleteSession(sessionId))) onSwipeChange(sessionId, false);
   }
 
   function openReview(): void {
     if (!isSwiped) navigation.navigate("SessionReview", { sessionId });
   }
 
-  function renderDeleteAction(): ReactElement {
-    return (
-      <View style={styles.actionArea}>
-        {isSwiped && (
-          <Touchable style={styles.action} onPress={requestDeletion}>
-            <Icon name="trash-outline" color={onSolid} />
-            <FontScaleLimit maxScale={1.5}>
-              <AppText variant="footnote" weight="bold" color={onSolid}>
-                {t("common.delete")}
-              </AppText>
-            </FontScaleLimit>
-          </Touchable>
-        )}
-      </View>
-    );
-  }
+  const row = (
+    <Touchable
+      accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
+      onAccessibilityAction={requestDeletion}
+      style={{ backgroundColor: theme.surface, paddingHorizontal: SPACING.lg }}
+      onPress={openReview}
+    >
+      {children}
+    </Touchable>
+  );
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => onSwipeChange(sessionId, true)}
-      onSwipeableClose={() => onSwipeChange(sessionId, false)}
-    >
-      <Touchable
-        accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
-        onAccessibilityAction={requestDeletion}
-        style={styles.row}
-        onPress={openReview}
+    <Suspense fallback={row}>
+      <SwipeToDelete
+        isSwiped={isSwiped}
+        onSwipeChange={(isOpen) => onSwipeChange(sessionId, isOpen)}
+        onDelete={requestDeletion}
       >
-        {children}
-      </Touchable>
-    </Swipeable>
+        {row}
+      </SwipeToDelete>
+    </Suspense>
   );
 }
-
-const useStyles = createStylesHook(({ theme }) => ({
-  row: { backgroundColor: theme.surface, paddingHorizontal: SPACING.lg },
-  actionArea: { width: 88 },
-  action: {
-    alignItems: "center",
-    backgroundColor: theme.tones.danger.solid,
-    flex: 1,
-    justifyContent: "center",
-  },
-}));

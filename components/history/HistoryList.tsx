@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList } from "react-native";
 import { describeDay, groupByDay } from "../../src/review/historyDays";
@@ -23,10 +23,11 @@ export function HistoryList({ entries, unreadableIds, header }: Props): ReactEle
   const contentPadding = useContentPadding(false);
   const todayNumber = useTodayNumber();
   const [swipedId, setSwipedId] = useState<string | null>(null);
-  const sections = useMemo(
-    () => groupByDay(entries).map((data) => ({ data, key: data[0].id, firstEntry: data[0] })),
-    [entries],
-  );
+  const sections = groupByDay(entries).map((data) => ({
+    data,
+    key: data[0].id,
+    firstEntry: data[0],
+  }));
 
   function handleSwipeChange(sessionId: string, isSwiped: boolean): void {
     if (isSwiped) setSwipedId(sessionId);

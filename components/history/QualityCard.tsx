@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { HistoryEntry } from "../../src/review/historyEntry";
 import { calculateQuality } from "../../src/review/qualityFigures";
@@ -21,10 +21,7 @@ export function QualityCard({
   ...period
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { arrestCount, roscCount, medianCcfPercent, ccfTrend, tallies } = useMemo(
-    () => calculateQuality(entries),
-    [entries],
-  );
+  const { arrestCount, roscCount, medianCcfPercent, ccfTrend, tallies } = calculateQuality(entries);
 
   return (
     <PeriodCard

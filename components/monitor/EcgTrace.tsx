@@ -1,18 +1,17 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedProps,
-  useAnimatedStyle,
-  useDerivedValue,
-  useReducedMotion,
-} from "react-native-reanimated";
+import { Animated, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { createSweepPath, type SweepFrame } from "../../src/ecg/sweep";
+import {
+  createSweepPath,
+  type Signal,
+  type SignalSegment,
+  type SweepFrame,
+} from "../../src/ecg/sweep";
 import { joinTextParts } from "../../src/format/joinTextParts";
+import { useAppearance } from "../../src/ui/appearance";
 import { MONITOR_COLORS } from "../../src/ui/monitorColors";
-import { type SweepSignal, useSweep } from "./useSweep";
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+import { useSweep } from "./useSweep";
 
 const ERASE_GAP_WIDTH = 14;
 const SWEEP_SECONDS = { phone: 5, wide: 7 };
@@ -25,19 +24,16 @@ const STROKE = {
 } as const;
 
 /** An ECG that sweeps across the space it is given. Under Reduce Motion it is a still strip. */
-export function EcgTrace({ signal }: { signal: SweepSignal }): ReactElement {
+export function EcgTrace({ signal }: { signal: Signal }): ReactElement {
   const { t } = useTranslation();
-  const Trace = useReducedMotion() ? StillTrace : SweepingTrace;
+  const Trace = useAppearance().isMotionReduced ? StillTrace : SweepingTrace;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const { width, height } = size;
-  const frame = useMemo(
-    () => ({
-      width,
-      height,
-      sweepSeconds: SWEEP_SECONDS[width < MIN_WIDE_WIDTH ? "phone" : "wide"],
-    }),
-    [width, height],
-  );
+  const frame = {
+    width,
+    height,
+    sweepSeconds: SWEEP_SECONDS[width < MIN_WIDE_WIDTH ? "phone" : "wide"],
+  };
   const description = signal.hasCompressions
     ? t("monitor.compressions")
     : joinTextParts([
@@ -61,7 +57,7 @@ export function EcgTrace({ signal }: { signal: SweepSignal }): ReactElement {
 }
 
 interface TraceProps {
-  signal: SweepSignal;
+  signal: Signal;
   frame: SweepFrame;
 }
 
@@ -73,38 +69,43 @@ function StillTrace({ signal, frame }: TraceProps): ReactElement {
   );
 }
 
-/** The current sweep covers the previous one up to the cursor, so a frame moves two views and draws nothing. */
-function SweepingTrace({ signal, frame }: TraceProps): ReactElement {
+function SweepingTrace({ signal, frame }: TraceProps): ReactElement[] {
+  const { position, sweepIndex, segments } = useSweep(signal, frame.sweepSeconds);
+  return [sweepIndex - 1, sweepIndex, sweepIndex + 1].map((index) => (
+    <SweepLayer key={index} index={index} position={position} segments={segments} frame={frame} />
+  ));
+}
+
+interface LayerProps {
+  index: number;
+  position: Animated.Value;
+  segments: SignalSegment[];
+  frame: SweepFrame;
+}
+
+/** A sweep covers the previous one up to the cursor, so a frame moves two views and draws nothing. */
+function SweepLayer({ index, position, segments, frame }: LayerProps): ReactElement {
   const { width, height } = frame;
-  const { position, paths } = useSweep(signal, frame);
-  const sweepIndex = useDerivedValue(() => Math.floor(position.get()));
-  const previousPath = useAnimatedProps(() => ({ d: paths.get()[sweepIndex.get() - 1] ?? "M0 0" }));
-  const currentPath = useAnimatedProps(() => ({ d: paths.get()[sweepIndex.get()] ?? "M0 0" }));
-  const coverShift = useAnimatedStyle(() => ({
-    transform: [{ translateX: ((position.get() % 1) - 1) * width }],
-  }));
-  const contentShift = useAnimatedStyle(() => ({
-    transform: [{ translateX: (1 - (position.get() % 1)) * width }],
-  }));
+  const coverWidth = width + ERASE_GAP_WIDTH;
+  const coverShift = position.interpolate({
+    inputRange: [index - ERASE_GAP_WIDTH / width, index + 1],
+    outputRange: [-coverWidth, 0],
+    extrapolate: "clamp",
+  });
 
   return (
-    <>
-      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-        <AnimatedPath animatedProps={previousPath} {...STROKE} />
-      </Svg>
-      <Animated.View
-        testID="sweep-cover"
-        style={[styles.cover, { width: width + ERASE_GAP_WIDTH }, coverShift]}
-      >
-        <View style={[styles.trace, { width }]}>
-          <Animated.View style={contentShift}>
-            <Svg width={width} height={height}>
-              <AnimatedPath animatedProps={currentPath} {...STROKE} />
-            </Svg>
-          </Animated.View>
-        </View>
-      </Animated.View>
-    </>
+    <Animated.View
+      testID="sweep-cover"
+      style={[styles.cover, { width: coverWidth, transform: [{ translateX: coverShift }] }]}
+    >
+      <View style={[styles.trace, { width }]}>
+        <Animated.View style={{ transform: [{ translateX: Animated.multiply(coverShift, -1) }] }}>
+          <Svg width={width} height={height}>
+            <Path d={createSweepPath(segments, index, frame)} {...STROKE} />
+          </Svg>
+        </Animated.View>
+      </View>
+    </Animated.View>
   );
 }
 

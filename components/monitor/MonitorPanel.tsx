@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import type { Signal } from "../../src/ecg/sweep";
 import { useTheme } from "../../src/ui/appearance";
 import { MONITOR_COLORS } from "../../src/ui/monitorColors";
 import { RADII, SPACING } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Stack";
 import { EcgTrace } from "./EcgTrace";
-import type { SweepSignal } from "./useSweep";
 
 interface Props {
-  signal: SweepSignal;
+  signal: Signal;
   /** Sits at the top left, opposite the mark that the monitor is simulated. */
   heading: ReactNode;
   style?: StyleProp<ViewStyle>;

@@ -1,101 +1,54 @@
-import { useCallback, useEffect, useRef } from "react";
-import {
-  cancelAnimation,
-  Easing,
-  type SharedValue,
-  useAnimatedReaction,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
-import {
-  createSweepPath,
-  type Signal,
-  type SignalSegment,
-  type SweepFrame,
-} from "../../src/ecg/sweep";
-import { HOUR_MS, SECOND_MS } from "../../src/time/time";
-/** The clock runs as one animation, so no time is lost between sweeps. */
-const CLOCK_DURATION_MS = 24 * HOUR_MS;
+import { useEffect, useState } from "react";
+import { Animated } from "react-native";
+import { shallowEqual } from "react-redux";
+import { appendSegment, type Signal, type SignalSegment } from "../../src/ecg/sweep";
+import { useServices } from "../../src/services/ServicesContext";
+import { SECOND_MS } from "../../src/time/time";
+import { runLinearAnimation } from "../../src/ui/runLinearAnimation";
 
-export interface SweepSignal extends Signal {
-  /** Each increase draws a shock's deflection. */
-  shockCount?: number;
-}
+/** The animation runs this far ahead, so a busy JavaScript thread does not stop the cursor. */
+const ANIMATED_SWEEP_COUNT = 2;
 
 interface Sweep {
-  /** Counts sweeps. Its fraction is the cursor's place on the screen. */
-  position: SharedValue<number>;
-  /** The paths of the previous, current and next sweeps, by index. */
-  paths: SharedValue<Record<number, string>>;
+  /** Counts sweeps on the UI thread. Its fraction is the cursor's position on the screen. */
+  position: Animated.Value;
+  sweepIndex: number;
+  /** What the cursor has already passed keeps the signal that it had. */
+  segments: SignalSegment[];
 }
 
-/**
- * Runs the cursor on the UI thread. JavaScript draws one sweep ahead, and draws again when `signal`
- * changes. What the cursor has already passed keeps the signal that it had.
- */
-export function useSweep(signal: SweepSignal, frame: SweepFrame): Sweep {
-  const { stripId, rateBpm, gain, hasCompressions, spikeRateBpm, shockCount = 0 } = signal;
-  const position = useSharedValue(0);
-  const paths = useSharedValue<Record<number, string>>({});
-  const history = useRef<(SignalSegment & { shockCount: number })[]>([]);
+export function useSweep(signal: Signal, sweepSeconds: number): Sweep {
+  const { clock } = useServices();
+  const [startMs] = useState(() => clock.getReading().monotonicMs);
+  const [position] = useState(() => new Animated.Value(0));
+  const [sweepIndex, setSweepIndex] = useState(0);
+  const [drawnSignal, setDrawnSignal] = useState(signal);
+  const [segments, setSegments] = useState([{ ...signal, startSeconds: -Infinity }]);
 
-  const drawSweeps = useCallback(
-    (sweepIndex: number) => {
-      const oldestSeconds = (sweepIndex - 1) * frame.sweepSeconds;
-      history.current = history.current.filter(
-        (_, index, segments) => (segments[index + 1]?.startSeconds ?? Infinity) > oldestSeconds,
-      );
-      const indexes = [sweepIndex - 1, sweepIndex, sweepIndex + 1];
-      paths.set(
-        Object.fromEntries(
-          indexes.map((index) => [index, createSweepPath(history.current, index, frame)]),
-        ),
-      );
-    },
-    [frame, paths],
-  );
+  if (!shallowEqual(signal, drawnSignal)) {
+    setDrawnSignal(signal);
+    setSegments(
+      appendSegment(segments, signal, (clock.getReading().monotonicMs - startMs) / SECOND_MS),
+    );
+  }
 
   useEffect(() => {
-    const previous = history.current.at(-1);
-    const nowSeconds = position.get() * frame.sweepSeconds;
-    history.current.push({
-      stripId,
-      rateBpm,
-      gain,
-      hasCompressions,
-      spikeRateBpm,
-      shockCount,
-      startSeconds: previous ? nowSeconds : -Infinity,
-      shockSeconds:
-        previous && shockCount > previous.shockCount ? nowSeconds : previous?.shockSeconds,
+    const sweepMs = sweepSeconds * SECOND_MS;
+    const getPosition = (): number => (clock.getReading().monotonicMs - startMs) / sweepMs;
+    const stopAnimation = runLinearAnimation(position, {
+      from: getPosition(),
+      by: ANIMATED_SWEEP_COUNT,
+      durationMs: ANIMATED_SWEEP_COUNT * sweepMs,
     });
-    drawSweeps(Math.floor(position.get()));
-  }, [
-    stripId,
-    rateBpm,
-    gain,
-    hasCompressions,
-    spikeRateBpm,
-    shockCount,
-    frame,
-    position,
-    drawSweeps,
-  ]);
+    const timeout = setTimeout(
+      () => setSweepIndex(Math.max(sweepIndex + 1, Math.floor(getPosition()))),
+      (sweepIndex + 1 - getPosition()) * sweepMs,
+    );
+    return () => {
+      stopAnimation();
+      clearTimeout(timeout);
+    };
+  }, [clock, position, startMs, sweepIndex, sweepSeconds]);
 
-  useEffect(() => {
-    const sweepCount = CLOCK_DURATION_MS / SECOND_MS / frame.sweepSeconds;
-    position.set(withTiming(sweepCount, { duration: CLOCK_DURATION_MS, easing: Easing.linear }));
-    return () => cancelAnimation(position);
-  }, [frame, position]);
-
-  useAnimatedReaction(
-    () => Math.floor(position.get()),
-    (sweepIndex, previousIndex) => {
-      if (previousIndex !== null && sweepIndex !== previousIndex)
-        scheduleOnRN(drawSweeps, sweepIndex);
-    },
-  );
-
-  return { position, paths };
+  return { position, sweepIndex, segments };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -17,10 +17,7 @@ export function EcgStrip({ stripId, tone = "primary", height = 52 }: Props): Rea
   const { t } = useTranslation();
   const color = useTheme().tones[tone].text;
   const [width, setWidth] = useState(0);
-  const path = useMemo(
-    () => (width > 0 ? createStripPath(stripId, width, height) : null),
-    [stripId, width, height],
-  );
+  const path = width > 0 ? createStripPath(stripId, width, height) : null;
   return (
     <View
       accessible

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -12,13 +11,14 @@ import { logEvent, logRhythm } from "../../src/store/thunks/eventThunks";
 import type { Tone } from "../../src/ui/themes";
 import { PromptButton } from "../live/PromptButton";
 import { PromptCard } from "../live/PromptCard";
+import { useShowLiveSession } from "../session/useShowLiveSession";
 import { useShowPosition } from "./useProtocolNavigation";
 
 /** Leads a step that does not fit the phase on record, with the one tap that would make it fit. */
 export function PhaseNotice({ position }: { position: ProtocolPosition }): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const showLiveSession = useShowLiveSession();
   const showPosition = useShowPosition();
   const patient = useAppSelector(selectProtocolPatient);
   const mismatchId = patient && findPhaseMismatch(patient, position);
@@ -34,7 +34,7 @@ export function PhaseNotice({ position }: { position: ProtocolPosition }): React
   }
 
   function openLiveSession(): void {
-    navigation.navigate("LiveSession", undefined, { pop: true });
+    showLiveSession();
   }
 
   function logPulseLoss(): void {

@@ -4,9 +4,10 @@ import { StyleSheet } from "react-native";
 import { isReadingOnly } from "../../src/protocols/currentStep";
 import { getNode } from "../../src/protocols/protocols";
 import type { ProtocolPosition } from "../../src/record/sessionRecord";
-import { useAppSelector } from "../../src/store/hooks";
+import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectProtocolPatient } from "../../src/store/selectors/protocolSelectors";
-import { useRequestSession } from "../session/useStartSession";
+import { startSession } from "../../src/store/thunks/sessionThunks";
+import { useConfirmNewSession } from "../session/useStartSession";
 import { Button, type ButtonProps } from "../ui/Button";
 import { useShowPosition } from "./useProtocolNavigation";
 
@@ -21,14 +22,17 @@ interface Props extends Pick<
 /** Logs from a step. With no session it starts one, and says so. A step being read has none. */
 export function StepLogButton({ position, onLog, ...button }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const requestSession = useRequestSession();
+  const dispatch = useAppDispatch();
+  const confirmNewSession = useConfirmNewSession();
   const showPosition = useShowPosition();
   const patient = useAppSelector(selectProtocolPatient);
   if (patient && isReadingOnly(patient, position)) return null;
 
   async function handlePress(): Promise<void> {
-    const { hasPulse } = getNode(position.nodeId).section;
-    if (!patient && !(await requestSession({ hasPulse }))) return;
+    if (!patient) {
+      if (!(await confirmNewSession())) return;
+      dispatch(startSession({ hasPulse: getNode(position.nodeId).section.hasPulse }));
+    }
     showPosition(position);
     onLog();
   }

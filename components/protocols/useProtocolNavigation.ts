@@ -12,6 +12,7 @@ import {
   selectPhase,
 } from "../../src/store/selectors/sessionSelectors";
 import { answerProtocolStep, saveProtocolPosition } from "../../src/store/thunks/protocolThunks";
+import { useShowLiveSession } from "../session/useShowLiveSession";
 
 /**
  * Returns a function that shows a protocol step. The position goes into the record if it is the
@@ -33,7 +34,7 @@ export function useShowPosition(): (position: ProtocolPosition) => void {
 /** Returns a function that answers a step. The loss of a pulse also opens the Live Session. */
 export function useAnswerStep(): (position: ProtocolPosition, option: NodeOption) => void {
   const store = useAppStore();
-  const navigation = useNavigation();
+  const showLiveSession = useShowLiveSession();
   const showPosition = useShowPosition();
 
   return (position, option) => {
@@ -41,7 +42,7 @@ export function useAnswerStep(): (position: ProtocolPosition, option: NodeOption
     showPosition(store.dispatch(answerProtocolStep(position, option)));
     const startsArrest = previousPhase !== "arrest" && selectPhase(store.getState()) === "arrest";
     if (startsArrest && getNode(position.nodeId).protocolId !== "cardiacArrest") {
-      navigation.navigate("LiveSession", undefined, { pop: true });
+      showLiveSession();
     }
   };
 }

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { type ReactElement, useMemo, useRef } from "react";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { describeNumberedRow } from "../../src/format/describeAnnotations";
@@ -35,12 +35,8 @@ export function ReviewList({ record, onNotesValidityChange }: Props): ReactEleme
   const handleNotesLayout = useScrollAboveKeyboard(list);
   const { session, events, corrections } = record;
   // The record changes on each keystroke in the notes, and its entries do not.
-  const items = useMemo(
-    () =>
-      groupEventRows(getEventRows({ events, corrections })).flatMap((group) =>
-        group.data.map((row, rowIndex) => ({ group, row, rowIndex })),
-      ),
-    [events, corrections],
+  const items = groupEventRows(getEventRows({ events, corrections })).flatMap((group) =>
+    group.data.map((row, rowIndex) => ({ group, row, rowIndex })),
   );
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -36,6 +35,7 @@ import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Stack";
 import { Touchable } from "../ui/Touchable";
 import { TimedRegion } from "./TimedRegion";
+import { useShowLiveSession } from "./useShowLiveSession";
 
 const ALERT_TONES: Partial<Record<BarStatus["kind"], Tone>> = {
   shock: "warning",
@@ -70,7 +70,7 @@ function selectActionKey(state: RootState): string | boolean {
 function StatusBarContent(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const showLiveSession = useShowLiveSession();
   const elapsedMs = useAppSelector(selectDisplayedElapsedMs);
   const status = useAppSelector(selectBarStatus, shallowEqual);
   const [dueRegimenId] = useAppSelector(selectDueRegimenIds, shallowEqual);
@@ -97,7 +97,7 @@ function StatusBarContent(): ReactElement {
           .filter(Boolean)
           .join(", ")}
         style={styles.link}
-        onPress={() => navigation.navigate("LiveSession", undefined, { pop: true })}
+        onPress={showLiveSession}
       >
         <Column>
           {trainingText && (

@@ -1,40 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useAppStore } from "../../src/store/hooks";
+import { useAppDispatch, useAppStore } from "../../src/store/hooks";
 import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
 import { type SessionOptions, startSession } from "../../src/store/thunks/sessionThunks";
 import { useConfirmation } from "../ui/ConfirmationProvider";
+import { useShowLiveSession } from "./useShowLiveSession";
 
 /** Returns a function that starts and shows a session, and first asks if one is open. */
 export function useStartSession(): (options?: SessionOptions) => Promise<void> {
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const requestSession = useRequestSession();
+  const showLiveSession = useShowLiveSession();
+  const confirmNewSession = useConfirmNewSession();
 
   return async (options) => {
-    if (!(await requestSession(options))) return;
+    if (!(await confirmNewSession())) return;
+    dispatch(startSession(options));
     if (navigation.canGoBack()) navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
-    navigation.navigate("LiveSession");
+    showLiveSession();
   };
 }
 
-/** Like `useStartSession`, without leaving the screen. It resolves with whether one started. */
-export function useRequestSession(): (options?: SessionOptions) => Promise<boolean> {
+/** Returns a function that resolves with whether a session may start. It asks only if one is open. */
+export function useConfirmNewSession(): () => Promise<boolean> {
   const { t } = useTranslation();
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
 
-  return async (options) => {
-    if (selectHasOpenSession(store.getState())) {
-      const answer = await requestConfirmation({
-        icon: "stop-circle-outline",
-        tone: "danger",
-        title: t("confirmations.replaceSession.title"),
-        message: t("confirmations.replaceSession.message"),
-        confirmLabel: t("confirmations.replaceSession.confirm"),
-      });
-      if (answer === "cancel") return false;
-    }
-    store.dispatch(startSession(options));
-    return true;
+  return async () => {
+    if (!selectHasOpenSession(store.getState())) return true;
+    const answer = await requestConfirmation({
+      icon: "stop-circle-outline",
+      tone: "danger",
+      title: t("confirmations.replaceSession.title"),
+      message: t("confirmations.replaceSession.message"),
+      confirmLabel: t("confirmations.replaceSession.confirm"),
+    });
+    return answer !== "cancel";
   };
 }

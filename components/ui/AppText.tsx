@@ -1,4 +1,4 @@
-import { Children, type ReactElement } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
 import { attachUnits } from "../../src/format/attachUnits";
 import { useAppearance } from "../../src/ui/appearance";
@@ -51,7 +51,11 @@ export function AppText({
   };
   return (
     <Text allowFontScaling={false} style={[textStyle, style]} {...props}>
-      {Children.map(children, (child) => (typeof child === "string" ? attachUnits(child) : child))}
+      {Array.isArray(children) ? Children.map(children, formatChild) : formatChild(children)}
     </Text>
   );
+}
+
+function formatChild(child: ReactNode): ReactNode {
+  return typeof child === "string" ? attachUnits(child) : child;
 }

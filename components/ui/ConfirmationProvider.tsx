@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, useCallback, useState } from "react";
+import { createContext, type ReactElement, type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
 import { useRequiredContext } from "../../src/ui/useRequiredContext";
 import {
@@ -21,10 +21,10 @@ const ConfirmationContext = createContext<RequestConfirmation | null>(null);
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactElement {
   const [request, setRequest] = useState<PendingRequest | null>(null);
 
-  const requestConfirmation = useCallback<RequestConfirmation>((confirmation) => {
+  const requestConfirmation: RequestConfirmation = (confirmation) => {
     Keyboard.dismiss();
     return new Promise((resolve) => setRequest({ confirmation, resolve }));
-  }, []);
+  };
 
   function handleAnswer(answer: ConfirmationAnswer): void {
     setRequest(null);

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { AppearanceContext, useAppearance } from "../../src/ui/appearance";
 
 interface Props {
@@ -14,13 +14,10 @@ export function FontScaleLimit({ minScale = 0, maxScale, children }: Props): Rea
     Math.min(appearance.fontScale, maxScale * Math.min(appearance.windowScale, 1)),
     minScale,
   );
-  const limitedAppearance = useMemo(
-    () => ({
-      ...appearance,
-      fontScale,
-      isLargeText: false,
-    }),
-    [appearance, fontScale],
-  );
+  // Style sheets are cached by appearance, so an unchanged one is passed on as it is.
+  const isUnchanged = fontScale === appearance.fontScale && !appearance.isLargeText;
+  const limitedAppearance = isUnchanged
+    ? appearance
+    : { ...appearance, fontScale, isLargeText: false };
   return <AppearanceContext value={limitedAppearance}>{children}</AppearanceContext>;
 }

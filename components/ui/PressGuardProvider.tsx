@@ -66,7 +66,7 @@ export function useGuardedView(viewKey?: string): void {
   const { guard } = usePressGuard();
   useLayoutEffect(() => {
     guard.noteViewOpened(clock.getReading().monotonicMs);
-    return () => guard.noteViewClosed(clock.getReading().monotonicMs);
+    return () => guard.noteViewRevealed(clock.getReading().monotonicMs);
   }, [clock, guard, viewKey]);
 }
 

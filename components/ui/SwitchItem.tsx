@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { Animated, View } from "react-native";
 import { createStylesHook } from "../../src/ui/appearance";
-import { RADII, TRANSITION_MS } from "../../src/ui/tokens";
+import { RADII } from "../../src/ui/tokens";
 import { ItemLayout, type ItemLayoutProps } from "./ItemLayout";
 import { Touchable } from "./Touchable";
+import { useEasedValue } from "./useEasedValue";
 
 const THUMB_TRAVEL = 20;
 
@@ -16,12 +16,10 @@ interface Props extends Pick<ItemLayoutProps, "icon" | "title" | "subtitle"> {
 /** The whole row is the switch, so a gloved finger cannot miss it. */
 export function SwitchItem({ isOn, onChange, ...layout }: Props): ReactElement {
   const styles = useStyles();
-  const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
-  }));
+  const translateX = useEasedValue(isOn ? THUMB_TRAVEL : 0);
   const track = (
     <View style={[styles.track, isOn && styles.trackOn]}>
-      <Animated.View style={[styles.thumb, thumbPosition]} />
+      <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
     </View>
   );
   return (

@@ -17,6 +17,8 @@ export interface Signal {
   hasCompressions?: boolean;
   /** The rate of pacing spikes that do not capture. */
   spikeRateBpm?: number;
+  /** Each increase draws a shock's deflection. */
+  shockCount?: number;
 }
 
 /** A signal from `startSeconds` until the next segment starts. */
@@ -30,6 +32,20 @@ export interface SweepFrame {
   width: number;
   height: number;
   sweepSeconds: number;
+}
+
+/** Returns `segments` with `signal` taking over at `startSeconds`. */
+export function appendSegment(
+  segments: SignalSegment[],
+  signal: Signal,
+  startSeconds: number,
+): SignalSegment[] {
+  const previous = segments.at(-1);
+  const isShock = (signal.shockCount ?? 0) > (previous?.shockCount ?? 0);
+  return [
+    ...segments,
+    { ...signal, startSeconds, shockSeconds: isShock ? startSeconds : previous?.shockSeconds },
+  ];
 }
 
 /** Returns the SVG path of one pass across the screen. Sweep 0 starts at 0 s. */

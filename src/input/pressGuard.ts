@@ -31,7 +31,8 @@ export interface PressGuard {
   /** Tells whether `press` was aimed at its control. If so, it guards the presses that follow. */
   acceptPress(press: Press): boolean;
   noteViewOpened(timeMs: number): void;
-  noteViewClosed(timeMs: number): void;
+  /** For controls that were already mounted, but covered or hidden. */
+  noteViewRevealed(timeMs: number): void;
   /** Marks the last accepted press as one that logged. */
   noteEntryLogged(): void;
 }
@@ -39,13 +40,13 @@ export interface PressGuard {
 export function createPressGuard(): PressGuard {
   let recentPresses: (Press & { hasLogged: boolean })[] = [];
   let viewOpenedMs = -Infinity;
-  let viewClosedMs = -Infinity;
+  let viewRevealedMs = -Infinity;
 
   function isSecondTap(earlier: (typeof recentPresses)[number], press: Press): boolean {
     const gapMs = press.startMs - earlier.endMs;
     if (earlier.controlId === press.controlId && gapMs < DOUBLE_TAP_MS) return true;
 
-    const hasAppeared = Math.max(press.mountedAtMs, viewOpenedMs, viewClosedMs) >= earlier.endMs;
+    const hasAppeared = Math.max(press.mountedAtMs, viewOpenedMs, viewRevealedMs) >= earlier.endMs;
     if (!hasAppeared || !isNear(earlier, press)) return false;
     if (earlier.hasLogged) return gapMs < AFTER_ENTRY_MS;
     // A view that the earlier tap opened has its own, shorter guard.
@@ -65,8 +66,8 @@ export function createPressGuard(): PressGuard {
     noteViewOpened(timeMs) {
       viewOpenedMs = timeMs;
     },
-    noteViewClosed(timeMs) {
-      viewClosedMs = timeMs;
+    noteViewRevealed(timeMs) {
+      viewRevealedMs = timeMs;
     },
     noteEntryLogged() {
       const lastPress = recentPresses.at(-1);

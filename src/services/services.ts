@@ -89,6 +89,8 @@ export interface Accessibility {
   getFontScale(): number;
   /** Returns the function that removes `listener`. */
   addFontScaleListener(listener: () => void): () => void;
+  /** Reports the present setting too. Returns the function that removes `listener`. */
+  addReduceMotionListener(listener: (isMotionReduced: boolean) => void): () => void;
 }
 
 /** Everything that the app needs from the device. An entry point hands in one implementation. */

@@ -13,6 +13,7 @@ interface Appearance {
   fontScale: number;
   /** Layouts that sit side by side at the default text size stack when this is true. */
   isLargeText: boolean;
+  isMotionReduced: boolean;
 }
 
 export const AppearanceContext = createContext<Appearance | null>(null);

@@ -4,16 +4,19 @@ import { test } from "./support/previewTest";
 const RUN = { session: { scenarioId: "stableSvt", script: "0:00 pulse", duration: "0:10" } };
 
 function readCursor(page) {
-  return page.getByTestId("sweep-cover").evaluate((cover) => {
-    const trace = cover.parentElement.getBoundingClientRect();
-    return 1 + (cover.getBoundingClientRect().left - trace.left) / trace.width;
-  });
+  return page
+    .getByTestId("sweep-cover")
+    .nth(1)
+    .evaluate((cover) => {
+      const trace = cover.parentElement.getBoundingClientRect();
+      return 1 + (cover.getBoundingClientRect().left - trace.left) / trace.width;
+    });
 }
 
 test("the cursor crosses two fifths of the monitor in 2 s", async ({ app, page }) => {
   await app.openApp(RUN);
   await app.tapControl("Show the monitor");
-  await page.getByTestId("sweep-cover").waitFor({ state: "attached" });
+  await page.getByTestId("sweep-cover").nth(1).waitFor({ state: "attached" });
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await page.clock.runFor(100);
   const start = await readCursor(page);

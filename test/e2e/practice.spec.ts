@@ -128,6 +128,7 @@ async function findDrillAnswer({ page, t }) {
   const stripId = Object.keys(STRIPS).find((id) => t(`strips.${id}`) === description);
   const isPulseless = await page
     .getByText(new RegExp(`^${t("answers.noPulse.label")}`))
+    .filter({ visible: true })
     .isVisible();
   return t(`drill.rhythms.${stripId === "monomorphicVt" && isPulseless ? "pvt" : stripId}.name`);
 }

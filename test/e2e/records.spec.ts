@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { parse } from "csv-parse/sync";
+import { swipeRowLeft } from "./catalog/steps";
 import { test } from "./support/previewTest";
-import { swipeRowLeft } from "./support/screenCatalog";
 
 test("a History row can be swiped away", async ({ app, page }) => {
   await app.openApp({ query: "samples" });

@@ -1,8 +1,8 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import { openScreen, SCREEN_CATALOG } from "./catalog/screenCatalog";
 import { findLayoutDefects } from "./support/findLayoutDefects";
 import { test } from "./support/previewTest";
-import { openScreen, SCREEN_CATALOG } from "./support/screenCatalog";
 
 /** Roles, names and colors depend on the language and the theme, and not on any size. */
 const AXE_PROJECT_NAMES = ["audit-en", "audit-zh-dark"];

@@ -52,7 +52,7 @@ it.each([
 
 it("ignores the control that a closing sheet uncovers under the finger", () => {
   guard.acceptPress(createPress("keepOpen", 0));
-  guard.noteViewClosed(0);
+  guard.noteViewRevealed(0);
 
   expect(guard.acceptPress(createPress("cpr", 600))).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { parseTime } from "../../dev/samples/eventScript";
-import { createSweepPath } from "../../src/ecg/sweep";
+import { appendSegment, createSweepPath } from "../../src/ecg/sweep";
 import { getExaminedCondition, getMonitorState } from "../../src/megacode/monitorState";
 import { STAGES } from "../../src/megacode/stages";
 import { getPatientState } from "../../src/session/timeline";
@@ -81,4 +81,23 @@ it.each([
   ["rosc", "0:00 on, 1:55 rosc", 41],
 ])('shows %s after "%s" with an EtCO2 of %i', (stageId, script, expected) => {
   expect(getStageMonitorState(stageId, script, "2:00").etco2MmHg).toBe(expected);
+});
+
+describe("a change of signal", () => {
+  const VF = { stripId: "vf", rateBpm: null, gain: 1, shockCount: 0 };
+  const AFTER_SHOCK = appendSegment([{ ...VF, startSeconds: 0 }], { ...VF, shockCount: 1 }, 12);
+
+  it("starts a deflection when the shock count rises", () => {
+    expect(AFTER_SHOCK.at(-1).shockSeconds).toBe(12);
+  });
+
+  it("keeps the time of the last deflection otherwise", () => {
+    const segments = appendSegment(
+      AFTER_SHOCK,
+      { ...VF, shockCount: 1, hasCompressions: true },
+      13,
+    );
+
+    expect(segments.at(-1).shockSeconds).toBe(12);
+  });
 });

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildRecord } from "../../dev/samples/buildRecord";
+import { HOUR_MS } from "../../src/time/time";
 import { createFakeDevice } from "../support/fakeDevice";
 import {
+  advanceMs,
   launchApp,
   openTab,
   pressControl,
@@ -135,4 +137,25 @@ it("names the session that it asks to delete", async () => {
   fireEvent(screen.getByRole("button", { name: "PEA arrest" }), "accessibilityAction");
 
   expect(screen.getByText("Delete “PEA arrest” of 1 Nov 2026, 13:00?")).toBeOnTheScreen();
+});
+
+it("dates a session as yesterday's when the app returns after midnight", async () => {
+  const device = await launchApp(
+    createFakeDevice({
+      records: [
+        buildRecord({
+          startedAt: "2027-01-09T05:00:00.000Z",
+          script: "0:00 on",
+          outcome: "terminated",
+        }),
+      ],
+    }),
+  );
+  await openTab("History");
+  act(() => device.setForeground(false));
+  device.shiftWallClock(24 * HOUR_MS);
+  act(() => device.setForeground(true));
+  await advanceMs(0);
+
+  expect(screen.getByText("Yesterday")).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
+import { openScreen, SCREEN_CATALOG } from "../e2e/catalog/screenCatalog";
 import { test } from "../e2e/support/previewTest";
-import { openScreen, SCREEN_CATALOG } from "../e2e/support/screenCatalog";
 
 for (const screenName of Object.keys(SCREEN_CATALOG)) {
   test(screenName, async ({ app }, { project }) => {

@@ -81,6 +81,7 @@ export function createFakeDevice({ settings = {}, records = [] } = {}) {
         announceText: (text) => void device.announcements.push(text),
         getFontScale: () => 1,
         addFontScaleListener: () => () => {},
+        addReduceMotionListener: () => () => {},
       },
       clock: {
         getReading: () => ({

@@ -1,0 +1,52 @@
+import {
+  createPractice,
+  MEGACODE_ARREST,
+  MEGACODE_RUN,
+  PRACTICE_RUN,
+  SAMPLES,
+  UNSCORED,
+} from "./launchOptions";
+import { answerDrill, openLastSession, openTab, tapText, waitForText } from "./steps";
+
+export const TRAINING_SCREENS = {
+  "live-megacode": [MEGACODE_RUN],
+  "sheet-stage": [MEGACODE_RUN, "scenarios.stages.sinusBradycardia.short"],
+  "sheet-stage-cause": [
+    MEGACODE_RUN,
+    "scenarios.stages.sinusBradycardia.short",
+    waitForText("scenarios.cases.sinusBradycardia.treatment"),
+  ],
+  "sheet-rubric": [MEGACODE_ARREST, tapText("Student 4")],
+  "sheet-drug-megacode": [MEGACODE_ARREST, "session.drug"],
+  "sheet-end-megacode": [MEGACODE_RUN, "session.end"],
+  "live-megacode-pause": [MEGACODE_ARREST, "session.cprActions.pause"],
+  monitor: [MEGACODE_RUN, "monitor.show"],
+  "monitor-cpr": [MEGACODE_ARREST, "monitor.show"],
+  "home-training": [MEGACODE_RUN, "session.minimize"],
+  "megacode-setup": [{}, "home.megacode"],
+  "practice-setup": [{}, "home.megacode", "practice.title"],
+  "practice-story": [createPractice("hypovolemicPea", "", "0:03")],
+  "practice-pulse": [PRACTICE_RUN],
+  "practice-cpr": [createPractice("refractoryVf", "0:04 on, 0:20 procedure clueRequest", "0:30")],
+  "practice-coached": [createPractice("refractoryVf", "0:04 on, 0:25 off, 0:28 vf", "0:30", true)],
+  "practice-over": [createPractice("refractoryVf", "", "3:10")],
+  "practice-doses": [PRACTICE_RUN, "session.drug"],
+  "practice-rhythms": [PRACTICE_RUN, "session.rhythm"],
+  "practice-causes": [PRACTICE_RUN, "session.causes"],
+  "practice-case": [PRACTICE_RUN, "practice.askForClues", "megacode.practice"],
+  "practice-debrief": [
+    createPractice(
+      "unstableVt",
+      "0:00 pulse, 0:24 monomorphicVt, 0:40 shock, 1:20 on, 1:30 off, 1:33 vf, 1:36 shock, 1:38 on",
+      "2:00",
+    ),
+    "session.end",
+    "practice.endAndDebrief",
+  ],
+  drill: [{}, "home.megacode", "drill.name"],
+  "drill-answered": [{}, "home.megacode", "drill.name", answerDrill],
+  "megacode-unscored": [UNSCORED, openLastSession],
+  "megacode-score": [UNSCORED, openLastSession, "megacode.scoreNow"],
+  "megacode-passed": [SAMPLES, openTab("history"), tapText("Student 4")],
+  "megacode-not-passed": [SAMPLES, openTab("history"), tapText("Student 3")],
+};
