@@ -7,6 +7,7 @@ import { AppText } from "../../components/ui/AppText";
 import { TitleBar } from "../../components/ui/TitleBar";
 import { DRUGS } from "../../src/drugs/drugs";
 import { getRegimenIdsOfDrug } from "../../src/drugs/regimens";
+import { useAppSelector } from "../../src/store/hooks";
 import type { RouteProps } from "../navigation/routes";
 
 /** One card per regimen. The regimen that a protocol linked to comes first. */
@@ -14,6 +15,8 @@ export function DrugDetailScreen({ route }: RouteProps<"DrugDetail">): ReactElem
   const { t } = useTranslation();
   const { drugId, regimenId: linkedRegimenId } = route.params;
   const { name, drugClass, aliases, labelSearchName } = DRUGS[drugId];
+  const isChinese = useAppSelector((state) => state.settings.language === "zh-Hant");
+  const shownAliases = aliases.filter((alias) => isChinese || /^[a-z]/i.test(alias));
   const otherRegimenIds = getRegimenIdsOfDrug(drugId).filter(
     (regimenId) => regimenId !== linkedRegimenId,
   );
@@ -25,9 +28,9 @@ export function DrugDetailScreen({ route }: RouteProps<"DrugDetail">): ReactElem
         <RegimenCard key={regimenId} regimenId={regimenId} />
       ))}
       <OfficialLabel labelSearchName={labelSearchName} />
-      {aliases.length > 0 && (
+      {shownAliases.length > 0 && (
         <AppText variant="footnote" tone="neutral" align="center">
-          {t("drugs.alsoKnownAs", { names: aliases.join(t("common.listSeparator")) })}
+          {t("drugs.alsoKnownAs", { names: shownAliases.join(t("common.listSeparator")) })}
         </AppText>
       )}
     </ScreenLayout>

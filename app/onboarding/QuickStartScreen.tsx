@@ -27,7 +27,7 @@ import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 const PAGE_COUNT = QUICK_START_PAGE_IDS.length;
 
 /** Room for the longest page's text, so the picture keeps one height on every page. */
-const TEXT_HEIGHTS = { compact: 184, regular: 228 };
+const TEXT_HEIGHTS = { compact: 204, regular: 228 };
 
 export function QuickStartScreen(): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +38,7 @@ export function QuickStartScreen(): ReactElement {
   const playSoundCheck = useSoundCheck();
   const { isCompact } = useLiveLayout();
   const [pageIndex, setPageIndex] = useState(0);
+  const [hasCheckedSound, setHasCheckedSound] = useState(false);
   const pageId = QUICK_START_PAGE_IDS[pageIndex] ?? "start";
   const isLastPage = pageIndex === PAGE_COUNT - 1;
   const title = t(`onboarding.quickStart.pages.${pageId}.title`);
@@ -51,6 +52,11 @@ export function QuickStartScreen(): ReactElement {
 
   function showNextPage(): void {
     setPageIndex(pageIndex + 1);
+  }
+
+  function checkSound(): void {
+    playSoundCheck();
+    setHasCheckedSound(true);
   }
 
   const header = (
@@ -124,11 +130,8 @@ export function QuickStartScreen(): ReactElement {
 
             {pageId === "metronome" && (
               <>
-                <SoundButton
-                  label={t("onboarding.quickStart.soundCheck")}
-                  onPress={playSoundCheck}
-                />
-                <VoiceWarning />
+                <SoundButton label={t("onboarding.quickStart.soundCheck")} onPress={checkSound} />
+                {hasCheckedSound && <VoiceWarning />}
               </>
             )}
             {pageId === "airway" && (
@@ -169,7 +172,7 @@ const useStyles = createStylesHook(({ theme }) => ({
     flexGrow: 1,
     padding: SPACING.md,
   },
-  text: { justifyContent: "center", padding: SPACING.lg },
+  text: { padding: SPACING.lg, paddingBottom: SPACING.md, paddingTop: 20 },
   soundCheck: {
     marginTop: SPACING.xs,
     alignSelf: "center",

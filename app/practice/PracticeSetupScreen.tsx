@@ -43,7 +43,6 @@ export function PracticeSetupScreen(): ReactElement {
       <SectionLabel>{t("practice.case")}</SectionLabel>
       <Column gap="sm" role="radiogroup" aria-label={t("practice.case")}>
         <RadioCard
-          icon="shuffle"
           title={t("practice.randomCase")}
           isSelected={scenarioId === null}
           onPress={() => setScenarioId(null)}
@@ -51,8 +50,6 @@ export function PracticeSetupScreen(): ReactElement {
         {SCENARIO_IDS.map((id) => (
           <RadioCard
             key={id}
-            icon="person-outline"
-            tone="neutral"
             title={t(`scenarios.cases.${id}.title`)}
             isSelected={id === scenarioId}
             onPress={() => setScenarioId(id)}

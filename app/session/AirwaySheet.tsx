@@ -54,6 +54,7 @@ export function AirwaySheet({ route }: RouteProps<"Airway">): ReactElement {
       )}
       <Button
         label={t("common.save")}
+        style={{ flexGrow: 1 }}
         disabled={details === initialDetails}
         onPress={() => submitChoice(detailsData)}
       />

@@ -87,6 +87,7 @@ function CorrectionForm({ session, row }: { session: Session; row: EventRow }): 
       />
       <Button
         label={t("common.save")}
+        style={{ flexGrow: 1 }}
         size="medium"
         onPress={() => closeSheet(() => saveChanges(...changes))}
       />

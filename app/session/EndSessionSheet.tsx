@@ -87,6 +87,7 @@ export function EndSessionSheet({ navigation }: RouteProps<"EndSession">): React
         )}
         <Button
           label={t("end.title")}
+          style={{ flexGrow: 1 }}
           tone="danger"
           size="medium"
           disabled={outcome === undefined}

@@ -10,8 +10,8 @@ import {
   describeRoute,
   getRegimenText,
 } from "../../src/format/describeDose";
-import { createStylesHook } from "../../src/ui/appearance";
-import { RADII, SPACING } from "../../src/ui/tokens";
+import { createStylesHook, useAppearance } from "../../src/ui/appearance";
+import { RADII, SPACING, TEXT_VARIANTS } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
 import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";
@@ -19,6 +19,7 @@ import { BulletList } from "../ui/BulletList";
 import { Card } from "../ui/Card";
 import { FactRow } from "../ui/FactRow";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
+import { NumericReadout } from "../ui/NumericReadout";
 import { SectionLabel } from "../ui/SectionLabel";
 import { Column, Row } from "../ui/Stack";
 import { ConflictNotice } from "./ConflictNotice";
@@ -30,6 +31,7 @@ export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactEleme
   const { t } = useTranslation();
   const { doses, maintenance } = getRegimen(regimenId);
   const [firstDose, secondDose] = doses;
+  const firstDoseLabel = t(secondDose ? "drugs.firstDose" : "drugs.dose");
   const { indication, avoidIn, caution, instruction, notes } = getRegimenText(regimenId, t);
   return (
     <Card>
@@ -45,7 +47,7 @@ export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactEleme
       </AppText>
       <ConflictNotice regimenId={regimenId} />
       <Row wraps align="stretch">
-        <DoseTile label={t(secondDose ? "drugs.firstDose" : "drugs.dose")} order={firstDose} />
+        <DoseTile label={firstDoseLabel} order={firstDose} />
         {secondDose !== undefined && <DoseTile label={t("drugs.secondDose")} order={secondDose} />}
         {maintenance !== undefined && (
           <DoseTile label={t("drugs.maintenance")} order={maintenance} />
@@ -53,8 +55,8 @@ export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactEleme
       </Row>
       {doses.map((order, index) => (
         <Fragment key={index}>
-          {secondDose && getWeightTable(regimenId, order).length > 0 && (
-            <SectionLabel>{t(index === 0 ? "drugs.firstDose" : "drugs.secondDose")}</SectionLabel>
+          {(secondDose ?? maintenance) && getWeightTable(regimenId, order).length > 0 && (
+            <SectionLabel>{index === 0 ? firstDoseLabel : t("drugs.secondDose")}</SectionLabel>
           )}
           <WeightTable regimenId={regimenId} order={order} />
         </Fragment>
@@ -81,27 +83,36 @@ export function RegimenCard({ regimenId }: { regimenId: RegimenId }): ReactEleme
 
 function DoseTile({ label, order }: { label: string; order: DoseOrder }): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useAppearance();
   return (
     <View accessible style={styles.tile}>
       <AppText variant="footnote" tone="neutral">
         {label}
       </AppText>
-      <FontScaleLimit maxScale={1.1}>
-        <AppText variant="headline" tone="drug">
-          {formatDoseOrder(order)}
-        </AppText>
-      </FontScaleLimit>
+      {isLargeText ? (
+        <NumericReadout
+          value={formatDoseOrder(order)}
+          tone="drug"
+          fontSize={TEXT_VARIANTS.title.fontSize}
+        />
+      ) : (
+        <FontScaleLimit maxScale={1.1}>
+          <AppText variant="headline" tone="drug">
+            {formatDoseOrder(order)}
+          </AppText>
+        </FontScaleLimit>
+      )}
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ theme }) => ({
+const useStyles = createStylesHook(({ theme, isLargeText }) => ({
   tile: {
     backgroundColor: theme.tones.drug.tint,
     borderRadius: RADII.tile,
     flexGrow: 1,
     maxWidth: "100%",
-    minWidth: "45%",
+    minWidth: isLargeText ? "100%" : "45%",
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
   },

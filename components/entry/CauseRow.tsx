@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectAreHintsHidden, selectTimeline } from "../../src/store/selectors/sessionSelectors";
 import { logEvent, voidEvents } from "../../src/store/thunks/eventThunks";
 import { SPACING } from "../../src/ui/tokens";
+import { AppText } from "../ui/AppText";
 import { BulletList } from "../ui/BulletList";
 import { ChoiceChips } from "../ui/ChoiceChips";
 import { Disclosure } from "../ui/Disclosure";
@@ -41,7 +42,9 @@ export function CauseRow({ causeId }: { causeId: CauseId }): ReactElement {
   return (
     <Column style={styles.row}>
       {areHintsHidden ? (
-        <ItemLayout title={name} />
+        <AppText variant="label" style={styles.name}>
+          {name}
+        </AppText>
       ) : (
         <Disclosure summary={<ItemLayout title={name} subtitle={clue} />}>
           <BulletList items={treatment} variant="detail" />
@@ -61,4 +64,7 @@ export function CauseRow({ causeId }: { causeId: CauseId }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.md },
+  name: { paddingVertical: SPACING.sm },
+});

@@ -28,6 +28,7 @@ import {
   selectReminder,
 } from "../../src/store/selectors/sessionSelectors";
 import { formatOffset } from "../../src/time/formatTime";
+import { useAppearance } from "../../src/ui/appearance";
 import { ConflictNotice } from "../drugs/ConflictNotice";
 import { DoseHistory } from "../drugs/DoseHistory";
 import { AppText } from "../ui/AppText";
@@ -43,6 +44,7 @@ interface Props {
 /** A row of the drug picker, with the regimen's next dose already chosen. */
 export function DoseOption({ regimenId, onLog }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useAppearance();
   const patient = useAppSelector(selectPatient);
   const originMs = useAppSelector(selectOriginMs);
   const isTraining = useAppSelector(selectIsTraining);
@@ -80,24 +82,25 @@ export function DoseOption({ regimenId, onLog }: Props): ReactElement {
 
   const buttons = (
     <Column gap="xs">
-      <Row gap="xs">
+      <Row gap="xs" wraps={isLargeText}>
         {amounts.map((amount) => renderButton(formatAmount(amount), createDose(amount)))}
         {amounts.length === 0 &&
           renderButton(
             t(route === "infusion" ? "sheets.drug.start" : "sheets.drug.amount"),
             createDose(null),
           )}
+        {isTraining && amounts.length > 0 && (
+          <Button
+            label={t("megacode.otherDose")}
+            aria-label={`${t("megacode.otherDose")}, ${name}, ${indication}`}
+            tone="drug"
+            variant="outlined"
+            size="medium"
+            style={styles.button}
+            onPress={() => onLog(createDose(null))}
+          />
+        )}
       </Row>
-      {isTraining && amounts.length > 0 && (
-        <Button
-          label={t("megacode.otherDose")}
-          aria-label={`${t("megacode.otherDose")}, ${name}, ${indication}`}
-          tone="drug"
-          variant="plain"
-          size="small"
-          onPress={() => onLog(createDose(null))}
-        />
-      )}
       {canStartInfusion &&
         renderButton(
           t("sheets.drug.infuse"),
@@ -128,4 +131,4 @@ export function DoseOption({ regimenId, onLog }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 6 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 64, paddingHorizontal: 6 } });

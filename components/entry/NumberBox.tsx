@@ -13,6 +13,8 @@ interface Props {
   unit: string;
   isActive: boolean;
   isInvalid: boolean;
+  /** A wide box has its unit beside its label, which saves a line. */
+  isWide: boolean;
   onPress: () => void;
 }
 
@@ -23,6 +25,7 @@ export function NumberBox({
   unit,
   isActive,
   isInvalid,
+  isWide,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -38,12 +41,14 @@ export function NumberBox({
       onPress={onPress}
     >
       <AppText variant="caption" tone="neutral">
-        {label}
+        {isWide ? `${label} (${unit})` : label}
       </AppText>
       <NumericReadout value={text || NO_VALUE} tone={text ? undefined : "neutral"} fontSize={26} />
-      <AppText variant="caption" tone="neutral">
-        {unit}
-      </AppText>
+      {!isWide && (
+        <AppText variant="caption" tone="neutral">
+          {unit}
+        </AppText>
+      )}
     </Touchable>
   );
 }

@@ -116,6 +116,7 @@ export function NumberEntrySheet<FieldId extends NumberFieldId>({
                 label={t(`measurements.${fieldId as NumberFieldId}`)}
                 text={getText(fieldId)}
                 unit={getRange(fieldId).unit}
+                isWide={fieldIds.length <= 2}
                 isActive={fieldId === activeId}
                 isInvalid={fieldId === activeId && error !== null}
                 onPress={() => setActiveId(fieldId)}

@@ -4,6 +4,7 @@ import { SectionList } from "react-native";
 import { describeDay, groupByDay } from "../../src/review/historyDays";
 import type { HistoryEntry } from "../../src/review/historyEntry";
 import { useContentPadding } from "../layout/ScreenLayout";
+import { useScrollHairline } from "../ui/ContentScrollView";
 import { ItemLayout } from "../ui/ItemLayout";
 import { ListCell } from "../ui/ListCell";
 import { GroupLabel } from "../ui/SectionLabel";
@@ -21,6 +22,7 @@ interface Props {
 export function HistoryList({ entries, unreadableIds, header }: Props): ReactElement {
   const { t } = useTranslation();
   const contentPadding = useContentPadding(false);
+  const hairlineProps = useScrollHairline();
   const todayNumber = useTodayNumber();
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const sections = groupByDay(entries).map((data) => ({
@@ -64,6 +66,7 @@ export function HistoryList({ entries, unreadableIds, header }: Props): ReactEle
 
   return (
     <SectionList
+      {...hairlineProps}
       sections={sections}
       extraData={swipedId}
       contentContainerStyle={contentPadding}

@@ -77,22 +77,18 @@ function TrainingItem({
       title={title}
       subtitle={joinTextParts([
         time,
-        errorIds.length === 0 && t(`scenarios.cases.${scenarioId}.title`),
+        errorIds.length > 0
+          ? t("megacode.errorCount", { count: errorIds.length })
+          : t(`scenarios.cases.${scenarioId}.title`),
       ])}
       footnote={
         errorIds.length > 0 && (
           <AppText variant="footnote" weight="bold" tone="danger">
-            {t("megacode.critical", { error: errorNames })}
+            {errorNames}
           </AppText>
         )
       }
-      accessory={
-        <Badge
-          label={label}
-          tone={getVerdictTone(verdict, errorIds.length)}
-          icon={errorIds.length > 0 ? "alert-circle" : undefined}
-        />
-      }
+      accessory={<Badge label={label} tone={getVerdictTone(verdict, errorIds.length)} />}
     />
   );
 }
@@ -133,5 +129,5 @@ function getCaseStyle({
       : { icon: "stopwatch-outline", tone: "neutral" };
   return isShockable(firstRhythm ?? undefined)
     ? { icon: "flash", tone: "warning" }
-    : { icon: "pulse", tone: "primary" };
+    : { icon: "flash-off", tone: "primary" };
 }

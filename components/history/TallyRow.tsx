@@ -33,7 +33,7 @@ export function TallyRow({ label, metCount, totalCount, footnote, onPress }: Pro
         <AppText variant="detail" tone="neutral">
           {label}
         </AppText>
-        <Row gap="xs" wraps style={styles.figures}>
+        <Row wraps style={styles.figures}>
           {footnote !== undefined && (
             <AppText variant="caption" tone="neutral">
               {footnote}
@@ -63,5 +63,5 @@ export function TallyRow({ label, metCount, totalCount, footnote, onPress }: Pro
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, justifyContent: "center", minHeight: TARGET_SIZES.standard },
   line: { rowGap: 0 },
-  figures: { columnGap: 10, maxWidth: "100%" },
+  figures: { maxWidth: "100%" },
 });

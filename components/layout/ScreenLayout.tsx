@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useContext } from "react";
-import { StyleSheet, type ViewStyle } from "react-native";
+import { StyleSheet, useWindowDimensions, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../src/ui/appearance";
-import { SPACING } from "../../src/ui/tokens";
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from "../../src/ui/tokens";
 import { SessionBar } from "../session/SessionBar";
 import { ContentScrollView } from "../ui/ContentScrollView";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
@@ -36,6 +36,7 @@ export function ScreenLayout({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const theme = useTheme();
+  const isWideWindow = useWindowDimensions().width > MAX_CONTENT_WIDTH;
   const isFocused = useIsFocused();
   // Visited tabs stay mounted, and their session bars would otherwise all render each second.
   const isHiddenTab = useContext(BottomTabBarHeightContext) !== undefined && !isFocused;
@@ -61,6 +62,7 @@ export function ScreenLayout({
           gap="sm"
           style={[
             styles.footer,
+            isWideWindow && styles.floatingFooter,
             {
               backgroundColor: theme.surface,
               borderColor: theme.border,
@@ -93,5 +95,12 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
   },
   content: { flexGrow: 1, gap: SPACING.md },
+  floatingFooter: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    paddingTop: SPACING.lg,
+  },
   footer: { borderTopWidth: 1, paddingHorizontal: SPACING.lg, paddingTop: 10 },
 });

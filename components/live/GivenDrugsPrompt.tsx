@@ -11,7 +11,7 @@ import { joinTextParts } from "../../src/format/joinTextParts";
 import type { DoseGiven } from "../../src/record/eventData";
 import { getDrugTotals } from "../../src/session/drugTotals";
 import { getDrugKey } from "../../src/session/patient/applyTreatment";
-import type { PatientState } from "../../src/session/patient/patientState";
+import type { GivenDose, PatientState } from "../../src/session/patient/patientState";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectPatient, selectSnapshot } from "../../src/store/selectors/sessionSelectors";
 import { LastDoseAge } from "../session/LastDoseAge";
@@ -50,10 +50,12 @@ export function GivenDrugsPrompt(): ReactElement {
 }
 
 /** Arrest epinephrine has its own tile, so any other drug takes this row. */
+function findTitleDose({ doses }: PatientState): GivenDose | undefined {
+  return doses.findLast(({ payload }) => payload.regimenId !== "epinephrineArrest") ?? doses.at(-1);
+}
+
 function describeGivenDrug(patient: PatientState, t: TFunction): string {
-  const dose =
-    patient.doses.findLast(({ payload }) => payload.regimenId !== "epinephrineArrest") ??
-    patient.doses.at(-1);
+  const dose = findTitleDose(patient);
   if (!dose) return t("prompts.noDrugGiven");
 
   const name = dose.payload.drugId ? getGivenDrugName(dose.payload) : t("common.other");
@@ -70,8 +72,19 @@ function CareLine({ patient }: { patient: PatientState }): ReactNode {
   const { phase, doses, infusions, accessRoute, airway, etco2 } = patient;
   const lastDose = doses.at(-1);
   if (infusions.length > 0)
-    return joinTextParts(infusions.map(({ payload }) => describeRunningInfusion(payload, t)));
-  if (phase === "pulse" && lastDose && !lastDose.isInArrest) return <LastDoseAge dose={lastDose} />;
+    return joinTextParts(
+      infusions.map(({ payload }) => describeRunningInfusion(payload, patient, t)),
+    );
+  if (phase === "pulse" && lastDose && !lastDose.isInArrest) {
+    const doseCount = doses.filter(
+      ({ payload }) => getDrugKey(payload) === getDrugKey(lastDose.payload),
+    ).length;
+    return (
+      <>
+        {t("drugs.given", { doseCount })} · <LastDoseAge dose={lastDose} />
+      </>
+    );
+  }
 
   return joinTextParts([
     t(accessRoute ? `events.access.${accessRoute}` : "prompts.noAccess"),
@@ -80,6 +93,16 @@ function CareLine({ patient }: { patient: PatientState }): ReactNode {
   ]);
 }
 
-function describeRunningInfusion({ drugId, doseText }: DoseGiven, t: TFunction): string {
-  return `${drugId ? DRUGS[drugId].abbreviation : t("common.other")} ${doseText ?? t("events.rateNotRecorded")}`;
+/** Leaves out the drug if it is the only infusion and the title names it. */
+function describeRunningInfusion(infusion: DoseGiven, patient: PatientState, t: TFunction): string {
+  const { drugId, doseText } = infusion;
+  const rate = doseText ?? t("events.rateNotRecorded");
+  const titleDose = findTitleDose(patient);
+  if (
+    patient.infusions.length === 1 &&
+    titleDose &&
+    getDrugKey(titleDose.payload) === getDrugKey(infusion)
+  )
+    return rate;
+  return `${drugId ? DRUGS[drugId].abbreviation : t("common.other")} ${rate}`;
 }

@@ -43,7 +43,7 @@ export function PromptCard({
   style,
   children,
 }: Props): ReactElement {
-  const { theme, isNarrow } = useAppearance();
+  const { theme, isNarrow, isLargeText } = useAppearance();
   const styles = useStyles();
   const { isCompact } = useLiveLayout();
   const colors = theme.tones[tone];
@@ -64,6 +64,9 @@ export function PromptCard({
   const roomyVariant = icon ? "title" : "heading";
   const titleVariant = isCrowded ? crowdedVariant : roomyVariant;
   const linkColor = variant === "surface" ? theme.tones.primary.text : color;
+
+  const isStacked = isLargeText && Boolean(children);
+  const textStyle = [styles.text, !isStacked && styles.flexible];
 
   const content = (
     <>
@@ -101,13 +104,13 @@ export function PromptCard({
   );
 
   return (
-    <View style={[styles.card, fill, style]}>
+    <View style={[styles.card, isStacked && styles.stacked, fill, style]}>
       {onPress ? (
-        <Touchable style={styles.text} onPress={onPress}>
+        <Touchable style={textStyle} onPress={onPress}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.text}>{content}</View>
+        <View style={textStyle}>{content}</View>
       )}
       <View style={styles.buttons}>
         {children}
@@ -121,13 +124,14 @@ const useStyles = createStylesHook(({ isLargeText, isNarrow, fontScale }) => ({
   card: {
     borderRadius: RADII.tile + 2,
     borderWidth: 1,
-    flexDirection: isLargeText ? "column" : "row",
+    flexDirection: "row",
     flexGrow: 1,
     paddingHorizontal: SPACING.xs,
   },
+  stacked: { flexDirection: "column" },
+  flexible: { flex: 1 },
   text: {
     alignItems: "center",
-    flex: isLargeText ? undefined : 1,
     flexDirection: "row",
     gap: 6,
     paddingLeft: SPACING.sm,

@@ -37,7 +37,7 @@ function RhythmFigure({
   stability,
 }: Pick<PatientState, "stability"> & { rhythm: LoggedRhythm }): ReactElement {
   const { t } = useTranslation();
-  const age = t("session.age", { duration: formatDuration(useAgeMs(rhythm.tMs)) });
+  const age = t("session.timerAge", { duration: formatDuration(useAgeMs(rhythm.tMs)) });
   return (
     <TileFigure
       value={t(`rhythms.${rhythm.code}.short`)}

@@ -26,6 +26,8 @@ export type LiveRowId = keyof typeof ROW_SIZES;
 interface LiveLayout {
   /** Returns a row's height in the fixed layout, with the gap around it. */
   getRowHeight(rowId: LiveRowId): number;
+  /** The same without the gap, and without its share of any spare height. */
+  getMinRowHeight(rowId: LiveRowId): number;
   rowGap: number;
   isCompact: boolean;
   /** The controls do not fit, so all but the timer and the CPR button scroll. */
@@ -60,6 +62,7 @@ export function useLiveLayout(): LiveLayout {
 
   return {
     getRowHeight,
+    getMinRowHeight: (rowId) => ROW_SIZES[rowId][sizeName],
     rowGap,
     heightRatio: Math.min(Math.max(heightRatio, 0), 1),
     contentScale:

@@ -33,6 +33,7 @@ export function RubricItem({ session, item }: Props): ReactElement {
       <Column grows>
         <FontScaleLimit maxScale={1.7}>
           <CheckItem
+            tone="success"
             title={title}
             subtitle={describeItemBasis(item, t)}
             isChecked={item.isPassed === true}

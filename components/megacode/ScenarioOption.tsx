@@ -17,13 +17,10 @@ interface Props {
 /** A scenario in the instructor's list. The selected one also shows its story and opening rhythm. */
 export function ScenarioOption({ scenarioId, ...selection }: Props): ReactElement {
   const { t } = useTranslation();
-  const hasPulse = opensWithPulse(scenarioId);
-  const tone = hasPulse ? "primary" : "danger";
+  const tone = opensWithPulse(scenarioId) ? "primary" : "danger";
 
   return (
     <RadioCard
-      icon={hasPulse ? "pulse" : "heart-dislike-outline"}
-      tone={tone}
       title={t(`scenarios.cases.${scenarioId}.title`)}
       subtitle={t(`scenarios.cases.${scenarioId}.sequence`)}
       {...selection}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { NO_VALUE } from "../../src/format/formatDuration";
 import type { MonitorState } from "../../src/megacode/monitorState";
 import { MONITOR_COLORS } from "../../src/ui/monitorColors";
@@ -10,12 +10,15 @@ import { Column, Row } from "../ui/Stack";
 
 interface Props {
   state: MonitorState;
-  /** Two large figures to a row, to be read from across a room. */
+  /** To be read from across a room. An upright screen then has two figures to a row. */
   isLarge?: boolean;
 }
 
 export function MonitorFigures({ state, isLarge }: Props): ReactElement {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const hasTwoRows = isLarge && height > width;
+  const largeFontSize = hasTwoRows ? 54 : 88;
   const figures = [
     { label: t("monitor.rate"), value: state.displayedRateBpm, color: MONITOR_COLORS.ecg, flex: 1 },
     {
@@ -34,10 +37,10 @@ export function MonitorFigures({ state, isLarge }: Props): ReactElement {
       label: t("measurements.etco2MmHg"),
       value: state.etco2MmHg,
       color: MONITOR_COLORS.etco2,
-      flex: isLarge ? 1.7 : 0.8,
+      flex: hasTwoRows ? 1.7 : 0.8,
     },
   ];
-  const rows = isLarge ? [figures.slice(0, 2), figures.slice(2)] : [figures];
+  const rows = hasTwoRows ? [figures.slice(0, 2), figures.slice(2)] : [figures];
 
   return (
     <Column gap="sm">
@@ -56,7 +59,7 @@ export function MonitorFigures({ state, isLarge }: Props): ReactElement {
               </AppText>
               <NumericReadout
                 value={String(value ?? NO_VALUE)}
-                fontSize={isLarge ? 54 : 26}
+                fontSize={isLarge ? largeFontSize : 26}
                 color={color}
               />
             </View>

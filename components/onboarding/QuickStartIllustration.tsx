@@ -8,7 +8,6 @@ import { selectHasOpenSession, selectReminder } from "../../src/store/selectors/
 import { SECOND_MS } from "../../src/time/time";
 import { StartButton } from "../home/StartButton";
 import { AirwayModeChoice } from "../live/AirwayModeChoice";
-import { BeatPulse } from "../live/BeatPulse";
 import { BreathCountdown } from "../live/BreathCountdown";
 import { CprButton } from "../live/CprButton";
 import { DueDosePrompt } from "../live/DueDosePrompt";
@@ -78,9 +77,6 @@ export function QuickStartIllustration({
     case "metronome":
       return (
         <DemoSession elapsedSeconds={41}>
-          <Column align="center">
-            <BeatPulse />
-          </Column>
           <EnlargedTile>
             <RateTile />
           </EnlargedTile>
@@ -100,20 +96,22 @@ export function QuickStartIllustration({
     case "airway":
       return (
         <DemoSession elapsedSeconds={222}>
-          <EnlargedTile>
-            <Column grows align="center" justify="center">
-              <BreathCountdown />
-            </Column>
-          </EnlargedTile>
-          <AirwayModeChoice />
+          <Card>
+            <EnlargedTile>
+              <Column grows align="center" justify="center">
+                <BreathCountdown />
+              </Column>
+            </EnlargedTile>
+            <AirwayModeChoice />
+          </Card>
         </DemoSession>
       );
     case "reminders":
       return (
         <DemoSession elapsedSeconds={372}>
-          <EnlargedTile>
+          <View style={[styles.tile, styles.drugTile]}>
             <EpinephrineTile />
-          </EnlargedTile>
+          </View>
           {/* Beside an open session's own prompt, a second one could be taken for it. */}
           {!hasOpenSession && (
             <View style={styles.prompt}>
@@ -161,5 +159,6 @@ function DueEpinephrinePrompt(): ReactElement | null {
 
 const styles = StyleSheet.create({
   tile: { alignSelf: "center", minHeight: 112, width: 200 },
+  drugTile: { minHeight: 128, width: 140 },
   prompt: { minHeight: 72 },
 });

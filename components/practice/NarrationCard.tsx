@@ -12,10 +12,10 @@ import { IconBadge } from "../ui/IconBadge";
 import { Row } from "../ui/Stack";
 import { useAnnouncement } from "../ui/useAnnouncement";
 
-export function NarrationCard(): ReactElement {
+export function NarrationCard({ isCompact }: { isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const surfaces = useSurfaceStyles();
-  const { isCompact, isScrolling } = useLiveLayout();
+  const { isScrolling } = useLiveLayout();
   const text = useAppSelector((state) => {
     const simulation = selectSimulation(state);
     return simulation && describeNarration(simulation, t);

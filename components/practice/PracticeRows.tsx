@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useAppSelector } from "../../src/store/hooks";
 import { selectAreHintsHidden } from "../../src/store/selectors/sessionSelectors";
+import { SPACING } from "../../src/ui/tokens";
 import { ActionRow } from "../live/ActionRow";
 import { ActionTiles } from "../live/ActionTiles";
 import { CprButton } from "../live/CprButton";
@@ -18,15 +19,20 @@ import { PracticeMonitor } from "./PracticeMonitor";
 
 /** The Live Session's controls under a monitor. The middle scrolls when the coach's prompts need room. */
 export function PracticeRows(): ReactElement {
-  const { isCompact, isScrolling, contentScale, getRowHeight, rowGap } = useLiveLayout();
+  const { isCompact, isScrolling, contentScale, getRowHeight, getMinRowHeight } = useLiveLayout();
   const isCoached = !useAppSelector(selectAreHintsHidden);
+  const isCrowded = isCompact || isCoached;
+  const rowGap = isCrowded && !isScrolling ? SPACING.xs : SPACING.sm;
+
+  const getHeight = (rowId: LiveRowId): number =>
+    isCoached ? getMinRowHeight(rowId) * Math.max(contentScale, 1) : getRowHeight(rowId) - rowGap;
   const renderRow = (rowId: LiveRowId, content: ReactElement): ReactElement => (
-    <View style={!isScrolling && { height: getRowHeight(rowId) - rowGap }}>{content}</View>
+    <View style={!isScrolling && { height: getHeight(rowId) }}>{content}</View>
   );
 
   const rows = (
     <Column style={{ gap: rowGap }}>
-      <NarrationCard />
+      <NarrationCard isCompact={isCrowded} />
       {isCoached && renderRow("action", <ActionRow />)}
       {isCoached && renderRow("drug", <DrugRow />)}
       <PracticeControls />
@@ -41,7 +47,7 @@ export function PracticeRows(): ReactElement {
     <Column grows style={{ gap: rowGap, paddingVertical: rowGap / 2 }}>
       <SessionHeader />
       <PracticeMonitor
-        style={[styles.monitor, { minHeight: (isCompact ? 140 : 180) * contentScale }]}
+        style={[styles.monitor, { minHeight: (isCrowded ? 140 : 180) * contentScale }]}
       />
       <ScrollView style={styles.rows}>
         {isScrolling ? (

@@ -53,4 +53,7 @@ export function ExportButtons({ record, hasUnsavedNotes }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ secondary: { flex: 2 }, primary: { flex: 3 } });
+const styles = StyleSheet.create({
+  secondary: { flexGrow: 1, flexShrink: 1 },
+  primary: { flexGrow: 2, flexShrink: 1 },
+});

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { G, Polyline, Circle } from "react-native-svg";
+import Svg, { Circle, G, Polyline } from "react-native-svg";
 import { clusterEvents } from "../../src/review/chartLayout";
 import type { Measurement } from "../../src/session/patient/patientState";
 import { useTheme } from "../../src/ui/appearance";
+import { SPACING } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
 
-export const MEASUREMENT_LANE_HEIGHT = 44;
+export const MEASUREMENT_LANE_HEIGHT = 48;
 const LABEL_SIZE = { width: 26, height: 18 };
 const DOT_RADIUS = 3;
 
@@ -21,7 +22,7 @@ export function MeasurementLane({ points, pointsPerMs, width }: Props): ReactEle
   const color = useTheme().secondaryText;
   const values = points.map(({ value }) => value);
   const [minValue, maxValue] = [Math.min(...values), Math.max(...values)];
-  const plotHeight = MEASUREMENT_LANE_HEIGHT - LABEL_SIZE.height - 2 * DOT_RADIUS;
+  const plotHeight = MEASUREMENT_LANE_HEIGHT - LABEL_SIZE.height - SPACING.lg;
   const dots = points.map(({ tMs, value }) => ({
     tMs,
     value,

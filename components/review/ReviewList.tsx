@@ -15,6 +15,7 @@ import { useContentPadding } from "../layout/ScreenLayout";
 import { ReviewScore } from "../megacode/ReviewScore";
 import { TimelineRow } from "../session/TimelineRow";
 import { Banner } from "../ui/Banner";
+import { useScrollHairline } from "../ui/ContentScrollView";
 import { ListCell } from "../ui/ListCell";
 import { GroupLabel } from "../ui/SectionLabel";
 import { Column } from "../ui/Stack";
@@ -31,6 +32,7 @@ interface Props {
 export function ReviewList({ record, onNotesValidityChange }: Props): ReactElement {
   const { t } = useTranslation();
   const contentPadding = useContentPadding(true);
+  const hairlineProps = useScrollHairline();
   const list = useRef<FlatList>(null);
   const handleNotesLayout = useScrollAboveKeyboard(list);
   const { session, events, corrections } = record;
@@ -41,6 +43,7 @@ export function ReviewList({ record, onNotesValidityChange }: Props): ReactEleme
 
   return (
     <FlatList<(typeof items)[number]>
+      {...hairlineProps}
       ref={list}
       data={items}
       keyExtractor={({ row }) => row.event.id}

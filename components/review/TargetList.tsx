@@ -46,10 +46,11 @@ export function TargetList({
           title={label}
           value={value}
           caption={joinTextParts([
-            targets[actionId] &&
-              t("review.targetWithin", {
-                duration: formatWordedDuration(MAX_DELAYS_MS[actionId], t),
-              }),
+            targets[actionId]
+              ? t("review.targetWithin", {
+                  duration: formatWordedDuration(MAX_DELAYS_MS[actionId], t),
+                })
+              : basis && t("review.noTarget"),
             basis,
           ])}
           status={targets[actionId]}
@@ -67,10 +68,10 @@ export function TargetList({
         <TargetRow
           title={t("review.figures.longestPause")}
           value={formatPause(longestPause.durationMs, t)}
-          caption={t("review.pauseCaption", {
-            offset: formatOffset(longestPause.startMs - originMs),
-            longPauseCount,
-          })}
+          caption={joinTextParts([
+            t("review.pauseOffset", { offset: formatOffset(longestPause.startMs - originMs) }),
+            Boolean(longPauseCount) && t("review.longPauseCount", { longPauseCount }),
+          ])}
           status={longPauseCount ? "missed" : "met"}
         />
       )}

@@ -16,6 +16,7 @@ export function useDeleteSession(): (sessionId: string) => Promise<boolean> {
     const answer = await requestConfirmation({
       icon: "trash-outline",
       tone: "danger",
+      isRisky: true,
       title: entry
         ? t("review.deleteSession.title", {
             name: describeEntry(entry, t),

@@ -17,8 +17,8 @@ export function LastDoseAge({ dose, amount }: Props): string {
   const age =
     dose.timing === "untimed"
       ? t("summary.timeUnknown")
-      : t("session.age", { duration: formatDuration(ageMs) });
-  return amount
-    ? attachUnits(t("prompts.lastDoseWithAmount", { amount, age }))
-    : t("prompts.lastDose", { age });
+      : t("session.timerAge", { duration: formatDuration(ageMs) });
+  return attachUnits(
+    amount ? t("prompts.lastDoseWithAmount", { amount, age }) : t("prompts.lastDose", { age }),
+  );
 }

@@ -8,6 +8,7 @@ import { useAppSelector } from "../../src/store/hooks";
 import { selectEventRows } from "../../src/store/selectors/sessionSelectors";
 import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import { getValueEditor } from "../entry/valueEditors";
+import { useScrollHairline } from "../ui/ContentScrollView";
 import { IconButton } from "../ui/IconButton";
 import { ListCell } from "../ui/ListCell";
 import { MessagePanel } from "../ui/MessagePanel";
@@ -18,10 +19,12 @@ import { TimelineRow } from "./TimelineRow";
 /** The open session's events, newest first. */
 export function TimelineList(): ReactElement {
   const { t } = useTranslation();
+  const hairlineProps = useScrollHairline();
   const rows = [...useAppSelector(selectEventRows)].reverse();
 
   return (
     <FlatList
+      {...hairlineProps}
       data={rows}
       keyExtractor={(row) => row.event.id}
       contentContainerStyle={styles.list}

@@ -32,6 +32,7 @@ export function useConfirmNewSession(): () => Promise<boolean> {
     const answer = await requestConfirmation({
       icon: "stop-circle-outline",
       tone: "danger",
+      isRisky: true,
       title: t("confirmations.replaceSession.title"),
       message: t("confirmations.replaceSession.message"),
       confirmLabel: t("confirmations.replaceSession.confirm"),

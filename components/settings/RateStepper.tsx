@@ -45,7 +45,7 @@ export function RateStepper(): ReactElement {
     <ItemLayout
       icon="speedometer-outline"
       title={t("settings.rate")}
-      subtitle={`${MIN_RATE_BPM}–${MAX_RATE_BPM}/min`}
+      subtitle={t("settings.rateRange", { min: MIN_RATE_BPM, max: MAX_RATE_BPM })}
       accessory={stepper}
     />
   );

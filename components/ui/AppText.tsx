@@ -6,6 +6,9 @@ import { type FontWeight, getFontFamily } from "../../src/ui/fontFamily";
 import type { Tone } from "../../src/ui/themes";
 import { TEXT_VARIANTS, type TextVariant } from "../../src/ui/tokens";
 
+/** The Chinese font has no subscript, and its middle dot is a whole character wide. */
+const LATIN_FONT_CHARACTER = /([₂·])/;
+
 interface Props extends TextProps {
   variant?: TextVariant;
   weight?: FontWeight;
@@ -37,10 +40,12 @@ export function AppText({
     .join("");
   const metrics = TEXT_VARIANTS[variant];
   const scale = Math.min(fontScale, metrics.maxScale);
+  const latinFontFamily = getFontFamily(weight ?? metrics.weight);
+  const fontFamily = getFontFamily(weight ?? metrics.weight, text);
   const textStyle: TextStyle = {
     color: color ?? (tone ? theme.tones[tone].text : theme.text),
     flexShrink: 1,
-    fontFamily: getFontFamily(weight ?? metrics.weight, text),
+    fontFamily,
     fontSize: metrics.fontSize * scale,
     fontVariant: isTabular ? ["tabular-nums"] : undefined,
     // Negative tracking makes digits touch, and closes the space before a unit.
@@ -49,13 +54,25 @@ export function AppText({
     textAlign: align,
     textTransform: variant === "overline" ? "uppercase" : undefined,
   };
+  function formatChild(child: ReactNode): ReactNode {
+    if (typeof child !== "string") return child;
+    if (fontFamily === latinFontFamily) return attachUnits(child);
+    return attachUnits(child)
+      .split(LATIN_FONT_CHARACTER)
+      .map((part, index) =>
+        LATIN_FONT_CHARACTER.test(part) ? (
+          <Text key={index} style={{ fontFamily: latinFontFamily }}>
+            {part}
+          </Text>
+        ) : (
+          part
+        ),
+      );
+  }
+
   return (
     <Text allowFontScaling={false} style={[textStyle, style]} {...props}>
       {Array.isArray(children) ? Children.map(children, formatChild) : formatChild(children)}
     </Text>
   );
-}
-
-function formatChild(child: ReactNode): ReactNode {
-  return typeof child === "string" ? attachUnits(child) : child;
 }

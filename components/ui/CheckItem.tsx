@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { createStylesHook, useTheme } from "../../src/ui/appearance";
+import type { Tone } from "../../src/ui/themes";
 import { SPACING, TARGET_SIZES } from "../../src/ui/tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -11,15 +12,22 @@ interface Props extends Pick<TouchableProps, "onPress"> {
   title: string;
   subtitle?: string;
   isChecked: boolean;
+  tone?: Tone;
 }
 
-export function CheckItem({ title, subtitle, isChecked, ...props }: Props): ReactElement {
+export function CheckItem({
+  title,
+  subtitle,
+  isChecked,
+  tone = "primary",
+  ...props
+}: Props): ReactElement {
   const styles = useStyles();
-  const theme = useTheme();
+  const { solid, onSolid } = useTheme().tones[tone];
   return (
     <Touchable role="checkbox" aria-checked={isChecked} style={styles.item} {...props}>
-      <View style={[styles.box, isChecked && styles.checkedBox]}>
-        {isChecked && <Icon name="checkmark" color={theme.tones.success.onSolid} size={18} />}
+      <View style={[styles.box, isChecked && { backgroundColor: solid, borderColor: solid }]}>
+        {isChecked && <Icon name="checkmark" color={onSolid} size={18} />}
       </View>
       <Column grows>
         <AppText variant="label" weight="semibold">
@@ -51,9 +59,5 @@ const useStyles = createStylesHook(({ theme }) => ({
     height: 26,
     justifyContent: "center",
     width: 26,
-  },
-  checkedBox: {
-    backgroundColor: theme.tones.success.solid,
-    borderColor: theme.tones.success.solid,
   },
 }));

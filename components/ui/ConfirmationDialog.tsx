@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { createStylesHook } from "../../src/ui/appearance";
+import { createStylesHook, useAppearance } from "../../src/ui/appearance";
 import type { Tone } from "../../src/ui/themes";
 import { RADII, SPACING } from "../../src/ui/tokens";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { EntranceView } from "./EntranceView";
+import { FontScaleLimit } from "./FontScaleLimit";
 import type { IconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { useGuardedView } from "./PressGuardProvider";
@@ -36,6 +37,7 @@ interface Props {
 export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useAppearance();
   const { icon, tone, title, message, confirmLabel, alternativeLabel, isRisky } = confirmation;
 
   useAnnouncement(`${title} ${message}`);
@@ -52,7 +54,7 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
         style={styles.dialog}
       >
         <ScrollView contentContainerStyle={styles.content}>
-          <IconBadge icon={icon} tone={tone} size={48} />
+          {!isLargeText && <IconBadge icon={icon} tone={tone} size={48} />}
           <Column gap="xs">
             <AppText variant="title" role="heading">
               {title}
@@ -61,7 +63,9 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
               {message}
             </AppText>
           </Column>
-          <Column gap="sm">
+        </ScrollView>
+        <FontScaleLimit maxScale={1.3}>
+          <Column gap="sm" style={styles.buttons}>
             <Button
               label={confirmLabel}
               variant={isRisky ? "outlined" : "solid"}
@@ -82,13 +86,13 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
               onPress={() => onAnswer("cancel")}
             />
           </Column>
-        </ScrollView>
+        </FontScaleLimit>
       </EntranceView>
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ theme }) => ({
+const useStyles = createStylesHook(({ theme, isLargeText }) => ({
   overlay: {
     alignItems: "center",
     backgroundColor: theme.dialogScrim,
@@ -104,5 +108,11 @@ const useStyles = createStylesHook(({ theme }) => ({
     maxWidth: 380,
     width: "100%",
   },
-  content: { gap: SPACING.lg, padding: 20 },
+  content: { gap: SPACING.lg, padding: 20, paddingBottom: SPACING.xs },
+  buttons: {
+    borderColor: theme.border,
+    borderTopWidth: isLargeText ? 1 : 0,
+    padding: 20,
+    paddingTop: SPACING.md,
+  },
 }));

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { SPACING } from "../../src/ui/tokens";
 import { Button } from "./Button";
 import { Row } from "./Stack";
 
@@ -19,7 +20,8 @@ export function FilterChips<Value>({ options, value, onChange }: Props<Value>): 
           aria-checked={option.value === value}
           label={option.label}
           tone={option.value === value ? "primary" : "neutral"}
-          variant={option.value === value ? "tinted" : "plain"}
+          variant={option.value === value ? "tinted" : "outlined"}
+          style={{ flexGrow: 1, minWidth: "26%", paddingHorizontal: SPACING.sm }}
           size="small"
           onPress={() => onChange(option.value)}
         />

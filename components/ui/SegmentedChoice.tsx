@@ -1,15 +1,15 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { PixelRatio, Platform } from "react-native";
 import { useAppearance } from "../../src/ui/appearance";
 import { type FontWeight, getFontFamily } from "../../src/ui/fontFamily";
 import { RADII, TARGET_SIZES } from "../../src/ui/tokens";
 import { useGuardedPress } from "./useGuardedPress";
 
 const FONT_SIZE = 14;
-/** The iOS control neither scales nor wraps its labels, so they grow only as far as they fit. */
-const MAX_IOS_SCALE = 1.25;
+/** A label has one line, so it grows only as far as the longest one fits. */
+const MAX_LABEL_SCALE = 1.4;
 
 interface Props<Value> {
   options: { value: Value; label: string }[];
@@ -26,7 +26,7 @@ export function SegmentedChoice<Value>({
   testID,
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
-  const { theme, fontScale, windowScale, isLargeText } = useAppearance();
+  const { theme, fontScale } = useAppearance();
   const runGuarded = useGuardedPress();
   const [lastRequest, setLastRequest] = useState<{ value: Value } | null>(null);
   const [refusalCount, setRefusalCount] = useState(0);
@@ -35,13 +35,14 @@ export function SegmentedChoice<Value>({
     if (lastRequest.value !== value) setRefusalCount(refusalCount + 1);
   }
   const isIos = Platform.OS === "ios";
-  const labelScale = isIos ? Math.min(fontScale, MAX_IOS_SCALE) : fontScale;
+  const labelScale = Math.min(fontScale, MAX_LABEL_SCALE);
   const labels = options.map((option) => option.label);
   // The iOS control cannot resolve fonts loaded at run time, and then drops the text color too.
   const getFamily = (weight: FontWeight): string | undefined =>
     isIos ? undefined : getFontFamily(weight, labels.join(""));
   const font = {
-    fontSize: isIos ? Math.round(FONT_SIZE * labelScale) : FONT_SIZE * windowScale,
+    // Only the iOS control leaves out the system text size. The other multiplies by it again.
+    fontSize: Math.round(FONT_SIZE * labelScale) / (isIos ? 1 : PixelRatio.getFontScale()),
     fontWeight: "normal",
   } as const;
   // Android reads `testIDS` as the accessible names. The library's types omit both props.
@@ -74,7 +75,7 @@ export function SegmentedChoice<Value>({
       sliderStyle={{ borderRadius: RADII.badge }}
       style={{
         borderRadius: RADII.badge + 2,
-        height: TARGET_SIZES.standard * (isLargeText ? labelScale * 0.9 : 1),
+        height: TARGET_SIZES.standard * Math.max(labelScale * 0.85, 1),
       }}
       {...androidAccessibility}
     />

@@ -32,6 +32,7 @@ export function TextField({
 }: Props): ReactElement {
   const { theme, isLargeText } = useAppearance();
   const styles = useStyles();
+  const isActionBelow = isLargeText && !icon;
   const [isFocused, setIsFocused] = useState(false);
   const [isPasteRefused, setIsPasteRefused] = useState(false);
   const error: Props["error"] = isPasteRefused ? { code: "pasteTooLong" } : valueError;
@@ -64,10 +65,10 @@ export function TextField({
             {...props}
           />
         </Row>
-        {!isLargeText && action}
+        {!isActionBelow && action}
       </Row>
       <FieldError error={error} />
-      {isLargeText && action}
+      {isActionBelow && action}
     </Column>
   );
 }

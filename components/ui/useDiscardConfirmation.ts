@@ -17,6 +17,7 @@ export function useDiscardConfirmation(hasDraft: boolean): () => void {
     const answer = await requestConfirmation({
       icon: "create-outline",
       tone: "danger",
+      isRisky: true,
       title: t("common.discard.title"),
       message: t("common.discard.message"),
       confirmLabel: t("common.discard.confirm"),

@@ -58,6 +58,8 @@ it.each(["NotoSansTC_500Medium", "NotoSansTC_700Bold"])(
     const characters = new Set(
       CHINESE_STRINGS.map(([key]) => tChinese(key)).join("") + JSON.stringify(DRUGS),
     );
+    // Noto Sans TC has no subscript, so Inter draws it.
+    characters.delete("₂");
     expect(
       [...characters].filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0))),
     ).toEqual([]);

@@ -83,7 +83,7 @@ describe("a run", () => {
   });
 
   it("records a wrong dose with no question", async () => {
-    await pressControls("Drug", "Other dose, Epinephrine, Cardiac arrest");
+    await pressControls("Drug", "Other, Epinephrine, Cardiac arrest");
     await pressKeys("10");
     await pressControls("Save", "End", "End and score");
 
@@ -179,7 +179,7 @@ describe("class results", () => {
     "1 of 3",
     "1 run",
     "1 run is not scored yet.",
-    "Critical: Shocked PEA or asystole",
+    /1 critical error/,
   ])('show "%s"', (text) => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });

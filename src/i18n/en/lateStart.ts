@@ -6,7 +6,7 @@ export const lateStart = {
   earlierBy: "{{duration}} earlier",
   alreadyDone: "Already done",
   timeUnknown: "Time unknown",
-  notKnown: "Earlier, time not known",
+  notKnown: "Earlier, time unknown",
   earlier: "One minute earlier, {{subject}}",
   later: "One minute later, {{subject}}",
   empty: {

@@ -91,7 +91,7 @@ export const megacode = {
   finish: "Finish",
   endTitle: "End this run?",
   endAndScore: "End and score",
-  otherDose: "Other dose",
+  otherDose: "Other",
   itemsToJudge_one: "{{count}} item to judge",
   itemsToJudge_other: "{{count}} items to judge",
   tickRest: "Tick the rest",

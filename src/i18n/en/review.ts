@@ -65,7 +65,6 @@ export const review = {
     signedAt: "Date and time",
   },
   unknown: "Unknown",
-  pauseCaption: "At +{{offset}} · {{longPauseCount}} over 10 s",
   pausedFor: "CPR paused for {{duration}}",
   totalDuration: "{{duration}} in all",
   clauseSeparator: ", ",
@@ -116,4 +115,7 @@ export const review = {
     pulse: "With a pulse",
     stopped: "Efforts stopped",
   },
+  noTarget: "No target",
+  pauseOffset: "At +{{offset}}",
+  longPauseCount: "{{longPauseCount}} over 10 s",
 };

@@ -73,4 +73,5 @@ export const session = {
   justNow: "just now",
   logged: "Logged: {{entry}}",
   from: "From {{time}}",
+  timerAge: "{{duration}} ago",
 };

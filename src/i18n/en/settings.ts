@@ -47,4 +47,5 @@ export const settings = {
         "Delete a session in History, or remove the app to delete them all. There is no other copy.",
     },
   },
+  rateRange: "{{min}}–{{max}} per min",
 };

@@ -117,7 +117,7 @@ export const algorithms: Translation<typeof source> = {
       ],
     },
     transvenousPacing: { title: "會診專科醫師；經靜脈心臟節律器" },
-    roscAirway: { title: "呼吸道、呼吸、血壓", lines: ["SpO2 90–98%；PaCO2 35–45 mmHg"] },
+    roscAirway: { title: "呼吸道、呼吸、血壓", lines: ["SpO₂ 90–98%；PaCO₂ 35–45 mmHg"] },
     vasopressor: {
       title: "提升血壓",
       lines: [

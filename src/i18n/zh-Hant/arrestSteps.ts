@@ -66,14 +66,14 @@ export const arrestSteps: Translation<typeof source> = {
     question: "下一次分析心律時",
   },
   arrestAirway: {
-    title: "進階呼吸道與 ETCO2",
+    title: "進階呼吸道與 EtCO₂",
     points: [
       "若會中斷按壓則延後建立",
       "建立後：持續按壓，每 6 秒給氣一次",
       "以二氧化碳波形確認位置",
     ],
     details: [
-      "ETCO2 至少 10 mmHg，最好達 20 以上；偏低或下降時請改善 CPR。",
+      "EtCO₂ 至少 10 mmHg，最好達 20 以上；偏低或下降時請改善 CPR。",
       "突然上升超過 10 mmHg 表示可能已 ROSC。",
     ],
   },
@@ -82,7 +82,7 @@ export const arrestSteps: Translation<typeof source> = {
     body: "急救持續多久由團隊決定。下列情況通常會延長：",
     points: ["低體溫或中毒", "已給予血栓溶解劑", "VF 或 pVT 持續，或曾間歇恢復循環"],
     details: [
-      "已插管且急救 20 分鐘後 ETCO2 仍在 10 mmHg 以下，只是參考因素之一，不可單獨作為依據。",
+      "已插管且急救 20 分鐘後 EtCO₂ 仍在 10 mmHg 以下，只是參考因素之一，不可單獨作為依據。",
       "院外 BLS 準則，三項皆符合：救護人員未目擊、未曾電擊、未曾 ROSC。",
       "院外 ALS 準則，四項皆符合：無人目擊、無旁觀者 CPR、未曾電擊、未曾 ROSC。",
       "ERC 對院內急救未訂終止準則。",

@@ -9,7 +9,7 @@ export const causes: Translation<typeof source> = {
   },
   hypoxia: {
     name: "低血氧",
-    clue: "先前 SpO2 偏低；呼吸道阻塞",
+    clue: "先前 SpO₂ 偏低；呼吸道阻塞",
     treatment: ["暢通呼吸道並以氧氣通氣。"],
   },
   acidosis: {

@@ -94,7 +94,7 @@ export const megacode: Translation<typeof source> = {
   finish: "完成",
   endTitle: "要結束這次演練嗎？",
   endAndScore: "結束並評分",
-  otherDose: "其他劑量",
+  otherDose: "其他",
   itemsToJudge_other: "{{count}} 項待評",
   tickRest: "其餘皆達成",
   saveUnjudged: {

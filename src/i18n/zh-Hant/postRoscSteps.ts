@@ -6,13 +6,13 @@ export const postRoscSteps: Translation<typeof source> = {
     title: "穩定呼吸道與呼吸",
     points: [
       "建立或確認呼吸道",
-      "先給 100% 氧氣，SpO2 可靠後維持 90–98%",
-      "PaCO2 35–45 mmHg（嚴重酸血症除外）；由每分鐘通氣約 10 次開始",
+      "先給 100% 氧氣，SpO₂ 可靠後維持 90–98%",
+      "PaCO₂ 35–45 mmHg（嚴重酸血症除外）；由每分鐘通氣約 10 次開始",
     ],
     details: [
       "PaO2 目標為 60–105 mmHg。",
       "膚色較深者，血氧機讀值可能偏高。",
-      "ERC：SpO2 94–98%。",
+      "ERC：SpO₂ 94–98%。",
     ],
     question: "MAP 是否至少 65 mmHg？",
   },

@@ -115,7 +115,7 @@ export const practice: Translation<typeof source> = {
     },
     rhythmCheckSpacing: { title: "每 2 分鐘分析心律", reason: "兩次分析之間要做完整一輪 CPR。" },
     shortPauses: { title: "縮短暫停", reason: "中斷按壓不超過 10 秒。" },
-    recognizesRosc: { title: "辨識 ROSC", reason: "出現規則心律且 ETCO2 驟升時，應檢查脈搏。" },
+    recognizesRosc: { title: "辨識 ROSC", reason: "出現規則心律且 EtCO₂ 驟升時，應檢查脈搏。" },
     recordsEcg: { title: "做 12 導程心電圖", reason: "用以決定是否須立即做心導管檢查。" },
   },
 };

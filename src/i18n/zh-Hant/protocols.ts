@@ -95,7 +95,7 @@ export const protocols: Translation<typeof source> = {
     pacing: "速率與電流",
     fluid: "輸液",
     airway: "進階呼吸道",
-    etco2: "ETCO2",
+    etco2: "EtCO₂",
     drug: "其他藥物",
     causes: "病因",
   },

@@ -36,10 +36,10 @@ export const review: Translation<typeof source> = {
     whole: "全程",
     reported: "事後補述",
     series: {
-      etco2MmHg: "ETCO2",
+      etco2MmHg: "EtCO₂",
       systolicMmHg: "收縮壓",
       heartRateBpm: "心跳",
-      spo2Percent: "SpO2",
+      spo2Percent: "SpO₂",
     },
   },
   notes: "備註",
@@ -67,7 +67,6 @@ export const review: Translation<typeof source> = {
     signedAt: "日期與時間",
   },
   unknown: "不明",
-  pauseCaption: "於 +{{offset}} · 超過 10 秒 {{longPauseCount}} 次",
   pausedFor: "CPR 暫停 {{duration}}",
   totalDuration: "全程 {{duration}}",
   clauseSeparator: "，",
@@ -110,4 +109,7 @@ export const review: Translation<typeof source> = {
     pulse: "有脈搏",
     stopped: "已停止急救",
   },
+  noTarget: "無目標",
+  pauseOffset: "於 +{{offset}}",
+  longPauseCount: "超過 10 秒 {{longPauseCount}} 次",
 };

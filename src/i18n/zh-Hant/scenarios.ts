@@ -175,10 +175,10 @@ export const scenarios: Translation<typeof source> = {
     },
     rosc: {
       title: "ROSC",
-      cue: "ETCO2 突然上升，摸得到脈搏。病人無法遵從指令。",
+      cue: "EtCO₂ 突然上升，摸得到脈搏。病人無法遵從指令。",
       actions: [
-        "量血壓與 SpO2，做 12 導程心電圖並抽血",
-        "建立呼吸道並監測 ETCO2",
+        "量血壓與 SpO₂，做 12 導程心電圖並抽血",
+        "建立呼吸道並監測 EtCO₂",
         "說出治療目標，規劃目標體溫管理",
       ],
       short: "ROSC",

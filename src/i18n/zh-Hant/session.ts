@@ -72,8 +72,9 @@ export const session: Translation<typeof source> = {
     electricalOnly: "脈搏較慢",
     mechanical: "機械奪取",
   },
-  roscTargets: "目標 MAP ≥ 65、SpO2 90–98%",
+  roscTargets: "目標 MAP ≥ 65、SpO₂ 90–98%",
   justNow: "剛才",
   logged: "已記錄：{{entry}}",
   from: "自 {{time}} 起",
+  timerAge: "{{duration}} 前",
 };

@@ -40,4 +40,5 @@ export const settings: Translation<typeof source> = {
       message: "可在歷史紀錄刪除單筆紀錄，或移除 App 以全部刪除。沒有其他副本。",
     },
   },
+  rateRange: "每分鐘 {{min}}–{{max}} 下",
 };

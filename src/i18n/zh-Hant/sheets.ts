@@ -78,7 +78,7 @@ export const sheets: Translation<typeof source> = {
     rateQuestion: "滴注速率是多少？",
   },
   keypad: { next: "下一欄", backspace: "刪除一位數", optionalFields: "沒有的數值可以留空" },
-  etco2: { subtitle: "CPR 時至少 10，最好達 20 以上", submit: "記錄 ETCO2" },
+  etco2: { subtitle: "CPR 時至少 10，最好達 20 以上", submit: "記錄 EtCO₂" },
   vitals: { submit: "記錄生命徵象" },
   pacing: {
     submit: "記錄 TCP",

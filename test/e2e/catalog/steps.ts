@@ -34,7 +34,8 @@ export function openTimeline(lastEntryTime) {
 }
 
 export function waitForText(textKey) {
-  return (app) => app.page.getByText(app.t(textKey)).last().scrollIntoViewIfNeeded();
+  return (app) =>
+    app.page.getByText(app.t(textKey)).filter({ visible: true }).last().scrollIntoViewIfNeeded();
 }
 
 export function openStep(protocolId, nodeId) {
