@@ -17,6 +17,7 @@ import { DRUGS } from "../../src/drugs/drugs";
 import { describeEvent } from "../../src/format/describeEvent";
 import { formatApproximateDuration, formatWordedDuration } from "../../src/format/formatDuration";
 import { floorToClockMinute, formatClockMinute } from "../../src/format/formatSessionTime";
+import type { EventData } from "../../src/record/eventData";
 import { CPR_START, createShockData } from "../../src/record/eventFactories";
 import {
   type EventTime,
@@ -52,7 +53,7 @@ export function LateStartSheet({ navigation }: RouteProps<"LateStart">): ReactEl
   const events = useAppSelector(selectCorrectedEvents).filter(
     (event) => !isLive(event) && !event.isVoided && event.type !== "arrest",
   );
-  // Times are drafts until the sheet is left, so that a run of steps is one correction.
+  // Times are drafts until an entry is added or the sheet is left, so that a run of steps is one correction.
   const [draftArrest, setDraftArrest] = useState<EventTime | null | undefined>();
   const [draftTimesMs, setDraftTimesMs] = useState<Record<string, number>>({});
 
@@ -75,6 +76,11 @@ export function LateStartSheet({ navigation }: RouteProps<"LateStart">): ReactEl
 
   function setArrestMs(tMs: number): void {
     setDraftArrest(tMs === 0 ? null : { tMs, timing: "reported" });
+  }
+
+  function reportEvent(data: EventData): void {
+    saveDrafts();
+    dispatch(reportEvents([data]));
   }
 
   function openCorrection(eventId: string): void {
@@ -104,12 +110,10 @@ export function LateStartSheet({ navigation }: RouteProps<"LateStart">): ReactEl
   const footer = (
     <Column gap="sm">
       <Row gap="xs" wraps>
-        {renderAddButton(t("review.chart.cpr"), () => dispatch(reportEvents([CPR_START])))}
-        {renderAddButton(t("session.shock"), () =>
-          dispatch(reportEvents([createShockData(null, false)])),
-        )}
+        {renderAddButton(t("review.chart.cpr"), () => reportEvent(CPR_START))}
+        {renderAddButton(t("session.shock"), () => reportEvent(createShockData(null, false)))}
         {renderAddButton(DRUGS.epinephrine.name, () =>
-          dispatch(reportEvents([createNextDoseData(INITIAL_PATIENT_STATE, "epinephrineArrest")])),
+          reportEvent(createNextDoseData(INITIAL_PATIENT_STATE, "epinephrineArrest")),
         )}
         {renderAddButton(t("common.other"), openOtherEntries)}
       </Row>

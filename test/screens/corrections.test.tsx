@@ -5,6 +5,7 @@ import {
   pressControl,
   pressControls,
   pressKeys,
+  relaunchApp,
   startLiveSession,
 } from "../support/screenDriver";
 
@@ -151,4 +152,13 @@ it("shares the summary of an open session as text", async () => {
     "Access: IV",
     "Fluid or blood: Crystalloid 750 mL",
   ]);
+});
+
+it("keeps the arrest time if the app is killed while earlier shocks are being added", async () => {
+  const device = await launchIntoSession("0:00 on", "1:00");
+  await pressControls("Live Session", "−10 min", "+ Shock");
+
+  await relaunchApp(device);
+
+  expect(screen.getByLabelText("Elapsed, eleven minutes, three seconds")).toBeOnTheScreen();
 });
