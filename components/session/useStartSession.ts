@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppStore } from "../../src/store/hooks";
-import { selectHasOpenSession } from "../../src/store/selectors/sessionSelectors";
+import { selectIsTraining } from "../../src/store/selectors/megacodeSelectors";
+import { selectHasOpenSession, selectIsInUse } from "../../src/store/selectors/sessionSelectors";
 import { type SessionOptions, startSession } from "../../src/store/thunks/sessionThunks";
 import { useConfirmation } from "../ui/ConfirmationProvider";
 import { useShowLiveSession } from "./useShowLiveSession";
@@ -32,7 +33,7 @@ export function useConfirmNewSession(): () => Promise<boolean> {
     const answer = await requestConfirmation({
       icon: "stop-circle-outline",
       tone: "danger",
-      isRisky: true,
+      isRisky: selectIsInUse(store.getState()) && !selectIsTraining(store.getState()),
       title: t("confirmations.replaceSession.title"),
       message: t("confirmations.replaceSession.message"),
       confirmLabel: t("confirmations.replaceSession.confirm"),

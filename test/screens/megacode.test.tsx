@@ -242,3 +242,11 @@ describe("an ended run", () => {
     });
   });
 });
+
+it("keeps the instructor on the run after logging that the student said stable", async () => {
+  await launchIntoSession("0:00 pulse", "0:10", { scenarioId: "stableSvt" });
+
+  await pressControls("Rhythm", "SVT", /^Stable, /);
+
+  expect(screen.getByRole("button", { name: "Show the monitor" })).toBeOnTheScreen();
+});
