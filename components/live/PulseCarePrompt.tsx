@@ -25,7 +25,7 @@ export function PulseCarePrompt(): ReactElement {
 
   switch (prompt.kind) {
     case "step": {
-      const { nodeId } = prompt;
+      const { nodeId } = prompt.position;
       const { title, question } = describeStep(nodeId, patient, t);
       const protocolName = t(`protocols.names.${getNode(nodeId).protocolId}`);
       const asksResult = question !== undefined && isStepTreated(patient, nodeId);
@@ -35,7 +35,7 @@ export function PulseCarePrompt(): ReactElement {
           title={asksResult ? question : title}
           message={protocolName}
           linkLabel=""
-          onPress={() => showPosition(position ?? { nodeId, path: [] })}
+          onPress={() => showPosition(prompt.position)}
         />
       );
     }

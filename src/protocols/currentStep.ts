@@ -40,8 +40,9 @@ export function findCurrentPosition(
     return resolvePosition(patient, getStartPosition(protocolId));
   }
   const prompt = getPulsePrompt(patient, recordedPosition);
-  if (prompt.kind !== "step" || getNode(prompt.nodeId).protocolId !== protocolId) return null;
-  return recordedPosition ?? { nodeId: prompt.nodeId, path: [] };
+  if (prompt.kind !== "step" || getNode(prompt.position.nodeId).protocolId !== protocolId)
+    return null;
+  return prompt.position;
 }
 
 export type PhaseMismatchId =

@@ -46,20 +46,44 @@ const PACING_STEPS = {
   mechanical: "pacingMargin",
 } as const;
 
+/** Once pacing runs, a position at one of these is out of date. */
+const STEPS_BEFORE_PACING: NodeId[] = [
+  "bradyRate",
+  "bradyCompromise",
+  "bradyAsystoleRisk",
+  "bradyObserve",
+  "bradyPadsOn",
+  "atropineCheck",
+  "atropineGive",
+  "atropineSkip",
+  "bradyTransplant",
+  "bradySecondLine",
+];
+
 type PulsePrompt =
-  { kind: "step"; nodeId: NodeId } | { kind: "postRoscCare" | "nameRhythm" | "judgeStability" };
+  | { kind: "step"; position: ProtocolPosition }
+  | { kind: "postRoscCare" | "nameRhythm" | "judgeStability" };
 
 /** Returns what the action row shows with a pulse. `position` is the current one, if any. */
 export function getPulsePrompt(
   { episodeCount, rhythm, stability, pacing }: PatientState,
   position: ProtocolPosition | null,
 ): PulsePrompt {
-  if (position) return { kind: "step", nodeId: position.nodeId };
+  const pacingPrompt = pacing && createStepPrompt(PACING_STEPS[pacing.capture ?? "unchecked"]);
+  if (position) {
+    return pacingPrompt && STEPS_BEFORE_PACING.includes(position.nodeId)
+      ? pacingPrompt
+      : { kind: "step", position };
+  }
   if (episodeCount > 0) return { kind: "postRoscCare" };
-  if (pacing) return { kind: "step", nodeId: PACING_STEPS[pacing.capture ?? "unchecked"] };
+  if (pacingPrompt) return pacingPrompt;
   if (!rhythm) return { kind: "nameRhythm" };
   const nodeId = findTreatmentNodeId(rhythm.code, stability);
-  return nodeId ? { kind: "step", nodeId } : { kind: "judgeStability" };
+  return nodeId ? createStepPrompt(nodeId) : { kind: "judgeStability" };
+}
+
+function createStepPrompt(nodeId: NodeId): PulsePrompt {
+  return { kind: "step", position: { nodeId, path: [] } };
 }
 
 /** Tells whether one of a step's doses, or a shock of its kind, has been given in this phase. */

@@ -1,7 +1,9 @@
+import { screen } from "@testing-library/react-native";
 import { parse } from "csv-parse/sync";
 import {
   advanceTime,
   launchIntoSession,
+  pressControl,
   pressControls,
   pressKeys,
   pressLastControl,
@@ -107,4 +109,14 @@ it("tells the story of hypotension after ROSC", async () => {
     "Norepinephrine infusion started 0.1 mcg/kg/min [IV · Low pressure after ROSC]",
     "MAP 65 or more",
   ]);
+});
+
+it("stops asking about atropine once pacing is logged from the Live Session", async () => {
+  await launchIntoSession("0:00 pulse", "0:10");
+  await pressControls("Rhythm", "Third degree", /^Unstable, /, "Close protocol", /Pacing/);
+
+  await pressControl("Pulse matches", "radio");
+  await pressControls("Log pacing");
+
+  expect(screen.getByText("Set 5–\u206010 mA above capture")).toBeOnTheScreen();
 });
