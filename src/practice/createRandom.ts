@@ -1,4 +1,5 @@
-import { mersenne, unsafeUniformIntDistribution } from "pure-rand";
+import { uniformInt } from "pure-rand/distribution/uniformInt";
+import { mersenne } from "pure-rand/generator/mersenne";
 
 const MAX_SORT_KEY = 2 ** 30;
 
@@ -10,12 +11,11 @@ export interface Random {
   shuffleItems<Item>(items: readonly Item[]): Item[];
 }
 
-/** The same `seed` always gives the same sequence. */
+/** A stored practice case is replayed from its `seed`, so the sequence must never change. */
 export function createRandom(seed: number): Random {
   const generator = mersenne(seed);
-  // "Unsafe" means only that the call advances `generator` in place.
-  const drawInteger = (min: number, max: number): number =>
-    unsafeUniformIntDistribution(min, max, generator);
+
+  const drawInteger = (min: number, max: number): number => uniformInt(generator, min, max);
   return {
     drawInteger,
     drawItem: <Item>(items: readonly Item[]) => items[drawInteger(0, items.length - 1)] as Item,
