@@ -18,7 +18,7 @@ import { selectExaminedMonitor } from "../../src/store/selectors/megacodeSelecto
 import { selectPatient } from "../../src/store/selectors/sessionSelectors";
 import { setCprOn } from "../../src/store/thunks/eventThunks";
 import { enterStage } from "../../src/store/thunks/megacodeThunks";
-import { MONITOR_COLORS } from "../../src/ui/monitorColors";
+import { MONITOR_COLORS } from "../../src/ui/themes";
 import { SPACING } from "../../src/ui/tokens";
 import type { RouteProps } from "../navigation/routes";
 

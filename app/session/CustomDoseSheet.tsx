@@ -28,20 +28,20 @@ export function CustomDoseSheet({ navigation, route }: RouteProps<"CustomDose">)
     rankRegimensOfDrug(patient, getRegimen(regimenId).drugId),
   );
 
-  function askForAmount(dose: DoseData): void {
+  function requestAmount(dose: DoseData): void {
     markDraftSaved();
     navigation.replace("Amount", { ...route.params, dose });
   }
 
   function chooseRegimen(regimenId: RegimenId): void {
-    askForAmount(createDoseData(regimenId, null, patient.accessRoute));
+    requestAmount(createDoseData(regimenId, null, patient.accessRoute));
   }
 
   function submitName(name: string): void {
     const drugId = findDrugByName(name);
     const [regimenId] = drugId ? rankRegimensOfDrug(patient, drugId) : [];
     if (regimenId) chooseRegimen(regimenId);
-    else askForAmount(createUnlistedDoseData(name));
+    else requestAmount(createUnlistedDoseData(name));
   }
 
   return (

@@ -30,7 +30,7 @@ export function HomeScreen(): ReactElement {
   // A new session covers Home, so the Live Session is drawn first.
   const isInUse = useDeferredValue(useAppSelector(selectIsInUse));
   const isTraining = useAppSelector(selectIsTraining) && isInUse;
-  // A real code outranks a training run, and an idle session is more likely forgotten than running.
+  // A real code has priority over a training run, and an idle session is more likely forgotten than running.
   const hasOpenSession = isInUse && !isTraining;
 
   return (

@@ -5,7 +5,7 @@ import { useAppSelector } from "../../src/store/hooks";
 import { Banner } from "../ui/Banner";
 import { FontScaleLimit } from "../ui/FontScaleLimit";
 
-/** Each screen gives it a place of its own, so that it covers no control. */
+/** Each screen positions it, so that it covers no control. */
 export function Toast({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
   const toastId = useAppSelector((state) => state.toast);

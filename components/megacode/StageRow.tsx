@@ -5,9 +5,12 @@ import { StyleSheet } from "react-native";
 import { getUnjudgedItems } from "../../src/megacode/scoring";
 import { useAppDispatch, useAppSelector } from "../../src/store/hooks";
 import { selectStageItems } from "../../src/store/selectors/megacodeSelectors";
+import { selectActionPrompt, selectIsIdle } from "../../src/store/selectors/sessionSelectors";
 import { enterStage } from "../../src/store/thunks/megacodeThunks";
 import { useTheme } from "../../src/ui/appearance";
 import { RADII, TARGET_SIZES } from "../../src/ui/tokens";
+import { ActionRow } from "../live/ActionRow";
+import { DrugRow } from "../live/DrugRow";
 import { PromptButton } from "../live/PromptButton";
 import { PromptCard } from "../live/PromptCard";
 import { Icon } from "../ui/Icon";
@@ -71,3 +74,12 @@ const styles = StyleSheet.create({
   },
   next: { minWidth: 96, paddingHorizontal: 6 },
 });
+
+/** Under the stage: the one-tap rhythms and shock while they apply, and otherwise the drugs. */
+export function ExaminerPromptRow(): ReactElement {
+  const hasAction = useAppSelector(
+    (state) =>
+      selectIsIdle(state) || ["pickRhythm", "shock"].includes(selectActionPrompt(state).kind),
+  );
+  return hasAction ? <ActionRow /> : <DrugRow />;
+}

@@ -10,7 +10,7 @@ interface StagePosition {
   nextStageId: StageId | undefined;
 }
 
-/** Returns where the open Megacode stands. */
+/** Returns the current stage of the open Megacode. */
 export function useStage(): StagePosition {
   const scenarioId = useAppSelector((state) => state.activeRecord?.session.scenarioId);
   const stageIndex = useAppSelector(selectStageIndex);

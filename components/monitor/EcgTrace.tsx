@@ -10,7 +10,7 @@ import {
 } from "../../src/ecg/sweep";
 import { joinTextParts } from "../../src/format/joinTextParts";
 import { useAppearance } from "../../src/ui/appearance";
-import { MONITOR_COLORS } from "../../src/ui/monitorColors";
+import { MONITOR_COLORS } from "../../src/ui/themes";
 import { useSweep } from "./useSweep";
 
 const ERASE_GAP_WIDTH = 14;

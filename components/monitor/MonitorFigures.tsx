@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { NO_VALUE } from "../../src/format/formatDuration";
 import type { MonitorState } from "../../src/megacode/monitorState";
-import { MONITOR_COLORS } from "../../src/ui/monitorColors";
+import { MONITOR_COLORS } from "../../src/ui/themes";
 import { AppText } from "../ui/AppText";
 import { NumericReadout } from "../ui/NumericReadout";
 import { Column, Row } from "../ui/Stack";

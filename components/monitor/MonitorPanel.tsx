@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import type { Signal } from "../../src/ecg/sweep";
 import { useTheme } from "../../src/ui/appearance";
-import { MONITOR_COLORS } from "../../src/ui/monitorColors";
+import { MONITOR_COLORS } from "../../src/ui/themes";
 import { RADII, SPACING } from "../../src/ui/tokens";
 import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Stack";

@@ -9,8 +9,7 @@ import {
   getDrillStripId,
   hasDrillPulse,
 } from "../../src/practice/drillRhythms";
-import { MONITOR_COLORS } from "../../src/ui/monitorColors";
-import type { Tone } from "../../src/ui/themes";
+import { MONITOR_COLORS, type Tone } from "../../src/ui/themes";
 import { SPACING } from "../../src/ui/tokens";
 import { useLiveLayout } from "../live/useLiveLayout";
 import { MonitorPanel } from "../monitor/MonitorPanel";

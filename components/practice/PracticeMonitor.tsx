@@ -7,7 +7,7 @@ import { useAppSelector } from "../../src/store/hooks";
 import { selectPracticeMonitor } from "../../src/store/selectors/practiceSelectors";
 import { selectDisplayedElapsedMs } from "../../src/store/selectors/sessionSelectors";
 import { formatOffset } from "../../src/time/formatTime";
-import { MONITOR_COLORS } from "../../src/ui/monitorColors";
+import { MONITOR_COLORS } from "../../src/ui/themes";
 import { useLiveLayout } from "../live/useLiveLayout";
 import { MonitorFigures } from "../monitor/MonitorFigures";
 import { MonitorPanel } from "../monitor/MonitorPanel";

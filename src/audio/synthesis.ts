@@ -21,7 +21,7 @@ export interface Part {
 
 /** Mixes `parts` into 16-bit samples. Each onset is rounded separately, so no error accumulates. */
 export function renderParts(parts: Part[], durationMs: number): Int16Array {
-  const samples = new Int16Array(toSampleCount(durationMs));
+  const samples = new Int16Array(getSampleCount(durationMs));
   const soundingSpans: { startMs: number; endMs: number }[] = [];
   for (const { note, onsetsMs } of parts) {
     const noteSamples = renderNote(note);
@@ -31,8 +31,8 @@ export function renderParts(parts: Part[], durationMs: number): Int16Array {
         ({ startMs, endMs }) => startMs < span.endMs && span.startMs < endMs,
       );
       // Most notes fall on silence, where one native copy replaces a loop that Hermes interprets.
-      if (overlaps) addSamples(samples.subarray(toSampleCount(onsetMs)), noteSamples);
-      else samples.set(noteSamples, toSampleCount(onsetMs));
+      if (overlaps) addSamples(samples.subarray(getSampleCount(onsetMs)), noteSamples);
+      else samples.set(noteSamples, getSampleCount(onsetMs));
       soundingSpans.push(span);
     }
   }
@@ -46,7 +46,7 @@ function addSamples(target: Int16Array, source: Int16Array): void {
 }
 
 function renderNote(note: Note): Int16Array {
-  const samples = new Int16Array(toSampleCount(note.durationMs));
+  const samples = new Int16Array(getSampleCount(note.durationMs));
   let phaseRadians = 0;
   for (let index = 0; index < samples.length; index++) {
     const progress = index / samples.length;
@@ -59,6 +59,6 @@ function renderNote(note: Note): Int16Array {
   return samples;
 }
 
-function toSampleCount(durationMs: number): number {
+function getSampleCount(durationMs: number): number {
   return Math.round((durationMs * SAMPLE_RATE_HZ) / 1000);
 }

@@ -27,12 +27,8 @@ export type CircumstanceId = (typeof CIRCUMSTANCE_IDS)[number];
 export const FINDING_IDS = [...HISTORY_FINDING_IDS, ...CIRCUMSTANCE_IDS] as const;
 export type FindingId = (typeof FINDING_IDS)[number];
 
-/** An observation describes a patient with a pulse at one moment. */
-export const OBSERVATION_IDS = [
-  "stable",
-  "unstable",
-  "narrowQrs",
-  "wideQrs",
+/** The observations that state how a treatment with a pulse turned out. */
+export const RESULT_IDS = [
   "converted",
   "notConverted",
   "improved",
@@ -41,6 +37,15 @@ export const OBSERVATION_IDS = [
   "stillFast",
   "settling",
   "noRecurrence",
+] as const;
+
+/** An observation describes a patient with a pulse at one moment. */
+export const OBSERVATION_IDS = [
+  "stable",
+  "unstable",
+  "narrowQrs",
+  "wideQrs",
+  ...RESULT_IDS,
   "criticallyIll",
   "asystoleRisk",
   "hyperkalemia",

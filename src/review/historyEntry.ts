@@ -1,8 +1,8 @@
 import * as v from "valibot";
+import { RESULT_IDS } from "../clinical/findings";
 import { RHYTHM_CODES } from "../clinical/rhythms";
 import { baseSessionSchema, isMegacodeRecord, type SessionRecord } from "../record/sessionRecord";
 import { finiteNumberSchema } from "../record/valueSchemas";
-import { RESULT_IDS } from "../session/sessionSummary";
 import { isRosc } from "../session/timeline";
 import { reviewRecord } from "./sessionReview";
 import { TARGET_IDS, TARGET_STATUSES } from "./targets";

@@ -19,7 +19,7 @@ export const trainingResultSchema = v.object({
   total: v.nullable(integerSchema),
   metItemIds: v.array(v.picklist(RUBRIC_ITEM_IDS)),
   missedItemIds: v.array(v.picklist(RUBRIC_ITEM_IDS)),
-  /** Each kind of critical error that stands, once. */
+  /** Each kind of critical error that was not withdrawn, once. */
   errorIds: v.array(v.picklist(CRITICAL_ERROR_IDS)),
 });
 

@@ -62,7 +62,7 @@ export function isPendingReminder(reminder: DrugReminder): boolean {
   return reminder.state === "waiting" || reminder.state === "due";
 }
 
-/** Tells whether the next dose would come before its interval or its place in the arrest sequence. */
+/** Tells whether the next dose would come before its interval or its position in the arrest sequence. */
 export function isDoseEarly(
   patient: PatientState,
   regimenId: RegimenId,

@@ -18,7 +18,7 @@ const RHYTHM_VALIDITY_MS = 30 * SECOND_MS;
 interface DerivedSession {
   patient: PatientState;
   reminders: DrugReminder[];
-  /** The time of the last event, at which `cycle` and `cprTotals` stand. */
+  /** The time of the last event, for which `cycle` and `cprTotals` were computed. */
   lastEventMs: number;
   originMs: number;
   cycle: CprCycle;

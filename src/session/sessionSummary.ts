@@ -1,3 +1,4 @@
+import { RESULT_IDS } from "../clinical/findings";
 import { getRhythmCategory, type RhythmCode } from "../clinical/rhythms";
 import { getRecordedMs, type SessionRecord } from "../record/sessionRecord";
 import {
@@ -11,18 +12,6 @@ import { getEpisodes } from "./episodes";
 import { type EpisodeSummary, summarizeEpisode } from "./episodeSummary";
 import type { PatientState } from "./patient/patientState";
 import { buildRecordTimeline, getOriginMs, getPatientState, type Timeline } from "./timeline";
-
-/** The observations that state how a treatment with a pulse turned out. */
-export const RESULT_IDS = [
-  "converted",
-  "notConverted",
-  "improved",
-  "notImproved",
-  "rateControlled",
-  "stillFast",
-  "settling",
-  "noRecurrence",
-] as const;
 
 /** A `null` figure does not apply to the session. */
 export interface SessionSummary {

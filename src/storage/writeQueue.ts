@@ -38,7 +38,7 @@ export function createWriteQueue(
       await pTimeout(writing, {
         milliseconds: WRITE_TIMEOUT_MS,
         fallback() {
-          // It can still land, over a newer value, which then has to be written again.
+          // It can still complete and overwrite a newer value, which then has to be written again.
           const rewriteKey = (): void => enqueueWrite(key, latestWrites.get(key) ?? write);
           writing.then(rewriteKey, rewriteKey);
           throw new Error(`Writing key ${key} took over ${WRITE_TIMEOUT_MS} ms`);

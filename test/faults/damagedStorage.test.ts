@@ -8,7 +8,7 @@ import { acceptDisclaimer } from "../../src/store/thunks/permissionThunks";
 import { endSession, startSession } from "../../src/store/thunks/sessionThunks";
 import {
   createFakeDevice,
-  hangCall,
+  createPendingPromise,
   LAUNCH_WALL_CLOCK_MS,
   rejectCall,
 } from "../support/fakeDevice";
@@ -95,7 +95,7 @@ it("resets only the setting that is invalid", async () => {
 
 it.each([
   ["fails", rejectCall],
-  ["never answers", hangCall],
+  ["never answers", createPendingPromise],
 ])("launches with a message when storage %s", async (_name, fault) => {
   const { services } = createFakeDevice();
   Object.assign(services.keyValueStore, { getItem: fault, getAllKeys: fault });

@@ -1,5 +1,5 @@
 import { selectDueRegimenIds, selectElapsedMs } from "../../src/store/selectors/sessionSelectors";
-import { createFakeDevice, hangCall, rejectCall } from "../support/fakeDevice";
+import { createFakeDevice, createPendingPromise, rejectCall } from "../support/fakeDevice";
 import { startDriverSession } from "../support/runtimeDriver";
 
 const ASYNCHRONOUS_SERVICES = [
@@ -28,7 +28,7 @@ function replaceService(service, fault) {
 describe.each([
   ["throws", throwError, [...ASYNCHRONOUS_SERVICES, ...SYNCHRONOUS_SERVICES]],
   ["rejects", rejectCall, ASYNCHRONOUS_SERVICES],
-  ["never answers", hangCall, ASYNCHRONOUS_SERVICES],
+  ["never answers", createPendingPromise, ASYNCHRONOUS_SERVICES],
 ])("a service that %s", (_name, fault, serviceNames) => {
   describe.each(serviceNames)("%s", (serviceName) => {
     let driver;

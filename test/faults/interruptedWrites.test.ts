@@ -4,7 +4,7 @@ import { notesEdited, scoreSaved } from "../../src/store/slices/historySlice";
 import { deleteSession, loadRecord } from "../../src/store/thunks/historyThunks";
 import { markItems } from "../../src/store/thunks/megacodeThunks";
 import { endSession, startSession } from "../../src/store/thunks/sessionThunks";
-import { createFakeDevice, hangCall, rejectCall } from "../support/fakeDevice";
+import { createFakeDevice, createPendingPromise, rejectCall } from "../support/fakeDevice";
 import { launchDriver, relaunchDriver } from "../support/runtimeDriver";
 
 /** Runs a live session, a scored Megacode and a Delete. `getFault` may replace each write. */
@@ -76,7 +76,7 @@ it("stores each tap by itself, so a kill loses only the write in progress", asyn
   const eventCounts = new Set();
   for (let killIndex = 0; killIndex <= faultlessRun.writeCount; killIndex++) {
     const { device } = await runWriteSequence((writeIndex) =>
-      writeIndex >= killIndex ? hangCall : null,
+      writeIndex >= killIndex ? createPendingPromise : null,
     );
     const liveRecord = device.getStoredRecords().find(({ session }) => session.id === "id-1");
     if (liveRecord) eventCounts.add(liveRecord.events.length);
@@ -88,7 +88,7 @@ it("stores each tap by itself, so a kill loses only the write in progress", asyn
 it("opens every stored record whole after a kill at each write", async () => {
   for (let killIndex = 0; killIndex <= faultlessRun.writeCount; killIndex++) {
     const { device } = await runWriteSequence((writeIndex) =>
-      writeIndex >= killIndex ? hangCall : null,
+      writeIndex >= killIndex ? createPendingPromise : null,
     );
     const expected = getContents(device.getStoredRecords());
     expect({ killIndex, contents: getContents(await openEveryRecord(device)) }).toEqual({
@@ -100,7 +100,7 @@ it("opens every stored record whole after a kill at each write", async () => {
 
 it.each([
   ["fails", rejectCall],
-  ["never answers", hangCall],
+  ["never answers", createPendingPromise],
 ])("stores the same data when any one write %s", async (_name, fault) => {
   for (let faultIndex = 0; faultIndex < faultlessRun.writeCount; faultIndex++) {
     const { device } = await runWriteSequence((writeIndex) =>

@@ -48,12 +48,12 @@ function isShockOwed(episode, isStacking) {
 
 export function modelPatient(facts, nowMs) {
   let phase = "unknown";
-  let spell = [];
+  let phaseEntries = [];
   const entries = facts.map((entry) => {
     const nextPhase = getPhaseAfter(phase, entry.fact);
-    if (nextPhase !== phase && !(phase === "unknown" && nextPhase === "pulse")) spell = [];
+    if (nextPhase !== phase && !(phase === "unknown" && nextPhase === "pulse")) phaseEntries = [];
     phase = nextPhase;
-    spell.push(entry);
+    phaseEntries.push(entry);
     return { ...entry, phase };
   });
 
@@ -66,11 +66,14 @@ export function modelPatient(facts, nowMs) {
   const shockCount = entries.filter(
     (entry) => entry.fact === "shock" && entry.phase === "arrest",
   ).length;
-  const rhythm = isInArrest ? getArrestRhythm(spell) : findLast(spell, PULSE_RHYTHMS)?.fact;
+  const rhythm = isInArrest
+    ? getArrestRhythm(phaseEntries)
+    : findLast(phaseEntries, PULSE_RHYTHMS)?.fact;
   const isNonShockable = NON_SHOCKABLE.includes(rhythm);
   const isToxic = hasFinding("localAnestheticToxicity");
   const isNodeAtRisk = hasFinding("preexcitation") || has("mobitzTwo");
-  const isUnstable = findLast(spell, ["stable", "unstable", "converted"])?.fact === "unstable";
+  const isUnstable =
+    findLast(phaseEntries, ["stable", "unstable", "converted"])?.fact === "unstable";
 
   const conflicts = {
     epinephrine: hasFinding("deepHypothermia") || hasFinding("cardiacSurgery") || isToxic,
@@ -94,7 +97,8 @@ export function modelPatient(facts, nowMs) {
     hasFinding,
     isShockable: isInArrest && SHOCKABLE.includes(rhythm),
     conflictingDrugs: Object.keys(conflicts).filter((drug) => conflicts[drug]),
-    isShockOwed: isInArrest && isShockOwed(spell, hasFinding("cardiacSurgery") && shockCount < 3),
+    isShockOwed:
+      isInArrest && isShockOwed(phaseEntries, hasFinding("cardiacSurgery") && shockCount < 3),
     isEpinephrineDue:
       isInArrest && isIndicated && !conflicts.epinephrine && !(nowMs - dismissal?.tMs < 120_000),
   };

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { hangCall } from "../support/fakeDevice";
+import { createPendingPromise } from "../support/fakeDevice";
 import {
   advanceMs,
   expectStep,
@@ -56,21 +56,21 @@ describe("the official label", () => {
   });
 
   it("is busy until the timeout", async () => {
-    labelSource.getLabelSummary = hangCall;
+    labelSource.getLabelSummary = createPendingPromise;
     await pressControl("View official label");
     await advanceMs(7999);
     expect(screen.getByRole("button", { name: "View official label" })).toBeBusy();
   });
 
   it("shows the offline message after 8 s", async () => {
-    labelSource.getLabelSummary = hangCall;
+    labelSource.getLabelSummary = createPendingPromise;
     await pressControl("View official label");
     await advanceMs(8000);
     expect(screen.getByText("Label unavailable offline")).toBeOnTheScreen();
   });
 
   it("makes no second request while one is pending", async () => {
-    labelSource.getLabelSummary = jest.fn(hangCall);
+    labelSource.getLabelSummary = jest.fn(createPendingPromise);
     await pressControls("View official label", "View official label");
     expect(labelSource.getLabelSummary).toHaveBeenCalledTimes(1);
   });

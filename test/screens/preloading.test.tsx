@@ -17,7 +17,7 @@ async function launchAndPreload() {
   return device;
 }
 
-/** Every touch lands on the same point, as in a double tap. */
+/** Every touch has the same coordinates, as in a double tap. */
 async function touchControl(name) {
   fireEvent(screen.getByRole("button", { name }), "startShouldSetResponderCapture", TOUCH);
   await pressControl(name);

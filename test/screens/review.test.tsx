@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buildRecord } from "../../dev/samples/buildRecord";
 import { REFRACTORY_VF_SCRIPT } from "../../dev/samples/sampleScripts";
 import { MAX_SESSION_NOTES_LENGTH } from "../../src/input/limits";
-import { createFakeDevice, hangCall, rejectCall } from "../support/fakeDevice";
+import { createFakeDevice, createPendingPromise, rejectCall } from "../support/fakeDevice";
 import {
   advanceMs,
   launchApp,
@@ -79,7 +79,7 @@ describe("Session Review", () => {
   });
 
   it("opens no second share sheet while one is open", async () => {
-    device.services.shareFile = jest.fn(hangCall);
+    device.services.shareFile = jest.fn(createPendingPromise);
     await pressControls("Export text", "Export CSV");
     expect(device.services.shareFile).toHaveBeenCalledTimes(1);
   });

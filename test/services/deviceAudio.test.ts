@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { createDeviceAudio } from "../../src/services/device/deviceAudio";
-import { hangCall } from "../support/fakeDevice";
+import { createPendingPromise } from "../support/fakeDevice";
 
 jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
@@ -61,7 +61,7 @@ it.each([
   ["a cache write", () => writeFile],
   ["the audio-mode call", () => setAudioModeAsync],
 ])("plays on the next attempt after %s hangs", async (_name, getMock) => {
-  getMock().mockImplementationOnce(hangCall);
+  getMock().mockImplementationOnce(createPendingPromise);
   await settleCall(audio.playTrack(CLICKS, 0));
   await settleCall(audio.playTrack(CLICKS, 0));
 

@@ -1,5 +1,5 @@
 import { endSession } from "../../src/store/thunks/sessionThunks";
-import { createFakeDevice, hangCall } from "../support/fakeDevice";
+import { createFakeDevice, createPendingPromise } from "../support/fakeDevice";
 import { startDriverSession } from "../support/runtimeDriver";
 
 async function runUntil(script, time, device = createFakeDevice()) {
@@ -42,7 +42,7 @@ describe("voice", () => {
 
   it("restores the volume when an utterance never finishes", async () => {
     const device = createFakeDevice();
-    device.services.speech.speakText = hangCall;
+    device.services.speech.speakText = createPendingPromise;
     const { speaker } = await runUntil("0:00 on", "1:08", device);
     expect(speaker.isDucked).toBe(false);
   });

@@ -147,6 +147,6 @@ export function rejectCall() {
   return Promise.reject(new Error("Simulated failure"));
 }
 
-export function hangCall() {
+export function createPendingPromise() {
   return new Promise(() => {});
 }

@@ -8,9 +8,9 @@ import { MINUTE_MS, SECOND_MS } from "../../time/time";
 import type { Run } from "../run";
 import { type Evidence, findGapMs, formatRange } from "./evidence";
 
-/** A spell of CPR may be this much shorter or longer than a cycle. */
+/** An interval of CPR may be this much shorter or longer than a cycle. */
 const TOLERANCE_MS = 30 * SECOND_MS;
-const MAX_SPELL_MS = CYCLE_MS + TOLERANCE_MS;
+const MAX_CPR_INTERVAL_MS = CYCLE_MS + TOLERANCE_MS;
 /** A shock this soon after its rhythm belongs to that check, and so does the CPR while charging. */
 const MAX_CHARGING_MS = MINUTE_MS;
 
@@ -24,9 +24,9 @@ interface RhythmCheck {
 
 export function checkRhythmCheckSpacing(run: Run): Evidence | null {
   const checks = getRhythmChecks(run.timeline);
-  const spells = checks.flatMap(({ endMs }, index) => {
+  const cprIntervals = checks.flatMap(({ endMs }, index) => {
     const nextMs = checks[index + 1]?.startMs;
-    const durationMs = findGapMs(run, endMs, nextMs, MAX_SPELL_MS);
+    const durationMs = findGapMs(run, endMs, nextMs, MAX_CPR_INTERVAL_MS);
     return durationMs === null
       ? []
       : {
@@ -34,10 +34,10 @@ export function checkRhythmCheckSpacing(run: Run): Evidence | null {
           isOnTimer: nextMs !== undefined && isCalledByTimer(run.timeline, endMs, nextMs),
         };
   });
-  if (spells.length === 0) return null;
+  if (cprIntervals.length === 0) return null;
 
-  const isLate = spells.some(({ durationMs }) => durationMs > MAX_SPELL_MS);
-  const isEarly = spells.some(
+  const isLate = cprIntervals.some(({ durationMs }) => durationMs > MAX_CPR_INTERVAL_MS);
+  const isEarly = cprIntervals.some(
     ({ durationMs, isOnTimer }) => durationMs < CYCLE_MS - TOLERANCE_MS && !isOnTimer,
   );
   return {
@@ -45,7 +45,7 @@ export function checkRhythmCheckSpacing(run: Run): Evidence | null {
     isLate: isLate && !isEarly,
     textKey: "cprBetween",
     value: formatRange(
-      spells.map(({ durationMs }) => durationMs),
+      cprIntervals.map(({ durationMs }) => durationMs),
       formatDuration,
     ),
   };
@@ -78,7 +78,7 @@ function getRhythmChecks(timeline: Timeline): RhythmCheck[] {
   return checks;
 }
 
-/** Tells whether the cycle timer ran out during a spell of CPR, shortly before it ended. */
+/** Tells whether the cycle timer ran out during an interval of CPR, shortly before it ended. */
 function isCalledByTimer(timeline: Timeline, startMs: number, endMs: number): boolean {
   const { rhythmCheckAtMs } = getCprCycle(
     timeline.filter(({ tMs }) => tMs < endMs),

@@ -24,7 +24,7 @@ export interface Measurement {
   tMs: number;
 }
 
-/** What lasts for one episode of arrest, or for one spell with a pulse. */
+/** What lasts for one episode of arrest, or for one period with a pulse. */
 interface PhaseState {
   rhythm: LoggedRhythm | null;
   /** As answered. `getQrsWidth` also counts what the rhythm's name implies. */

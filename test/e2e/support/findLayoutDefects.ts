@@ -12,7 +12,7 @@ export function findLayoutDefects() {
   }
 
   /** An ancestor bounds its text on each axis that no nearer ancestor scrolls. */
-  function leavesAncestor(element) {
+  function overflowsAncestor(element) {
     const box = element.getBoundingClientRect();
     let scrollsVertically = false;
     for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
@@ -60,7 +60,7 @@ export function findLayoutDefects() {
   while (walker.nextNode()) {
     const element = walker.currentNode.parentElement.closest("div,h1");
     if (!isShown(element) || walker.currentNode.parentElement.matches("textarea")) continue;
-    if (isTruncated(element) || leavesAncestor(element))
+    if (isTruncated(element) || overflowsAncestor(element))
       defects.push(`clipped: ${element.textContent}`);
     const brokenWord = findBrokenWord(walker.currentNode);
     if (brokenWord) defects.push(`broken word: ${brokenWord}`);
