@@ -3,6 +3,7 @@ import { test as baseTest } from "@playwright/test";
 import { buildRecord } from "../../../dev/samples/buildRecord";
 import { parseTime } from "../../../dev/samples/eventScript";
 import { ONBOARDED_SETTINGS } from "../../../dev/samples/sampleRecords";
+import { attachUnits } from "../../../src/format/attachUnits";
 import { createI18n } from "../../../src/i18n/createI18n";
 import { AFTER_ENTRY_MS } from "../../../src/input/pressGuard";
 import { getRecordKey, SETTINGS_KEY } from "../../../src/storage/keys";
@@ -15,10 +16,10 @@ function createPreviewDriver(page, language, fontScale) {
 
   /** Finds the topmost control whose accessible name starts with `name`. */
   function getControl(name, role = "button") {
-    const escapedName = name.replace(/[.*+?^${}()|[\]\\/]/g, "\\$&");
+    const escapedName = attachUnits(name).replace(/[.*+?^${}()|[\]\\/]/g, "\\$&");
     return page
       .getByRole(role, {
-        name: new RegExp(`^${escapedName.replaceAll(" ", "\\s").replaceAll("–", "–\u2060?")}`),
+        name: new RegExp(`^${escapedName.replace(/\s/g, "\\s").replaceAll("\u2060", "\u2060?")}`),
       })
       .last();
   }
